@@ -1,0 +1,11 @@
+export default {
+  input: './server/openapi.json',
+  // The client's runtime uses DOM types that React Native lacks. Its call sites are still checked.
+  output: { path: 'src/api/generated', header: ['// @ts-nocheck'] },
+  plugins: [
+    '@hey-api/typescript',
+    { name: '@hey-api/client-axios', throwOnError: true },
+    { name: 'zod', dates: { offset: true }, requests: false },
+    { name: '@hey-api/sdk', validator: { response: 'zod' } },
+  ],
+};
