@@ -1,0 +1,61 @@
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { readDevEnvironment } from '../../dev/stack/environment';
+import { createIntegrationClient } from '../../dev/stack/integrationClient';
+import { MainSystem } from './mainSystem';
+import { Phone } from './phone';
+import { checkAccessibility, saveScreenshotSheet } from './scenes';
+
+interface Fixtures {
+  mainSystem: MainSystem;
+  phone: Phone;
+  openSecondPhone: () => Promise<Phone>;
+  /** Runs axe on the current screen. Under `npm run screenshots` it also saves its variants. */
+  captureScene: (name: string) => Promise<void>;
+  screenshotDirectory: string | undefined;
+}
+
+async function openPhone(page: Page) {
+  await page.goto(process.env.TERENO_E2E_PREVIEW_URL!);
+  return new Phone(page);
+}
+
+export const test = base.extend<Fixtures>({
+  screenshotDirectory: [undefined, { option: true }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  mainSystem: async ({}, provide) => {
+    const { TERENO_INTEGRATION_KEY } = readDevEnvironment();
+    await provide(
+      new MainSystem(
+        createIntegrationClient(process.env.TERENO_E2E_API_URL!, TERENO_INTEGRATION_KEY),
+      ),
+    );
+  },
+
+  phone: async ({ page }, provide) => {
+    const uncaughtErrors: (string | undefined)[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error.stack));
+    await provide(await openPhone(page));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  openSecondPhone: async ({ browser }, provide) => {
+    let context: BrowserContext | undefined;
+    await provide(async () => {
+      context = await browser.newContext();
+      return openPhone(await context.newPage());
+    });
+    await context?.close();
+  },
+
+  captureScene: async ({ page, screenshotDirectory }, provide) => {
+    await provide(async name => {
+      await checkAccessibility(page, name);
+      if (screenshotDirectory) {
+        await saveScreenshotSheet(page, `${screenshotDirectory}/${name}.png`);
+      }
+    });
+  },
+});
+
+export { expect };
