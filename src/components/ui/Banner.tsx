@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'gray',
+  icon = 'information-circle-outline',
+  action,
+}: BannerProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones[tone].background }]}
+    >
+      <Icon name={icon} color={tone} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {title ? (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="note" color={tone}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="label" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.sm },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { createThemedStyles, radii, sizes, spacing, type ColorName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  disabled?: boolean;
+  /** Takes an equal share of the free width in a row. */
+  grow?: boolean;
+  accessibilityLabel?: string;
+}
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  danger: 'red',
+  link: 'link',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  disabled = false,
+  grow,
+  accessibilityLabel = label,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const isLink = variant === 'link';
+  const color = disabled ? 'textMuted' : CONTENT_COLORS[variant];
+  const variantStyle = isLink
+    ? styles.link
+    : [styles.filled, styles[disabled ? 'secondary' : variant]];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={[styles.button, variantStyle, grow && styles.grow]}
+    >
+      {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      <Text
+        variant={isLink ? 'label' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
+  filled: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.card,
+  },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: tones.gray.background },
+  danger: { backgroundColor: tones.red.background },
+  link: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
+  // The basis is the width below which a wrapping row moves the button to its own line.
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import { Button } from './Button';
+import { FadeIn } from './FadeIn';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { useScreenPadding } from './ScrollContent';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; icon?: IconName; onPress: () => void };
+  children?: ReactNode;
+}
+
+interface ErrorStateProps {
+  onRetry: () => void;
+  title?: string;
+  message?: string;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const paddingHorizontal = useScreenPadding() + spacing.sm;
+  return (
+    <FadeIn style={[styles.container, { paddingHorizontal }]}>
+      <IconTile icon={icon} tone={tone} size="large" />
+      <Column gap="sm" style={styles.texts}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button {...action} />}
+      {children}
+    </FadeIn>
+  );
+}
+
+export function ErrorState({ onRetry, title, message }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title={title ?? t('loadFailure.title')}
+      message={message ?? t('loadFailure.message')}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+export function NoResults({ searchText }: { searchText: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      tone="gray"
+      title={t('noResults.title')}
+      message={t('noResults.message', { searchText: searchText.trim() })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  texts: { width: '100%', maxWidth: 340 },
+});

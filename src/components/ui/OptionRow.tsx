@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { rowStyles } from './RowFrame';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SheetOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+}
+
+interface OptionRowProps {
+  option: SheetOption<unknown>;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      feedback="highlight"
+      onPress={onPress}
+      style={rowStyles.row}
+    >
+      {option.leading}
+      <View style={rowStyles.content}>
+        <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'link' : 'text'}>
+          {option.label}
+        </Text>
+        {option.description ? (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {option.description}
+          </Text>
+        ) : null}
+      </View>
+      {isSelected && <Icon name="checkmark-circle" size={22} color="link" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,76 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
+import { foldAccents } from '../../utils/foldAccents';
+import { EmptyState, NoResults } from './EmptyState';
+import { Toolbar } from './Layout';
+import type { SheetOption } from './OptionRow';
+import { SearchField } from './SearchField';
+
+export interface OptionSearchProps {
+  /** Lets the owner filter `options`. Without it they are filtered by label, ignoring accents. */
+  onSearch?: (searchText: string) => void;
+  onEndReached?: () => void;
+  emptyMessage?: string;
+}
+
+interface SearchableOptionsProps<Value> extends OptionSearchProps {
+  options: readonly SheetOption<Value>[];
+  renderOption: (option: SheetOption<Value>) => ReactElement;
+}
+
+function filterOptions<Value>(
+  options: readonly SheetOption<Value>[],
+  searchText: string,
+): SheetOption<Value>[] {
+  const words = foldAccents(searchText).split(/\s+/);
+  return options.filter(({ label }) => words.every(word => foldAccents(label).includes(word)));
+}
+
+export function SearchableOptions<Value>({
+  options,
+  renderOption,
+  onSearch,
+  onEndReached,
+  emptyMessage,
+}: SearchableOptionsProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const [searchText, setSearchText] = useState('');
+
+  // Also runs on mount, which resets the search that the owner kept from the last opening.
+  const reportSearch = useEffectEvent((text: string) => onSearch?.(text));
+  useEffect(() => {
+    reportSearch(searchText);
+  }, [searchText]);
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      </Toolbar>
+      <BottomSheetFlatList<SheetOption<Value>>
+        data={onSearch ? options : filterOptions(options, searchText)}
+        keyExtractor={option => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+        ListEmptyComponent={
+          searchText.trim() ? (
+            <NoResults searchText={searchText} />
+          ) : (
+            <EmptyState
+              icon="list-outline"
+              tone="gray"
+              title={t('noOptions')}
+              message={emptyMessage}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { FadeIn } from './FadeIn';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TOAST_KINDS = {
+  success: { icon: 'checkmark-circle', durationMs: 3000 },
+  info: { icon: 'information-circle', durationMs: 5000 },
+  error: { icon: 'alert-circle', durationMs: 7000 },
+} as const;
+
+const ACTION_BAR_CLEARANCE = sizes.button + 3 * spacing.md;
+
+interface ToastContent {
+  message: string;
+  kind: keyof typeof TOAST_KINDS;
+}
+
+type ShowToast = (message: string, kind?: ToastContent['kind']) => void;
+
+const ToastContext = createContext<ShowToast>(() => {
+  throw new Error('useToast requires a ToastProvider ancestor');
+});
+
+function Toast({ message, kind }: ToastContent): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom =
+    (Keyboard.isVisible() ? Keyboard.metrics()!.height : insets.bottom) + ACTION_BAR_CLEARANCE;
+  return (
+    <FadeIn style={[styles.container, { bottom }]}>
+      <View role="alert" style={[styles.toast, kind === 'error' && styles.errorToast]}>
+        <Icon name={TOAST_KINDS[kind].icon} color="onPrimary" />
+        <Text variant="note" color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </FadeIn>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, kind = 'success') => setToast({ message, kind }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_KINDS[toast.kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && <Toast key={toast.message} {...toast} />}
+    </ToastContext>
+  );
+}
+
+/** Returns a function that shows a short message, replacing the current one. */
+export function useToast(): ShowToast {
+  return useContext(ToastContext);
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.toast,
+    ...shadows.floating,
+  },
+  errorToast: { backgroundColor: colors.alert },
+  message: { flexShrink: 1 },
+}));

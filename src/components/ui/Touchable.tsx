@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** `highlight` suits rows, which have no background of their own. */
+  feedback?: 'opacity' | 'highlight';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({
+  feedback = 'opacity',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles[feedback]]}
+      {...pressableProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  opacity: { opacity: 0.65 },
+  highlight: { backgroundColor: colors.surfaceSecondary },
+}));

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from './ThemeProvider';
+import { themes, type Theme } from './themes';
+
+/** Builds one style sheet per theme, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
+  return function useStyles(): Styles {
+    return styleSheets[useTheme().colorScheme];
+  };
+}
