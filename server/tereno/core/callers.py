@@ -1,0 +1,51 @@
+from dataclasses import dataclass
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from structlog.contextvars import bind_contextvars
+
+from tereno.core.errors import UnauthorizedError
+from tereno.models.users import SessionRow, UserRow
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The signed-in user of a request."""
+
+    id: str
+    system_login: str
+    display_name: str
+    email: str
+    active: bool
+    terminal_id: str | None
+    rights: list[str]
+    agenda_ids: list[str]
+    access_version: int
+    session_id: str
+
+
+SELECT_CALLER = (
+    select(
+        UserRow.id,
+        UserRow.system_login,
+        UserRow.display_name,
+        UserRow.email,
+        UserRow.active,
+        UserRow.terminal_id,
+        UserRow.rights,
+        UserRow.agenda_ids,
+        UserRow.access_version,
+        SessionRow.id.label("session_id"),
+    )
+    .join_from(SessionRow, UserRow)
+    .where(SessionRow.id == bindparam("session_id"), UserRow.active)
+)
+
+
+async def load_caller(session: AsyncSession, *, session_id: str) -> Caller:
+    """Read the user anew for each request, so that revoked access takes effect at once."""
+    row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).first()
+    if row is None:
+        raise UnauthorizedError("The session has ended.")
+    bind_contextvars(user_id=row.id)
+    return Caller(**row._asdict())

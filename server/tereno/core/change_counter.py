@@ -1,0 +1,42 @@
+"""The counter that orders all synced data.
+
+Its row lock is held until commit, so sequence numbers become visible in ascending order and a
+feed cursor never skips a row. Never hold the lock across an upload, a hash or a network call.
+"""
+
+from collections.abc import Iterable
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tereno.core.notifications import BROADCAST_TOPIC, notify_topics
+from tereno.models.sync import ChangeCounterRow
+
+LOCK_COUNTER = select(ChangeCounterRow.epoch).with_for_update()
+INCREMENT_SEQUENCE = (
+    update(ChangeCounterRow)
+    .values(change_sequence=ChangeCounterRow.change_sequence + 1)
+    .returning(ChangeCounterRow.change_sequence)
+    .execution_options(synchronize_session=False)
+)
+
+
+async def lock_change_counter(session: AsyncSession) -> None:
+    """Serialize this transaction with all other writers. Call it before reading what to change."""
+    await session.execute(LOCK_COUNTER)
+
+
+async def take_change_sequence(
+    session: AsyncSession, topics: Iterable[str] = (BROADCAST_TOPIC,)
+) -> int:
+    """Return the next sequence number, and notify the subscribers of `topics` on commit."""
+    await notify_topics(session, topics)
+    return (await session.execute(INCREMENT_SEQUENCE)).scalar_one()
+
+
+async def raise_metadata_version(session: AsyncSession) -> None:
+    """Make every client fetch its user, agendas and user directory again."""
+    await session.execute(
+        update(ChangeCounterRow).values(metadata_version=ChangeCounterRow.metadata_version + 1)
+    )
+    await notify_topics(session, [BROADCAST_TOPIC])

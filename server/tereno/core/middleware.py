@@ -1,0 +1,74 @@
+"""Transport rules that hold for every route."""
+
+from dataclasses import dataclass
+from http import HTTPStatus
+
+from starlette.datastructures import Headers
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from tereno.core.error_handlers import build_error_response
+from tereno.core.errors import ApiError, TooLargeError
+from tereno.core.urls import is_loopback_host
+
+MEGABYTE = 1024 * 1024
+JSON_BODY_LIMIT = (10 * MEGABYTE, "The request body exceeds the limit of 10 MB.")
+# One megabyte above the file limit leaves room for the form's other parts.
+MULTIPART_BODY_LIMIT = (26 * MEGABYTE, "The file exceeds the limit of 25 MB.")
+
+
+@dataclass
+class HttpsOnlyMiddleware:
+    """Refuses plain HTTP. A redirect would hide that a client sends its secrets unencrypted."""
+
+    app: ASGIApp
+    allow_loopback_http: bool
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "lifespan" or self.is_permitted(scope):
+            await self.app(scope, receive, send)
+            return
+        error = ApiError(HTTPStatus.UPGRADE_REQUIRED, "https_required", "Connect over HTTPS.")
+        await build_error_response(error)(scope, receive, send)
+
+    def is_permitted(self, scope: Scope) -> bool:
+        if scope["scheme"] in {"https", "wss"}:
+            return True
+        client = scope.get("client")
+        return self.allow_loopback_http and client is not None and is_loopback_host(client[0])
+
+
+@dataclass
+class BodyLimitMiddleware:
+    """Limits the request body. Starlette's equivalent cannot answer with an `ErrorBody`."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        headers = Headers(scope=scope)
+        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
+        max_size, error_message = MULTIPART_BODY_LIMIT if is_multipart else JSON_BODY_LIMIT
+        received_size = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_size
+            message = await receive()
+            received_size += len(message.get("body", b""))
+            if max(received_size, int(headers.get("content-length", 0))) > max_size:
+                raise TooLargeError(error_message)
+            return message
+
+        await self.app(scope, receive_within_limit, send)
+
+
+class JsonCompressionMiddleware(GZipMiddleware):
+    """Leaves file downloads uncompressed, so that they keep their Content-Length."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "http" and scope["path"].endswith("/file"):
+            await self.app(scope, receive, send)
+        else:
+            await super().__call__(scope, receive, send)

@@ -1,0 +1,43 @@
+"""Signed tokens. A token is accepted only while its session row exists."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Literal
+from uuid import uuid4
+
+import jwt
+
+from tereno.core.errors import UnauthorizedError
+from tereno.core.settings import Settings
+
+ALGORITHM = "HS256"
+
+TokenType = Literal["access", "refresh"]
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: str
+    generation: int
+    expires_at: datetime
+
+
+def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims) -> str:
+    payload = {
+        "aud": token_type,
+        "sid": claims.session_id,
+        "gen": claims.generation,
+        "exp": claims.expires_at,
+        "jti": uuid4().hex,
+    }
+    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token, settings.jwt_secret.get_secret_value(), [ALGORITHM], audience=token_type
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(f"The {token_type} token is invalid or expired.") from error
+    return TokenClaims(payload["sid"], payload["gen"], datetime.fromtimestamp(payload["exp"], UTC))

@@ -1,0 +1,30 @@
+from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tereno.models.base import Base
+
+
+class ChangeCounterRow(Base):
+    """The single row that every transaction locks before it writes synced data."""
+
+    __tablename__ = "change_counter"
+
+    # Redrawn after a restore, which rewinds every sequence and so invalidates every cursor.
+    epoch: Mapped[str] = mapped_column(primary_key=True)
+    # The sequence of the last event that existed when the epoch was drawn.
+    epoch_event_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    change_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # Raised by every change of a user or an agenda.
+    metadata_version: Mapped[int] = mapped_column(BigInteger, server_default="0")
+
+
+class AppliedChangeRow(Base):
+    """The outcome of a client's change, stored under its idempotency key."""
+
+    __tablename__ = "applied_changes"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    id: Mapped[str] = mapped_column(primary_key=True)
+    entity_id: Mapped[str]
+    previous_version: Mapped[int]
+    version: Mapped[int]

@@ -1,0 +1,77 @@
+"""Loads records together with their children."""
+
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Row, func, literal_column, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tereno.core.bulk import is_any_of
+from tereno.core.callers import Caller
+from tereno.core.visibility import get_visible_record, is_record_visible
+from tereno.models.assets import AssetTransferRow
+from tereno.models.attachments import AttachmentRow
+from tereno.models.base import Base
+from tereno.models.payments import PaymentRow
+from tereno.models.records import RecordRow
+from tereno.models.tasks import WorkflowTaskRow
+from tereno.records.schemas import BusinessRecord
+
+CHILD_MODELS: dict[str, type[Base]] = {
+    "tasks": WorkflowTaskRow,
+    "attachments": AttachmentRow,
+    "transfers": AssetTransferRow,
+    "payments": PaymentRow,
+}
+RECORD_COLUMN_NAMES = [name for name in BusinessRecord.model_fields if name not in CHILD_MODELS]
+RECORD_LIST_ADAPTER = TypeAdapter(list[BusinessRecord])
+
+
+def aggregate_children(model: type[Base]) -> ColumnElement[Any]:
+    table = model.__table__
+    children = func.json_agg(
+        aggregate_order_by(table.table_valued(), table.c.created_at, table.c.id)
+    )
+    return (
+        select(func.coalesce(children, literal_column("'[]'")))
+        .where(table.c.record_id == RecordRow.id)
+        .scalar_subquery()
+    )
+
+
+# A single statement reads a record and its children in one snapshot and one round trip.
+SELECT_RECORDS = select(
+    *RecordRow.__table__.c[*RECORD_COLUMN_NAMES],
+    *(aggregate_children(model).label(name) for name, model in CHILD_MODELS.items()),
+)
+
+
+def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]:
+    """Convert rows of `SELECT_RECORDS`. Columns added after its own are ignored."""
+    names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
+    return RECORD_LIST_ADAPTER.validate_python(
+        [dict(zip(names, row, strict=False)) for row in rows]
+    )
+
+
+async def find_records(
+    session: AsyncSession, record_ids: Iterable[str], *conditions: ColumnElement[bool]
+) -> dict[str, BusinessRecord]:
+    """Return the records by id. A read for a user passes a visibility predicate in `conditions`."""
+    result = await session.execute(
+        SELECT_RECORDS.where(is_any_of(RecordRow.id, record_ids), *conditions)
+    )
+    return {record.id: record for record in parse_records(result.all())}
+
+
+async def find_visible_record(
+    session: AsyncSession, user: Caller, *, record_id: str
+) -> BusinessRecord | None:
+    return (await find_records(session, [record_id], is_record_visible(user))).get(record_id)
+
+
+async def load_record(session: AsyncSession, user: Caller, *, record_id: str) -> BusinessRecord:
+    await get_visible_record(session, user, record_id=record_id)
+    return (await find_records(session, [record_id]))[record_id]

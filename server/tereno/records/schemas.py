@@ -1,0 +1,83 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from tereno.assets.schemas import AssetTransfer
+from tereno.attachments.schemas import Attachment
+from tereno.core.schemas import (
+    ApiModel,
+    ErrorBody,
+    JsonObject,
+    Omittable,
+    RequestModel,
+    SearchText,
+    Timestamp,
+)
+from tereno.payments.schemas import Payment
+from tereno.tasks.schemas import WorkflowTask
+
+
+class BusinessRecord(ApiModel):
+    """`changeSequence` rises with `version`, and also when only a child of the record changed."""
+
+    id: str
+    agenda_id: str
+    key: str
+    title: str
+    status: str
+    values: JsonObject
+    owner_id: str | None = None
+    barcode: str | None = None
+    lat: float | None = None
+    lng: float | None = None
+    paid: bool = False
+    deleted: bool = False
+    reader_ids: list[str] | None = None
+    version: int
+    updated_at: datetime
+    updated_by: str | None = None
+    change_sequence: int
+    tasks: list[WorkflowTask] = Field(default_factory=list)
+    attachments: list[Attachment] = Field(default_factory=list)
+    transfers: list[AssetTransfer] = Field(default_factory=list)
+    payments: list[Payment] = Field(default_factory=list)
+
+
+class RecordPage(ApiModel):
+    records: list[BusinessRecord]
+    cursor: str | None
+    has_more: bool
+
+
+class RecordFilter(RequestModel):
+    q: SearchText = Field(default="", description="Words that must all occur in the record.")
+    code: Annotated[str, StringConstraints(max_length=8000)] | None = Field(
+        default=None, description="A scanned barcode or a record key."
+    )
+    status: list[str] = Field(default_factory=list)
+    owner: list[str] = Field(default_factory=list)
+    date_from: Timestamp | None = Field(default=None, description="Last changed at or after.")
+    date_to: Timestamp | None = Field(default=None, description="Last changed before.")
+    cursor: str | None = None
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+class RecordEdit(ApiModel):
+    """A null `userId` is the main system."""
+
+    user_id: str | None
+    edited_at: datetime
+    field_keys: list[str]
+
+
+class ChangeResult(ApiModel):
+    """`status` is an HTTP status. A version conflict lists the `edits` since `baseVersion`."""
+
+    id: str
+    status: int
+    previous_version: Omittable[int] = None
+    version: Omittable[int] = None
+    record: Omittable[BusinessRecord] = None
+    edits: Omittable[list[RecordEdit]] = None
+    error: Omittable[ErrorBody] = None

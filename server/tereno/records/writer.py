@@ -1,0 +1,116 @@
+"""The one place that writes records: edits are made in memory and stored in bulk."""
+
+from collections.abc import Mapping
+from datetime import UTC, datetime
+
+from sqlalchemy import Update, case, func, null, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tereno.agendas.schemas import Agenda
+from tereno.core.bulk import build_row_source, insert_rows
+from tereno.core.change_counter import take_change_sequence
+from tereno.core.notifications import format_agenda_topic
+from tereno.core.schemas import JsonObject
+from tereno.models.records import RecordEditRow, RecordRow
+from tereno.records.keys import KeyAllocator
+from tereno.records.patches import RecordPatch, apply_patch, build_search_text
+from tereno.records.queries import RECORD_COLUMN_NAMES
+from tereno.records.schemas import BusinessRecord
+
+
+def build_bulk_update() -> Update:
+    new_rows = build_row_source(RecordRow, [*RECORD_COLUMN_NAMES, "search_text"])
+    new_columns = {name: column for name, column in new_rows.c.items() if name != "id"}
+    reader_id = func.unnest(
+        func.array_append(RecordRow.past_reader_ids + RecordRow.reader_ids, RecordRow.owner_id)
+    ).column_valued()
+    past_reader_ids = case(
+        (RecordRow.reader_ids.is_(None) | RecordRow.past_reader_ids.is_(None), null()),
+        else_=func.array(
+            select(reader_id).where(reader_id.is_not(None)).distinct().scalar_subquery()
+        ),
+    )
+    return (
+        update(RecordRow)
+        .where(RecordRow.id == new_rows.c.id)
+        .values({**new_columns, "past_reader_ids": past_reader_ids})
+    )
+
+
+UPDATE_RECORDS = build_bulk_update()
+
+
+class RecordWriter:
+    """Create it, and load the records to update, only after locking the change counter."""
+
+    def __init__(self, agendas: Mapping[str, Agenda], *, author_id: str | None) -> None:
+        self.agendas = agendas
+        self.author_id = author_id
+        self.edited_at = datetime.now(UTC)
+        self.key_allocator = KeyAllocator()
+        self.created_records: list[BusinessRecord] = []
+        self.updated_records: list[BusinessRecord] = []
+        self.edit_rows: list[JsonObject] = []
+
+    def create_record(self, record_id: str, agenda: Agenda, patch: RecordPatch) -> BusinessRecord:
+        record = BusinessRecord(
+            id=record_id,
+            agenda_id=agenda.id,
+            key="",
+            title="",
+            status=agenda.default_status,
+            values={},
+            owner_id=self.author_id,
+            version=1,
+            updated_at=self.edited_at,
+            updated_by=self.author_id,
+            change_sequence=0,
+        )
+        apply_patch(record, agenda, patch.omit_unchanged(record))
+        if record.key:
+            self.key_allocator.reserve_key(agenda, record.key)
+        else:
+            record.key = self.key_allocator.allocate_key(agenda)
+        self.created_records.append(record)
+        return record
+
+    def update_record(self, record: BusinessRecord, patch: RecordPatch) -> None:
+        """Apply `patch` as the next version of `record`. Call it at most once for a record."""
+        apply_patch(record, self.agendas[record.agenda_id], patch)
+        record.version += 1
+        record.updated_at = self.edited_at
+        record.updated_by = self.author_id
+        self.updated_records.append(record)
+        self.edit_rows.append(
+            {
+                "record_id": record.id,
+                "version": record.version,
+                "user_id": self.author_id,
+                "edited_at": self.edited_at,
+                "field_keys": patch.list_keys(),
+            }
+        )
+
+    async def store_records(self, session: AsyncSession) -> None:
+        records = [*self.created_records, *self.updated_records]
+        if not records:
+            return
+        topics = {format_agenda_topic(record.agenda_id) for record in records}
+        change_sequence = await take_change_sequence(session, topics)
+        for record in records:
+            record.change_sequence = change_sequence
+        await insert_rows(session, RecordRow, self.build_rows(self.created_records))
+        if self.updated_records:
+            connection = await session.connection()
+            await connection.execute(
+                UPDATE_RECORDS, {"rows": self.build_rows(self.updated_records)}
+            )
+        await insert_rows(session, RecordEditRow, self.edit_rows)
+        await self.key_allocator.store_numbers(session)
+
+    def build_rows(self, records: list[BusinessRecord]) -> list[JsonObject]:
+        return [
+            {name: getattr(record, name) for name in RECORD_COLUMN_NAMES}
+            | {"search_text": build_search_text(record, self.agendas[record.agenda_id])}
+            for record in records
+        ]

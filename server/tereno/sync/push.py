@@ -1,0 +1,159 @@
+"""Applies a batch of record changes: load in bulk, decide each in memory, store in bulk."""
+
+from collections.abc import Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tereno.agendas.schemas import PAYABLE_FIELD_KEYS
+from tereno.core.batches import InvalidItem, list_valid_items, require_valid_item
+from tereno.core.callers import Caller
+from tereno.core.change_counter import lock_change_counter
+from tereno.core.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
+from tereno.core.events import Event, log_events
+from tereno.core.idempotency import AppliedChange, store_applied_changes
+from tereno.core.schemas import JsonObject
+from tereno.core.visibility import RecordHiddenError, RecordNotFoundError
+from tereno.records.changes import build_success
+from tereno.records.errors import DuplicateRecordError, VersionConflictError
+from tereno.records.patches import RecordPatch
+from tereno.records.schemas import BusinessRecord, ChangeResult
+from tereno.records.writer import RecordWriter
+from tereno.sync.push_state import PushState, load_edits_since, load_push_state
+from tereno.sync.rules import require_operation, validate_creation, validate_update
+from tereno.sync.schemas import RecordChange, RecordPayload
+
+CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
+
+
+async def apply_changes(
+    session: AsyncSession, user: Caller, changes: Sequence[RecordChange | InvalidItem]
+) -> list[ChangeResult]:
+    await lock_change_counter(session)
+    push = Push(user, await load_push_state(session, user, list_valid_items(changes)))
+    results = [push.decide_change(change) for change in changes]
+    await push.writer.store_records(session)
+    await log_events(session, push.events)
+    await store_applied_changes(session, user, push.new_applied_changes)
+    if push.conflict_base_versions:
+        edits = await load_edits_since(session, push.conflict_base_versions)
+        for result in results:
+            if result.error and result.record:
+                result.edits = edits[result.record.id]
+    return results
+
+
+class Push:
+    """The decisions on one user's batch, and the writes that follow from them."""
+
+    def __init__(self, user: Caller, state: PushState) -> None:
+        self.user = user
+        self.state = state
+        self.writer = RecordWriter(state.agendas, author_id=user.id)
+        self.decided_record_ids: set[str] = set()
+        self.events: list[Event] = []
+        self.new_applied_changes: list[AppliedChange] = []
+        self.conflict_base_versions: dict[str, int] = {}
+
+    def decide_change(self, change: RecordChange | InvalidItem) -> ChangeResult:
+        try:
+            return self.apply_once(require_valid_item(change))
+        except VersionConflictError as conflict:
+            self.conflict_base_versions[conflict.record_id] = conflict.base_version
+            record = self.state.records[conflict.record_id]
+            return ChangeResult(
+                id=change.id, status=conflict.status, error=conflict.body, record=record
+            )
+        except ApiError as error:
+            return ChangeResult(id=change.id, status=error.status, error=error.body)
+
+    def apply_once(self, change: RecordChange) -> ChangeResult:
+        if applied_change := self.state.applied_changes.get(change.id):
+            applied_change.require_entity(change.entity_id)
+            return build_success(applied_change, self.state.records.get(change.entity_id))
+        if change.entity_id in self.decided_record_ids:
+            raise DuplicateRecordError(change.entity_id)
+        self.decided_record_ids.add(change.entity_id)
+        if change.op == "create":
+            previous_version = 0
+            record = self.create_record(change.entity_id, change.payload or RecordPayload())
+        else:
+            record = self.get_record(change.entity_id)
+            previous_version = record.version
+            self.change_record(record, change)
+        applied_change = AppliedChange(change.id, record.id, previous_version, record.version)
+        self.state.applied_changes[change.id] = applied_change
+        self.new_applied_changes.append(applied_change)
+        return build_success(applied_change, record)
+
+    def get_record(self, record_id: str) -> BusinessRecord:
+        if record_id in self.state.hidden_record_ids:
+            raise RecordHiddenError(record_id)
+        if record_id not in self.state.records:
+            raise RecordNotFoundError(record_id)
+        return self.state.records[record_id]
+
+    def create_record(self, record_id: str, payload: RecordPayload) -> BusinessRecord:
+        if payload.agenda_id is None:
+            raise InvalidInputError("A create requires payload.agendaId.", {"agendaId": "required"})
+        agenda = self.state.agendas.get(payload.agenda_id)
+        if agenda is None:
+            raise ForbiddenError(f"Agenda {payload.agenda_id!r} is not available to the user.")
+        require_operation(self.user, agenda, "create")
+        if record_id in self.state.records or record_id in self.state.hidden_record_ids:
+            raise ConflictError("already_exists", f"Record {record_id!r} already exists.")
+        patch = RecordPatch({"title": payload.title or ""}, payload.values)
+        if payload.status and payload.status != agenda.default_status:
+            patch.attributes["status"] = payload.status
+        validate_creation(agenda, patch, self.state.link_targets)
+        record = self.state.records[record_id] = self.writer.create_record(record_id, agenda, patch)
+        self.state.link_targets.agenda_ids_by_record_id[record_id] = agenda.id
+        new_values = record.model_dump(include=CREATED_EVENT_FIELDS, by_alias=True)
+        self.add_event("record.created", record_id, {}, new_values)
+        return record
+
+    def change_record(self, record: BusinessRecord, change: RecordChange) -> None:
+        require_operation(self.user, self.state.agendas[record.agenda_id], change.op)
+        if change.op == "delete" and record.deleted:
+            return
+        if record.deleted or change.base_version != record.version:
+            raise VersionConflictError(record.id, record.version, change.base_version)
+        if change.op == "delete":
+            self.require_no_payment(record)
+            self.write_patch("record.deleted", record, RecordPatch({"deleted": True}))
+        else:
+            self.update_record(record, change.payload or RecordPayload())
+
+    def update_record(self, record: BusinessRecord, payload: RecordPayload) -> None:
+        attributes = payload.model_dump(include={"title", "status"}, exclude_none=True)
+        patch = RecordPatch(attributes, payload.values).omit_unchanged(record)
+        validate_update(self.state.agendas[record.agenda_id], patch, self.state.link_targets)
+        if PAYABLE_FIELD_KEYS & patch.values.keys():
+            self.require_no_payment(record)
+        if patch:
+            self.write_patch("record.updated", record, patch)
+
+    def require_no_payment(self, record: BusinessRecord) -> None:
+        if record.id in self.state.payment_locked_record_ids:
+            raise ConflictError(
+                "payment_in_progress",
+                f"A payment of record {record.id!r} prevents deleting it or changing its amount.",
+            )
+
+    def write_patch(self, event_type: str, record: BusinessRecord, patch: RecordPatch) -> None:
+        old_values = patch.build_inverse(record).to_wire()
+        self.writer.update_record(record, patch)
+        self.add_event(event_type, record.id, old_values, patch.to_wire())
+
+    def add_event(
+        self, event_type: str, record_id: str, old_values: JsonObject, new_values: JsonObject
+    ) -> None:
+        self.events.append(
+            Event(
+                type=event_type,
+                user_id=self.user.id,
+                entity_id=record_id,
+                record_id=record_id,
+                old_values=old_values,
+                new_values=new_values,
+            )
+        )

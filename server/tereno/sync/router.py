@@ -1,0 +1,36 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from tereno.core.callers import load_caller
+from tereno.core.dependencies import AccessClaims, AppDatabase, CurrentUser, DatabaseSession
+from tereno.sync import live
+from tereno.sync.feed import read_change_page
+from tereno.sync.push import apply_changes
+from tereno.sync.schemas import ChangePage, SyncRequest, SyncResponse
+
+MAX_PAGE_SIZE = 2000
+
+router = APIRouter(tags=["sync"])
+router.include_router(live.router)
+
+
+@router.post("/sync")
+async def push_changes(
+    body: SyncRequest, user: CurrentUser, session: DatabaseSession
+) -> SyncResponse:
+    """Apply up to 500 changes, at most one a record. Each succeeds or fails alone."""
+    return SyncResponse(results=await apply_changes(session, user, body.changes))
+
+
+@router.get("/changes")
+async def fetch_changes(
+    claims: AccessClaims,
+    database: AppDatabase,
+    since: str | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
+) -> ChangePage:
+    """Return what changed after the cursor `since`, or everything if it is omitted."""
+    async with database.open_snapshot_session.begin() as session:
+        user = await load_caller(session, session_id=claims.session_id)
+        return await read_change_page(session, user, since=since, limit=limit)

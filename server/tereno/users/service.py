@@ -1,0 +1,36 @@
+import unicodedata
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tereno.core.callers import Caller
+from tereno.core.rights import TASKS_ACT
+from tereno.models.users import UserRow
+from tereno.users.schemas import DirectoryUser
+
+
+def normalize_login(system_login: str) -> str:
+    return unicodedata.normalize("NFC", system_login.strip().casefold())
+
+
+async def list_directory_users(session: AsyncSession, caller: Caller) -> list[DirectoryUser]:
+    """List all users, also deactivated ones, whose names remain on records and tasks."""
+    statement = select(
+        UserRow.id,
+        UserRow.display_name,
+        UserRow.active,
+        UserRow.agenda_ids,
+        (UserRow.active & UserRow.rights.contains([TASKS_ACT])).label("can_act"),
+    ).order_by(UserRow.display_name, UserRow.id)
+    if not caller.agenda_ids and not caller.rights:
+        statement = statement.where(UserRow.id == caller.id)
+    caller_agenda_ids = set(caller.agenda_ids)
+    return [
+        DirectoryUser(
+            id=row.id,
+            display_name=row.display_name,
+            active=row.active,
+            task_agenda_ids=sorted(caller_agenda_ids & set(row.agenda_ids)) if row.can_act else [],
+        )
+        for row in await session.execute(statement)
+    ]
