@@ -5,16 +5,13 @@ const PAGE = { width: 595, height: 842, margin: 56 };
 const TEXT_WIDTH = PAGE.width - 2 * PAGE.margin;
 const FONT_FAMILY = 'Helvetica, Arial, "Liberation Sans", "DejaVu Sans"';
 
-export interface PdfSection {
-  heading: string;
-  /** Each row is a label with a value at the right margin. */
-  rows: [label: string, value: string][];
-}
+/** Maps each heading to its rows, and each row's label to its value. */
+type PageSections = Record<string, Record<string, string>>;
 
 export interface PdfContent {
   title: string;
   subtitle: string;
-  pages: PdfSection[][];
+  pages: PageSections[];
 }
 
 type PageContext = ReturnType<PDFDocument['beginPage']>;
@@ -52,12 +49,12 @@ function drawLetterhead(page: PageContext, content: PdfContent, pageNumber: numb
   );
 }
 
-function drawSections(page: PageContext, sections: PdfSection[]): void {
+function drawSections(page: PageContext, sections: PageSections): void {
   let y = 200;
-  for (const { heading, rows } of sections) {
+  for (const [heading, rows] of Object.entries(sections)) {
     setTextStyle(page, 'bold 15px', '#1f5fa8');
     drawRow(page, y, heading);
-    for (const [label, value] of rows) {
+    for (const [label, value] of Object.entries(rows)) {
       y += 30;
       setTextStyle(page, '13px', '#1d283a');
       drawRow(page, y, label, value);
