@@ -1,0 +1,45 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import type { Services } from '../services';
+import { restoreSession } from '../session/restoreSession';
+import { getRuntime, type Runtime } from '../session/runtime';
+import { NetworkProvider } from './NetworkContext';
+import { createQueryClient } from './queryClient';
+
+const RuntimeContext = createContext<Runtime | null>(null);
+
+interface RuntimeProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Renders `children` once the settings are loaded, so that they start in the right theme and language. */
+export function RuntimeProvider({ services, children }: RuntimeProviderProps): ReactNode {
+  const runtime = getRuntime(services);
+  const [queryClient] = useState(() => createQueryClient(runtime.logger));
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreSession(runtime).then(() => setIsRestored(true));
+  }, [runtime]);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <NetworkProvider network={services.network}>
+        <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>
+      </NetworkProvider>
+    </RuntimeContext>
+  );
+}
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime needs a RuntimeProvider above it.');
+  }
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}

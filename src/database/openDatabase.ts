@@ -1,0 +1,54 @@
+import type { SqliteService } from '../services/sqlite';
+import { Database } from './database';
+import { type Migration, MIGRATIONS } from './migrations';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  // A saved form must survive a power loss.
+  'synchronous = FULL',
+  // 16 MB, enough for the indexes that a list or a search reads.
+  'cache_size = -16000',
+  // Android gives SQLite no temporary directory.
+  'temp_store = MEMORY',
+];
+
+async function applyMigrations(
+  database: Database,
+  migrations: readonly Migration[],
+): Promise<void> {
+  const [{ user_version: appliedCount }] = await database.query<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  if (appliedCount > migrations.length) {
+    throw new Error(
+      `Database version ${appliedCount} is newer than the app's ${migrations.length}.`,
+    );
+  }
+  for (let index = appliedCount; index < migrations.length; index += 1) {
+    await database.transaction(async transaction => {
+      for (const statement of migrations[index]) {
+        await transaction.execute(statement);
+      }
+      await transaction.execute(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
+
+/** Opens and migrates a database. A failure leaves the file intact, because it holds the queue. */
+export async function openDatabase(
+  sqlite: SqliteService,
+  name: string,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<Database> {
+  const database = new Database(await sqlite.openDatabase(name));
+  try {
+    for (const pragma of PRAGMAS) {
+      await database.query(`PRAGMA ${pragma}`);
+    }
+    await applyMigrations(database, migrations);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,60 @@
+import type { BusinessRecord } from '../api/generated';
+import type { SqlReader } from '../database/database';
+import { JSON_LIST } from '../database/sql';
+import type { SqlValue } from '../services/sqlite';
+import type { DisplayedRecord, SyncState } from '../types/records';
+
+export interface DisplayedRecordRow {
+  displayed_record: string;
+  sync_state: SyncState;
+}
+
+export const DISPLAYED_RECORD_COLUMNS = 'displayed_record, sync_state';
+
+export function parseDisplayedRecord(row: DisplayedRecordRow): DisplayedRecord {
+  return Object.assign(JSON.parse(row.displayed_record) as BusinessRecord, {
+    syncState: row.sync_state,
+  });
+}
+
+/** `clauses` is the SQL after `FROM records`. */
+export async function queryRecords(
+  reader: SqlReader,
+  clauses: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<DisplayedRecord[]> {
+  const rows = await reader.query<DisplayedRecordRow>(
+    `SELECT ${DISPLAYED_RECORD_COLUMNS} FROM records ${clauses}`,
+    parameters,
+  );
+  return rows.map(parseDisplayedRecord);
+}
+
+export function getRecords(
+  reader: SqlReader,
+  recordIds: readonly string[],
+): Promise<DisplayedRecord[]> {
+  return queryRecords(reader, `WHERE id IN ${JSON_LIST} AND is_hidden = 0`, [
+    JSON.stringify(recordIds),
+  ]);
+}
+
+export async function getRecord(
+  reader: SqlReader,
+  recordId: string,
+): Promise<DisplayedRecord | null> {
+  const records = await queryRecords(reader, 'WHERE id = ? AND is_hidden = 0', [recordId]);
+  return records.at(0) ?? null;
+}
+
+/** Returns the record without the pending changes. */
+export async function getServerRecord(
+  reader: SqlReader,
+  recordId: string,
+): Promise<BusinessRecord | null> {
+  const rows = await reader.query<{ server_record: string }>(
+    'SELECT server_record FROM records WHERE id = ? AND server_record IS NOT NULL',
+    [recordId],
+  );
+  return rows.length > 0 ? (JSON.parse(rows[0].server_record) as BusinessRecord) : null;
+}

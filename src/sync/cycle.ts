@@ -1,0 +1,34 @@
+import { TransportError } from '../api/errors';
+import type { CycleContext } from './account';
+import { syncFiles } from './extensions/files';
+import { pullNextPage } from './pull';
+import { pushNextChanges, pushNextUpload } from './push';
+
+/**
+ * Pushes, pulls and uploads in turns until nothing is left, so that neither a long first sync nor
+ * a series of photos delays an edit. It uses no timer, because Android stops them in the background.
+ */
+export async function runCycle(
+  context: CycleContext,
+  mayContinue: () => Promise<boolean>,
+): Promise<void> {
+  async function runStep<Result>(
+    step: (stepContext: CycleContext) => Promise<Result>,
+  ): Promise<Result> {
+    if (context.signal.aborted || !(await mayContinue())) {
+      throw new TransportError('aborted');
+    }
+    return step(context);
+  }
+
+  let hasMoreWork = true;
+  while (hasMoreWork) {
+    if (await runStep(pushNextChanges)) {
+      continue;
+    }
+    const hasMorePages = await runStep(pullNextPage);
+    const hasUploaded = await runStep(pushNextUpload);
+    hasMoreWork = hasMorePages || hasUploaded;
+  }
+  await runStep(({ account, signal }) => syncFiles(account, signal));
+}

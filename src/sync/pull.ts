@@ -1,0 +1,72 @@
+import { type ChangePage, fetchChanges } from '../api/generated';
+import type { Transaction } from '../database/database';
+import { type FeedState, getFeedState, saveFeedState } from '../repositories/feedState';
+import { insertRejections } from '../repositories/rejections';
+import { getStaleRecordIds, markAllRecordsStale } from '../repositories/staleRecords';
+import type { CycleContext } from './account';
+import { storeDocumentPage } from './extensions/documents';
+import { fetchMetadata, storeMetadata } from './metadata';
+import { removeServerRecords, storeServerRecords } from './recordCache';
+
+/** Small, so that the first list is usable at once. */
+const FIRST_PAGE_SIZE = 200;
+const PAGE_SIZE = 1000;
+
+async function removeStaleRecords(transaction: Transaction): Promise<void> {
+  let staleIds: string[];
+  do {
+    staleIds = await getStaleRecordIds(transaction, PAGE_SIZE);
+    await removeServerRecords(transaction, staleIds);
+  } while (staleIds.length === PAGE_SIZE);
+}
+
+function advanceFeedState(state: FeedState, page: ChangePage): FeedState {
+  const mayRemoveRecords = page.isFullResync || page.removedRecordIds.length > 0;
+  return {
+    cursor: page.cursor,
+    metadataVersion: page.metadataVersion,
+    lastSyncAt: page.hasMore ? state.lastSyncAt : Date.now(),
+    receivedCount: (page.isFullResync ? 0 : state.receivedCount) + page.records.length,
+    totalCount: page.totalRecordCount ?? state.totalCount,
+    removalPageCount: state.removalPageCount + Number(mayRemoveRecords),
+  };
+}
+
+async function storePage(transaction: Transaction, page: ChangePage): Promise<void> {
+  if (page.isFullResync) {
+    await markAllRecordsStale(transaction);
+  }
+  await storeServerRecords(transaction, page.records);
+  await removeServerRecords(transaction, page.removedRecordIds);
+  await storeDocumentPage(transaction, page);
+  await insertRejections(transaction, page.rejections);
+  if (!page.hasMore) {
+    await removeStaleRecords(transaction);
+  }
+}
+
+/** Fetches one page of the change feed and commits it with its cursor. Returns `hasMore`. */
+export async function pullNextPage({ account, signal }: CycleContext): Promise<boolean> {
+  const { client } = account.api;
+  const state = await getFeedState(account.database);
+  const { data: page } = await fetchChanges({
+    client,
+    signal,
+    query:
+      state.cursor === null
+        ? { limit: FIRST_PAGE_SIZE }
+        : { limit: PAGE_SIZE, since: state.cursor },
+  });
+  const metadata =
+    page.metadataVersion === state.metadataVersion ? null : await fetchMetadata(client, signal);
+
+  await account.database.transaction(async transaction => {
+    // The field definitions decide how the page's records are indexed, so they are stored first.
+    if (metadata) {
+      await storeMetadata(transaction, metadata);
+    }
+    await storePage(transaction, page);
+    await saveFeedState(transaction, advanceFeedState(state, page));
+  });
+  return page.hasMore;
+}

@@ -1,0 +1,108 @@
+import { v4 as createUuid } from 'uuid';
+import type { BusinessRecord } from '../api/generated';
+import type { Transaction } from '../database/database';
+import { followOwnVersions } from '../repositories/ownVersions';
+import {
+  deleteChanges,
+  getChange,
+  getChanges,
+  getChangesByIds,
+  insertChange,
+  saveDeliveryState,
+} from '../repositories/pendingChanges';
+import type {
+  ChangeError,
+  ChangeTarget,
+  DeliveryState,
+  NewChange,
+  PendingChange,
+} from '../types/changes';
+import { dependsOn } from './pushPlan';
+import { refreshRecords } from './recordCache';
+
+const DEPENDENCY_REMOVED: ChangeError = { status: null, code: 'dependency_removed' };
+
+export function getChangeTarget(
+  record: Pick<BusinessRecord, 'id' | 'title' | 'agendaId'>,
+): ChangeTarget {
+  return { entityId: record.id, title: record.title, agendaId: record.agendaId };
+}
+
+async function addChange(
+  transaction: Transaction,
+  change: NewChange,
+  sequence: number | null,
+): Promise<string> {
+  const id = change.id ?? createUuid();
+  // The user's own changes may have been acknowledged since the form or its draft was opened.
+  const baseVersion = change.baseRecord
+    ? await followOwnVersions(transaction, change.entityId, change.baseRecord.version)
+    : null;
+  await insertChange(transaction, { ...change, id, sequence, baseVersion });
+  await refreshRecords(transaction, [change.entityId]);
+  return id;
+}
+
+/** Appends a change, applies its local effect and returns its id. */
+export function enqueue(transaction: Transaction, change: NewChange): Promise<string> {
+  return addChange(transaction, change, null);
+}
+
+/**
+ * Puts `change` at the queue position of the first of `changeIds`, and removes them all. None of
+ * them may be on its way to the server: each is stopped, or queued behind a stopped change.
+ */
+export async function replaceChanges(
+  transaction: Transaction,
+  changeIds: readonly string[],
+  change: NewChange,
+): Promise<string> {
+  const replacedChanges = await getChangesByIds(transaction, changeIds);
+  await deleteChanges(transaction, changeIds);
+  return addChange(transaction, change, replacedChanges.at(0)?.sequence ?? null);
+}
+
+/** A change of the entity that was never created is undone. A reference to it can be corrected. */
+async function stopDependents(
+  transaction: Transaction,
+  removedChange: PendingChange,
+): Promise<void> {
+  if (removedChange.createdId === null) {
+    return;
+  }
+  const dependents = (await getChanges(transaction)).filter(
+    change => change.state !== 'undone' && dependsOn(change, removedChange),
+  );
+  for (const dependent of dependents) {
+    await updateDelivery(transaction, dependent, {
+      state: dependent.entityId === removedChange.entityId ? 'undone' : 'invalid',
+      attempts: dependent.attempts,
+      nextAttemptAt: null,
+      error: DEPENDENCY_REMOVED,
+    });
+  }
+}
+
+export async function updateDelivery(
+  transaction: Transaction,
+  change: PendingChange,
+  delivery: DeliveryState,
+): Promise<void> {
+  await saveDeliveryState(transaction, change.id, delivery);
+  if (delivery.state === 'undone') {
+    await stopDependents(transaction, change);
+  }
+  if (delivery.state !== change.state) {
+    await refreshRecords(transaction, [change.entityId]);
+  }
+}
+
+/** Removes a change with its local effect. */
+export async function removeChange(transaction: Transaction, changeId: string): Promise<void> {
+  const change = await getChange(transaction, changeId);
+  if (change) {
+    await deleteChanges(transaction, [changeId]);
+    await stopDependents(transaction, change);
+    await refreshRecords(transaction, [change.entityId]);
+  }
+}

@@ -1,0 +1,35 @@
+import type { BusinessRecord } from '../api/generated';
+
+export type SyncState = 'synced' | 'pending' | 'failed' | 'conflict';
+
+/**
+ * The server's last version with the pending changes applied in order. A record that the server
+ * has not acknowledged yet has an empty `key` and `version` 0.
+ */
+export interface DisplayedRecord extends BusinessRecord {
+  syncState: SyncState;
+}
+
+export interface RecordWithTitles extends DisplayedRecord {
+  /** Titles of the cached records that the reference fields point to, by record id. */
+  referenceTitles: Record<string, string>;
+}
+
+export interface RecordFilter {
+  agendaId?: string;
+  search?: string;
+  statuses?: readonly string[];
+  ownerId?: string;
+  /** Epoch milliseconds, inclusive. */
+  updatedFrom?: number;
+  /** Epoch milliseconds, exclusive. */
+  updatedTo?: number;
+}
+
+export type RecordSort = 'newest' | 'oldest' | 'title' | 'key';
+
+export interface RecordCount {
+  count: number;
+  /** True when more than `count` records match. */
+  isCapped: boolean;
+}

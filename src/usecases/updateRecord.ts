@@ -1,0 +1,69 @@
+import type { Agenda, BusinessRecord } from '../api/generated';
+import type { Transaction } from '../database/database';
+import { getEntityChanges } from '../repositories/pendingChanges';
+import type { Account } from '../sync/account';
+import { enqueue, replaceChanges } from '../sync/queue';
+import { mergePatches, selectEditsFrom } from '../sync/recordEdits';
+import type { RecordChange, RecordPatch } from '../types/changes';
+import { isEmptyPatch, selectWritableFields } from '../utils/recordPatch';
+import {
+  buildCreateChange,
+  buildUpdateChange,
+  finishSave,
+  requireAgenda,
+  requireValidInput,
+  type SaveCallback,
+} from './recordWrites';
+
+interface UpdateRecordInput {
+  /** The record as it was displayed when the form opened. */
+  baseRecord: BusinessRecord;
+  changes: RecordPatch;
+  draftId?: string;
+}
+
+/** Replaces a refused change, and the unsent edits behind it, with one that includes `correction`. */
+async function fixInvalidEdits(
+  transaction: Transaction,
+  agenda: Agenda,
+  edits: RecordChange[],
+  { baseRecord, changes: correction }: UpdateRecordInput,
+): Promise<void> {
+  const [invalidChange] = edits;
+  const operation = invalidChange.kind === 'createRecord' ? 'create' : 'update';
+  // The form cannot correct a field that the agenda has since removed or made read-only.
+  const patch = selectWritableFields(
+    agenda,
+    mergePatches([...edits.map(edit => edit.payload), correction]),
+    operation,
+  );
+  const buildChange = operation === 'create' ? buildCreateChange : buildUpdateChange;
+  await replaceChanges(
+    transaction,
+    edits.map(edit => edit.id),
+    buildChange(agenda, invalidChange.baseRecord ?? baseRecord, patch),
+  );
+}
+
+/** Rejects with `RecordValidationError` when the changed values are invalid. */
+export function updateRecord(
+  account: Account,
+  input: UpdateRecordInput,
+  onSaved?: SaveCallback,
+): Promise<void> {
+  const { baseRecord, changes, draftId } = input;
+  return account.database.transaction(async transaction => {
+    const agenda = await requireAgenda(transaction, baseRecord.agendaId);
+    requireValidInput(agenda, changes, 'update');
+    const invalidEdits = selectEditsFrom(
+      await getEntityChanges(transaction, [baseRecord.id]),
+      'invalid',
+    );
+    if (invalidEdits.length > 0) {
+      await fixInvalidEdits(transaction, agenda, invalidEdits, input);
+    } else if (!isEmptyPatch(changes)) {
+      await enqueue(transaction, buildUpdateChange(agenda, baseRecord, changes));
+    }
+    await finishSave(transaction, draftId, onSaved);
+  });
+}

@@ -1,0 +1,72 @@
+import type { Agenda, BusinessRecord } from '../api/generated';
+import type { RecordPatch } from '../types/changes';
+
+/** The title, the status and the field values in one map. No field has the key `title` or `status`. */
+export type FlatPatch = Record<string, unknown>;
+
+export function flattenPatch({ title, status, values }: RecordPatch): FlatPatch {
+  const entries = Object.entries<unknown>({ title, status, ...values });
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+export function unflattenPatch({ title, status, ...values }: FlatPatch): RecordPatch {
+  return {
+    ...(typeof title === 'string' && { title }),
+    ...(typeof status === 'string' && { status }),
+    ...(Object.keys(values).length > 0 && { values }),
+  };
+}
+
+export function isEmptyPatch(patch: RecordPatch): boolean {
+  return Object.keys(flattenPatch(patch)).length === 0;
+}
+
+export function applyPatch(record: BusinessRecord, patch: RecordPatch): BusinessRecord {
+  const values = Object.entries({ ...record.values, ...patch.values });
+  return {
+    ...record,
+    title: patch.title ?? record.title,
+    status: patch.status ?? record.status,
+    values: Object.fromEntries(values.filter(([, value]) => value !== null)),
+  };
+}
+
+/** Returns the record ids in the reference fields of a record or a patch. */
+export function listReferencedIds(
+  agenda: Agenda | null | undefined,
+  { values = {} }: RecordPatch,
+): string[] {
+  return (agenda?.fieldDefs ?? [])
+    .filter(field => field.type === 'reference')
+    .map(field => values[field.key])
+    .filter(value => typeof value === 'string');
+}
+
+/** After creation, only a transfer changes these fields of an asset. */
+const TRANSFERRED_FIELD_KEYS = ['location', 'holderId'];
+
+/** `key` is `title`, `status` or the key of a field. */
+export function isFieldWritable(
+  agenda: Agenda,
+  key: string,
+  operation: 'create' | 'update',
+): boolean {
+  if (key === 'title' || key === 'status') {
+    return key === 'title' || agenda.canEditStatus;
+  }
+  if (operation === 'update' && agenda.isAsset && TRANSFERRED_FIELD_KEYS.includes(key)) {
+    return false;
+  }
+  return agenda.fieldDefs.some(
+    field => field.key === key && !field.readOnly && field.type !== 'table',
+  );
+}
+
+export function selectWritableFields(
+  agenda: Agenda,
+  patch: FlatPatch,
+  operation: 'create' | 'update',
+): RecordPatch {
+  const entries = Object.entries(patch).filter(([key]) => isFieldWritable(agenda, key, operation));
+  return unflattenPatch(Object.fromEntries(entries));
+}
