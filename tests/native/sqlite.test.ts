@@ -16,7 +16,7 @@ jest.mock('react-native-nitro-modules', () => ({
 }));
 jest.mock('react-native-blob-util', () => ({
   fs: {
-    dirs: { ApplicationSupportDir: '/Library/Application Support', DocumentDir: '/files' },
+    dirs: { LibraryDir: '/Library', DocumentDir: '/files' },
     exists: async () => true,
     unlink: jest.fn(),
   },

@@ -10,8 +10,8 @@ function getLocation(name: string): string {
 
 /** The iOS directory follows `RNNitroSQLite_DatabaseLocation` in Info.plist. */
 function getBaseDirectory(): string {
-  const { ApplicationSupportDir, DocumentDir } = BlobUtil.fs.dirs;
-  return Platform.OS === 'ios' ? ApplicationSupportDir : DocumentDir;
+  const { DocumentDir, LibraryDir } = BlobUtil.fs.dirs;
+  return Platform.OS === 'ios' ? `${LibraryDir}/Application Support` : DocumentDir;
 }
 
 /** A native connection outlives a JavaScript reload, and would make the next `open` throw. */
