@@ -1,0 +1,112 @@
+import { convertToMajorUnits, convertToMinorUnits } from '../../src/utils/money';
+import type { AbortRequest, PaymentRequest, StatusRequest } from './nexoRequests';
+import {
+  buildApprovalResponse,
+  buildFailureResponse,
+  buildStatusResponse,
+  type PaymentResponse,
+} from './nexoResponses';
+import { paymentResultSchema, type Charge, type PaymentResult } from './paymentResult';
+
+type CompletedState = Exclude<PaymentResult['state'], 'unreachable' | 'timeout'>;
+
+interface Transaction {
+  request: PaymentRequest;
+  isAbortable: boolean;
+  timer: NodeJS.Timeout;
+  onComplete: (response: PaymentResponse) => void;
+  response?: PaymentResponse;
+  charge?: Charge;
+}
+
+const DEFAULT_RESULT = paymentResultSchema.parse({ state: 'approved', delayMs: 2500 });
+const ERROR_CONDITIONS = {
+  declined: 'Refusal',
+  cancelled: 'Cancel',
+  error: 'DeviceOut',
+  aborted: 'Aborted',
+};
+
+/** Any number of terminals. It deduplicates nothing, so a repeated Payment charges again. */
+export class TerminalSimulator {
+  private readonly nextResults = new Map<string | undefined, PaymentResult>();
+  private readonly transactions: Transaction[] = [];
+
+  setNextResult(result: PaymentResult): void {
+    this.nextResults.set(result.terminalId, result);
+  }
+
+  /** Returns the result that the next payment on any terminal takes, if one is set. */
+  getNextResult(): PaymentResult | undefined {
+    return this.nextResults.get(undefined);
+  }
+
+  consumeNextResult(terminalId: string): PaymentResult {
+    const key = this.nextResults.has(terminalId) ? terminalId : undefined;
+    const result = this.nextResults.get(key) ?? DEFAULT_RESULT;
+    this.nextResults.delete(key);
+    return result;
+  }
+
+  listCharges(terminalId?: string): Charge[] {
+    return this.transactions
+      .filter(
+        ({ request }) => terminalId === undefined || request.MessageHeader.POIID === terminalId,
+      )
+      .flatMap(({ charge }) => charge ?? []);
+  }
+
+  processPayment(
+    request: PaymentRequest,
+    state: CompletedState,
+    { delayMs, isAbortable }: PaymentResult,
+  ): Promise<PaymentResponse> {
+    return new Promise(onComplete => {
+      const timer = setTimeout(() => completeTransaction(transaction, state), delayMs).unref();
+      const transaction: Transaction = { request, isAbortable, timer, onComplete };
+      this.transactions.push(transaction);
+    });
+  }
+
+  abortPayment({ MessageHeader, AbortRequest: { MessageReference } }: AbortRequest): void {
+    const transaction = this.findTransaction(MessageHeader.POIID, MessageReference.ServiceID);
+    if (transaction?.isAbortable && !transaction.response) {
+      clearTimeout(transaction.timer);
+      completeTransaction(transaction, 'aborted');
+    }
+  }
+
+  getTransactionStatus(request: StatusRequest): object {
+    const { ServiceID } = request.TransactionStatusRequest.MessageReference;
+    const transaction = this.findTransaction(request.MessageHeader.POIID, ServiceID);
+    return buildStatusResponse(
+      request,
+      transaction ? (transaction.response ?? 'InProgress') : 'NotFound',
+    );
+  }
+
+  private findTransaction(terminalId: string, serviceId: string): Transaction | undefined {
+    return this.transactions.find(
+      ({ request: { MessageHeader } }) =>
+        MessageHeader.POIID === terminalId && MessageHeader.ServiceID === serviceId,
+    );
+  }
+}
+
+function completeTransaction(transaction: Transaction, state: CompletedState | 'aborted'): void {
+  const { request } = transaction;
+  if (state === 'approved' || state === 'partial') {
+    const { Currency: currency, RequestedAmount } =
+      request.PaymentRequest.PaymentTransaction.AmountsReq;
+    const requestedMinor = convertToMinorUnits(RequestedAmount, currency);
+    const amountMinor = state === 'partial' ? Math.ceil(requestedMinor / 2) : requestedMinor;
+    transaction.charge = { amountMinor, currency };
+    transaction.response = buildApprovalResponse(
+      request,
+      convertToMajorUnits(amountMinor, currency),
+    );
+  } else {
+    transaction.response = buildFailureResponse(request, ERROR_CONDITIONS[state]);
+  }
+  transaction.onComplete(transaction.response);
+}
