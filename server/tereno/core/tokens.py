@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 from typing import Literal
 from uuid import uuid4
 
 import jwt
+from pydantic import SecretStr
 
 from tereno.core.errors import UnauthorizedError
 from tereno.core.settings import Settings
@@ -22,6 +24,11 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims) -> str:
     payload = {
         "aud": token_type,
@@ -30,13 +37,13 @@ def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims)
         "exp": claims.expires_at,
         "jti": uuid4().hex,
     }
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings.jwt_secret), ALGORITHM)
 
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
-            token, settings.jwt_secret.get_secret_value(), [ALGORITHM], audience=token_type
+            token, load_signing_key(settings.jwt_secret), [ALGORITHM], audience=token_type
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"The {token_type} token is invalid or expired.") from error

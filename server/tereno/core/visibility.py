@@ -20,7 +20,9 @@ class ReaderParameters:
     agenda_ids: ColumnElement[list[str]]
 
 
-READER_PARAMETERS = ReaderParameters(bindparam("reader_id"), bindparam("reader_agenda_ids"))
+READER_PARAMETERS = ReaderParameters(
+    bindparam("reader_id", type_=Text), bindparam("reader_agenda_ids", type_=ARRAY(Text))
+)
 
 # The class `UserRow` makes the predicate a join condition over all users.
 Reader = Caller | ReaderParameters | type[UserRow]
