@@ -1,21 +1,18 @@
 import { z } from 'zod';
 
 import type { Agenda, FieldDef } from '../api/generated';
+import type { RecordPatch } from '../types/changes';
 import { isDateOnly } from './dateOnly';
 import { isWebUrl } from './links';
 import { hasSupportedPrecision } from './parseNumber';
+import { flattenPatch } from './recordPatch';
 
 /** The part of a field definition that validation reads. */
-export type FieldRules = Pick<FieldDef, 'type'> & Partial<Pick<FieldDef, 'required' | 'maxLength' | 'options'>>;
+export type FieldRules = Pick<FieldDef, 'type'> &
+  Partial<Pick<FieldDef, 'required' | 'maxLength' | 'options'>>;
 
 /** Error codes by field key, as in the server's `fieldErrors`. */
 export type FieldErrors = Record<string, string>;
-
-export interface RecordInput {
-  title?: string;
-  status?: string;
-  values?: Record<string, unknown>;
-}
 
 export const TITLE_RULES = { type: 'text', required: true, maxLength: 200 } satisfies FieldRules;
 
@@ -27,6 +24,21 @@ export const locationSchema = z.object({
 });
 
 export type LocationValue = z.infer<typeof locationSchema>;
+
+const EDITABLE_TYPES = new Set([
+  'text',
+  'number',
+  'date',
+  'choice',
+  'phone',
+  'email',
+  'url',
+  'location',
+  'barcode',
+  'boolean',
+  'user',
+  'reference',
+]);
 
 const PHONE_PATTERN = /^(?=.*\d)[\d+ -]{6,20}$/;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
@@ -55,8 +67,15 @@ function buildTypeRule(field: FieldRules): [schema: z.ZodType, errorCode: string
   }
 }
 
+/** False for read-only fields, line items and types that this version of the app does not know. */
+export function isEditableField(field: FieldDef): boolean {
+  return !field.readOnly && EDITABLE_TYPES.has(field.type);
+}
+
 export function isEmptyValue(value: unknown): boolean {
-  return value === null || value === undefined || (typeof value === 'string' && value.trim() === '');
+  return (
+    value === null || value === undefined || (typeof value === 'string' && value.trim() === '')
+  );
 }
 
 /** Returns the error code that the server would give `value`, or null when it is valid. */
@@ -73,17 +92,22 @@ export function validateFieldValue(field: FieldRules, value: unknown): string | 
 }
 
 /** Validates every writable field for a create, and only the keys present in `input` for an update. */
-export function validateRecordInput(agenda: Agenda, input: RecordInput, operation: 'create' | 'update'): FieldErrors {
-  const values: Record<string, unknown> = { ...input.values, title: input.title, status: input.status };
+export function validateRecordInput(
+  agenda: Agenda,
+  input: RecordPatch,
+  operation: 'create' | 'update',
+): FieldErrors {
+  const values = flattenPatch(input);
   const fields: (FieldRules & { key: string })[] = [
     { key: 'title', ...TITLE_RULES },
     { key: 'status', type: 'choice', options: agenda.statuses.map(status => status.value) },
-    ...agenda.fieldDefs.filter(field => !field.readOnly && field.type !== 'table'),
+    ...agenda.fieldDefs.filter(isEditableField),
   ];
   const errors: FieldErrors = {};
   for (const field of fields) {
     const value = values[field.key];
-    const errorCode = operation === 'update' && value === undefined ? null : validateFieldValue(field, value);
+    const errorCode =
+      operation === 'update' && value === undefined ? null : validateFieldValue(field, value);
     if (errorCode) {
       errors[field.key] = errorCode;
     }

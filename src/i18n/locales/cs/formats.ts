@@ -6,4 +6,4 @@ export const formats = {
   daysAgo: 'před {{days}} dny',
   atTime: 'v {{time}}',
   onDateAtTime: '{{date}} v {{time}}',
-};
+} as const;

@@ -6,4 +6,4 @@ export const formats = {
   daysAgo: '{{days}} days ago',
   atTime: 'at {{time}}',
   onDateAtTime: 'on {{date}} at {{time}}',
-};
+} as const;

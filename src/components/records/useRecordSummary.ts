@@ -1,0 +1,20 @@
+import type { Agenda, FieldDef } from '../../api/generated';
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import type { RecordWithTitles } from '../../types/records';
+import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
+
+/** Returns the texts of the record's `showInSummary` values. A true boolean appears as its label. */
+export function useRecordSummary(
+  { values, referenceTitles }: RecordWithTitles,
+  agenda: Agenda,
+  includeField: (field: FieldDef) => boolean = () => true,
+): string[] {
+  const formatValue = useFieldFormatter();
+  const options = { referenceTitles, currency: getAmountCurrency(values), hasShortDates: true };
+  return getFilledFields(agenda, values)
+    .filter(field => field.showInSummary && field.type !== 'table' && values[field.key] !== false)
+    .filter(includeField)
+    .map(field =>
+      field.type === 'boolean' ? field.label : formatValue(field, values[field.key], options),
+    );
+}

@@ -1,0 +1,12 @@
+export { common } from './common';
+export { conflicts } from './conflicts';
+export { field } from './field';
+export { files } from './files';
+export { formats } from './formats';
+export { more } from './more';
+export { payments } from './payments';
+export { recordForm } from './recordForm';
+export { records } from './records';
+export { signIn } from './signIn';
+export { sync } from './sync';
+export { workflow } from './workflow';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, ProgressBar, Text } from '../../components/ui';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+/** Shows how much of the first download has arrived; nothing once it is complete. */
+export function FirstSyncProgress(): ReactElement | null {
+  const { t } = useTranslation('records');
+  const { firstSync, isOnline, isPausedOnCellular, isServerUnreachable } = useSyncStatus();
+  if (!firstSync) {
+    return null;
+  }
+  const { receivedCount, totalCount } = firstSync;
+  const connectionState = isOnline && !isServerUnreachable ? 'running' : 'waitingForConnection';
+
+  return (
+    <Card isPadded>
+      <Column gap="sm">
+        <Text variant="bodyStrong">{t('firstSync.title')}</Text>
+        <ProgressBar
+          label={t('firstSync.title')}
+          progress={totalCount ? Math.min(receivedCount / totalCount, 1) : 0}
+        />
+        <Text variant="caption" color="textMuted">
+          {totalCount !== null && `${t('firstSync.progress', { receivedCount, totalCount })} · `}
+          {t(`firstSync.${isPausedOnCellular ? 'waitingForWifi' : connectionState}`)}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

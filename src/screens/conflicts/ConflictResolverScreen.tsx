@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { useAgenda } from '../../hooks/useAgendas';
+import { useConflict } from '../../hooks/useChanges';
+import type { RootScreenProps } from '../../types/navigation';
+import { DeletionConflict } from './DeletionConflict';
+import { FieldConflicts } from './FieldConflicts';
+
+export function ConflictResolverScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ConflictResolver'>): ReactElement {
+  const { t } = useTranslation(['conflicts', 'records']);
+  const conflictQuery = useConflict(route.params.recordId);
+  const conflict = conflictQuery.data;
+  const agendaQuery = useAgenda(conflict?.record.agendaId ?? null);
+
+  if (conflict && agendaQuery.data) {
+    const Resolver = conflict.type === 'fields' ? FieldConflicts : DeletionConflict;
+    return <Resolver conflict={conflict} agenda={agendaQuery.data} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('title')} leading="close" />}>
+      <QueryState<unknown>
+        query={conflict ? agendaQuery : conflictQuery}
+        skeleton={<SkeletonDetail />}
+      >
+        {() => (
+          <EmptyState
+            icon="checkmark"
+            tone="green"
+            title={t('noConflictTitle')}
+            message={t('noConflictMessage')}
+            action={{ label: t('records:goBack'), onPress: () => navigation.goBack() }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

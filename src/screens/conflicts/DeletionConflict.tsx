@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, ChoiceTile, Section, Text, useToast, ValueRow } from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { spacing } from '../../theme';
+import type { ConflictSide } from '../../types/conflicts';
+import type { RootScreenProps } from '../../types/navigation';
+import { resolveDeletionConflict } from '../../usecases/resolveConflict';
+import { ResolverLayout, type ResolverProps } from './ResolverLayout';
+import { useFieldComparisons } from './useFieldComparisons';
+
+/** Resolves an edit against a delete, whichever side deleted. */
+export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElement {
+  const { t } = useTranslation(['conflicts', 'common']);
+  const navigation = useNavigation<RootScreenProps<'ConflictResolver'>['navigation']>();
+  const account = useAccount();
+  const showToast = useToast();
+  const [side, setSide] = useState<ConflictSide | null>(null);
+  const type = conflict.type === 'deletedByMe' ? 'deletedByMe' : 'deletedByThem';
+  const editingSide = type === 'deletedByMe' ? 'theirs' : 'mine';
+  const editedFields = useFieldComparisons(conflict, agenda).filter(
+    field => field[editingSide] !== field.base,
+  );
+  const canKeepMine = type === 'deletedByMe' ? agenda.canDelete : agenda.canCreate;
+  const sides: ConflictSide[] = canKeepMine ? ['mine', 'theirs'] : ['theirs'];
+
+  function leaveResolver(keptRecordId: string | null): void {
+    const isOriginalGone = keptRecordId !== conflict.record.id;
+    const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'RecordDetail';
+    navigation.pop(isOriginalGone && isAboveDetail ? 2 : 1);
+    if (isOriginalGone && keptRecordId) {
+      navigation.navigate('RecordDetail', { recordId: keptRecordId });
+    }
+  }
+
+  const save = useMutation({
+    mutationFn: (chosenSide: ConflictSide) =>
+      resolveDeletionConflict(account, conflict, chosenSide),
+    onSuccess: keptRecordId => {
+      leaveResolver(keptRecordId);
+      showToast(t('resolved'));
+    },
+    onError: () => showToast(t('common:errors.saveFailed'), 'error'),
+  });
+
+  return (
+    <ResolverLayout
+      conflict={conflict}
+      footer={
+        <Button
+          grow
+          label={t('saveChoice')}
+          disabled={!side}
+          isBusy={save.isPending}
+          onPress={() => side && save.mutate(side)}
+        />
+      }
+    >
+      <Section title={t('deletionQuestion')}>
+        <Card isPadded>
+          <View role="radiogroup" aria-label={t('deletionQuestion')} style={styles.options}>
+            {sides.map(option => (
+              <ChoiceTile
+                key={option}
+                label={t(option)}
+                value={t(`${type}.${option}`)}
+                isSelected={side === option}
+                onPress={() => setSide(option)}
+              />
+            ))}
+          </View>
+          {!canKeepMine && (
+            <Text variant="caption" color="textMuted">
+              {t(`${type}.missingRight`)}
+            </Text>
+          )}
+        </Card>
+      </Section>
+      {editedFields.length > 0 && (
+        <Section title={t(`${type}.changes`)}>
+          <Card>
+            {editedFields.map(field => (
+              <ValueRow key={field.key} label={field.label} value={field[editingSide]} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </ResolverLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Agenda } from '../../api/generated';
+import { useEditorName } from '../../hooks/useEditorName';
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordTitles } from '../../hooks/useRecords';
+import type { Conflict, ConflictField } from '../../types/conflicts';
+import { getRecordFields, getStatusLabel } from '../../utils/recordFields';
+
+/** A conflict field with its values as display text. */
+export interface FieldComparison extends ConflictField {
+  label: string;
+  base: string;
+  mine: string;
+  theirs: string;
+  /** Who last changed the field on the server, and when. */
+  theirEdit?: string;
+}
+
+export function useFieldComparisons(conflict: Conflict, agenda: Agenda): FieldComparison[] {
+  const { t } = useTranslation(['conflicts', 'records']);
+  const formatValue = useFieldFormatter();
+  const { formatTimeOrDate } = useFormatters();
+  const getEditorName = useEditorName();
+  const definitions = new Map(
+    getRecordFields(agenda, { title: t('records:title'), status: t('records:status') }).map(
+      field => [field.key, field],
+    ),
+  );
+  const referencedIds = conflict.fields
+    .filter(({ key }) => definitions.get(key)?.type === 'reference')
+    .flatMap(({ base, mine, theirs }) => [base, mine, theirs])
+    .filter(value => typeof value === 'string');
+  const { data: referenceTitles } = useRecordTitles(referencedIds);
+
+  return conflict.fields.map(field => {
+    const definition = definitions.get(field.key) ?? {
+      key: field.key,
+      type: 'text',
+      label: t('removedField'),
+    };
+    const edit = conflict.edits.filter(({ fieldKeys }) => fieldKeys.includes(field.key)).at(-1);
+    const toText = (value: unknown): string =>
+      field.key === 'status' && typeof value === 'string'
+        ? getStatusLabel(agenda, value)
+        : formatValue(definition, value, { referenceTitles, hasShortDates: true }) ||
+          t('emptyValue');
+    return {
+      ...field,
+      label: definition.label,
+      base: toText(field.base),
+      mine: toText(field.mine),
+      theirs: toText(field.theirs),
+      theirEdit: edit && `${getEditorName(edit.userId)}, ${formatTimeOrDate(edit.editedAt)}`,
+    };
+  });
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, useToast } from '../../components/ui';
+import { useAccount } from '../../context/AccountContext';
+import { useEntityChanges } from '../../hooks/useChanges';
+import type { DisplayedRecord } from '../../types/records';
+import { retryChanges } from '../../usecases/retryChanges';
+import { findRefusedEdit } from '../../utils/refusedEdits';
+
+/** Explains why a change of `record` is not being sent, and offers the next step. */
+export function StoppedChangeNotice({ record }: { record: DisplayedRecord }): ReactElement | null {
+  const { t } = useTranslation(['records', 'common']);
+  const navigation = useNavigation();
+  const account = useAccount();
+  const showToast = useToast();
+  const { data: changes = [] } = useEntityChanges(record.id);
+  const failedIds = changes.filter(change => change.state === 'failed').map(change => change.id);
+  const retry = useMutation({
+    mutationFn: () => retryChanges(account, failedIds),
+    onError: () => showToast(t('common:errors.unexpected'), 'error'),
+  });
+
+  function renderError(message: string, label: string, onPress: () => void): ReactElement {
+    return (
+      <Banner
+        tone="red"
+        icon="alert-circle-outline"
+        message={message}
+        action={{ label, onPress }}
+      />
+    );
+  }
+
+  if (record.syncState === 'conflict') {
+    return <Banner tone="amber" icon="git-compare-outline" message={t('notices.conflict')} />;
+  }
+  if (findRefusedEdit(changes)) {
+    return renderError(t('notices.refused'), t('notices.fix'), () =>
+      navigation.navigate('RecordForm', { agendaId: record.agendaId, recordId: record.id }),
+    );
+  }
+  if (failedIds.length > 0) {
+    return renderError(t('notices.failed'), t('common:retry'), () => retry.mutate());
+  }
+  if (record.syncState === 'failed') {
+    return renderError(t('notices.refused'), t('notices.review'), () =>
+      navigation.navigate('SyncStatus'),
+    );
+  }
+  return null;
+}

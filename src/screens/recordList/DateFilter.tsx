@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, DateField, Row, Sheet, useDisclosure } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  DATE_PRESETS,
+  getDateRange,
+  type DatePreset,
+  type DateRange,
+  type ListFilters,
+} from './listFilters';
+
+interface DateFilterProps {
+  value: ListFilters['date'];
+  onChange: (date: ListFilters['date']) => void;
+}
+
+/** Filters by the day of the last change: a preset or a custom range. */
+export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
+  const { t } = useTranslation(['records', 'common']);
+  const { formatShortDate } = useFormatters();
+  const sheet = useDisclosure();
+  const { from, to } = getDateRange(value);
+
+  function getChipLabel(): string {
+    if (typeof value === 'string') {
+      return t(`filters.${value}`);
+    }
+    if (from) {
+      return to
+        ? `${formatShortDate(from)} – ${formatShortDate(to)}`
+        : `${t('filters.from')} ${formatShortDate(from)}`;
+    }
+    return to ? `${t('filters.to')} ${formatShortDate(to)}` : t('filters.date');
+  }
+
+  function selectPreset(preset: DatePreset): void {
+    onChange(preset);
+    sheet.close();
+  }
+
+  function selectRange(range: DateRange): void {
+    onChange(range.from || range.to ? range : null);
+  }
+
+  return (
+    <>
+      <Chip
+        label={getChipLabel()}
+        isSelected={value !== null}
+        hasMenu
+        onPress={sheet.open}
+        onClear={() => onChange(null)}
+      />
+      <Sheet isOpen={sheet.isOpen} title={t('filters.lastChanged')} onClose={sheet.close}>
+        <Row wrap>
+          {DATE_PRESETS.map(preset => (
+            <Chip
+              key={preset}
+              label={t(`filters.${preset}`)}
+              isSelected={preset === value}
+              onPress={() => selectPreset(preset)}
+            />
+          ))}
+        </Row>
+        <DateField
+          label={t('filters.from')}
+          value={from}
+          onChange={date => selectRange({ from: date, to })}
+        />
+        <DateField
+          label={t('filters.to')}
+          value={to}
+          error={from && to && to < from ? t('filters.reversedRange') : undefined}
+          onChange={date => selectRange({ from, to: date })}
+        />
+        <Button label={t('common:done')} onPress={sheet.close} />
+      </Sheet>
+    </>
+  );
+}
