@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { createThemedStyles, radii, spacing, useMotionDuration } from '../../theme';
+import { createThemedStyles, radii, useMotionDuration } from '../../theme';
 import { Card } from './Card';
 import { Column } from './Layout';
 import { RowFrame, rowStyles } from './RowFrame';

@@ -1,12 +1,15 @@
 export { common } from './common';
 export { conflicts } from './conflicts';
-export { field } from './field';
 export { files } from './files';
 export { formats } from './formats';
+export { gps } from './gps';
+export { map } from './map';
 export { more } from './more';
 export { payments } from './payments';
 export { recordForm } from './recordForm';
 export { records } from './records';
+export { scan } from './scan';
 export { signIn } from './signIn';
 export { sync } from './sync';
+export { transfers } from './transfers';
 export { workflow } from './workflow';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { RuntimeProvider, useServices } from './src/context/RuntimeContext';
+import { useSettings } from './src/hooks/useSettings';
+import { I18nProvider } from './src/i18n';
+import { ScreenErrorBoundary } from './src/navigation/ScreenErrorBoundary';
+import { SessionRouter } from './src/navigation/SessionRouter';
+import type { Services } from './src/services';
+import { ThemeProvider } from './src/theme';
+
+function ThemedApp(): ReactElement {
+  const { settings } = useSettings();
+  const { locale } = useServices();
+  return (
+    <ThemeProvider appearance={settings.appearance}>
+      <I18nProvider language={settings.language} locale={locale}>
+        <ScreenErrorBoundary>
+          <SessionRouter />
+        </ScreenErrorBoundary>
+      </I18nProvider>
+    </ThemeProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <RuntimeProvider services={services}>
+          <ThemedApp />
+        </RuntimeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useStoppedChangeListener } from '../../hooks/useSyncStatus';
+import { useToast } from '../ui';
+
+/** Tells the user, on any screen, that a sync has stopped one of their changes. */
+export function useSyncToasts(): void {
+  const { t } = useTranslation(['sync', 'common']);
+  const showToast = useToast();
+  useStoppedChangeListener(({ state, error, title }) => {
+    if (error?.status === 403) {
+      showToast(t('common:errors.noRights'), 'error');
+    } else if (state === 'conflict') {
+      showToast(t('toast.conflict', { title }), 'info');
+    } else {
+      showToast(t('toast.stopped', { title }), 'error');
+    }
+  });
+}

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useSyncToasts } from '../components/sync/useSyncToasts';
+import { AgendasScreen } from '../screens/agendas/AgendasScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { RecordListScreen } from '../screens/recordList/RecordListScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import type { TabParamList } from '../types/navigation';
+import type { AgendasStackParamList } from '../types/routes/records';
+import { renderStackScreen, renderTabScreen } from './ScreenErrorBoundary';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+const AgendasStack = createNativeStackNavigator<AgendasStackParamList>();
+
+/** A stack inside the tab, so that the record list keeps the tab bar. */
+function AgendasNavigator(): ReactElement {
+  return (
+    <AgendasStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderStackScreen}>
+      <AgendasStack.Screen name="Agendas" component={AgendasScreen} />
+      <AgendasStack.Screen name="RecordList" component={RecordListScreen} />
+    </AgendasStack.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  useSyncToasts();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderTabScreen}
+      tabBar={renderTabBar}
+    >
+      <Tabs.Screen name="AgendasTab" component={AgendasNavigator} />
+      <Tabs.Screen name="Tasks" component={TasksScreen} />
+      <Tabs.Screen name="Documents" component={DocumentsScreen} />
+      <Tabs.Screen name="Scan" component={ScanScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState, Screen, ScrollContent } from '../../components/ui';
+import { useRuntime } from '../../context/RuntimeContext';
+import { restoreSession } from '../../session/restoreSession';
+
+export function LaunchFailureScreen(): ReactElement {
+  const { t } = useTranslation('signIn');
+  const runtime = useRuntime();
+  return (
+    <Screen>
+      <ScrollContent>
+        <ErrorState
+          title={t('launchFailure.title')}
+          message={t('launchFailure.message')}
+          onRetry={() => restoreSession(runtime)}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

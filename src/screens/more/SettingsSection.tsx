@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, MenuRow, Section, SwitchRow, useToast } from '../../components/ui';
+import { PHOTO_PRESETS } from '../../config/files';
+import type { Settings } from '../../config/settings';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { useStorageSize } from '../../hooks/useStorageSize';
+import { SettingRow } from './SettingRow';
+
+const PHOTO_QUALITIES = ['standard', 'reduced', 'low'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+// Never translated, so that users can find their own language from any other.
+const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'cs', label: 'Čeština' },
+] as const;
+
+export function SettingsSection(): ReactElement {
+  const { t } = useTranslation(['more', 'common']);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { formatFileSize } = useFormatters();
+  const { settings, updateSettings } = useSettings();
+  const storageBytes = useStorageSize();
+
+  function saveSettings(changes: Partial<Settings>): void {
+    updateSettings(changes).catch(() => showToast(t('common:errors.saveFailed'), 'error'));
+  }
+
+  const photoQualityOptions = PHOTO_QUALITIES.map(value => ({
+    value,
+    label: t(`photoQualities.${value}.label`),
+    description: t(`photoQualities.${value}.description`, {
+      pixels: PHOTO_PRESETS[value].maxEdgePixels,
+    }),
+  }));
+
+  return (
+    <Section title={t('settings.title')}>
+      <Card>
+        <SwitchRow
+          icon="wifi"
+          label={t('settings.wifiOnly')}
+          value={settings.isWifiOnly}
+          onChange={isWifiOnly => saveSettings({ isWifiOnly })}
+        />
+        <SettingRow
+          icon="image-outline"
+          label={t('settings.photoQuality')}
+          options={photoQualityOptions}
+          value={settings.photoQuality}
+          onChange={photoQuality => saveSettings({ photoQuality })}
+        />
+        <SettingRow
+          icon="contrast-outline"
+          label={t('settings.appearance')}
+          options={APPEARANCES.map(value => ({ value, label: t(`appearances.${value}`) }))}
+          value={settings.appearance}
+          onChange={appearance => saveSettings({ appearance })}
+        />
+        <SettingRow
+          icon="language-outline"
+          label={t('settings.language')}
+          options={[{ value: 'system', label: t('systemLanguage') }, ...LANGUAGE_OPTIONS]}
+          value={settings.language}
+          onChange={language => saveSettings({ language })}
+        />
+        <MenuRow
+          icon="archive-outline"
+          label={t('settings.storage')}
+          value={storageBytes === undefined ? undefined : formatFileSize(storageBytes)}
+          onPress={() => navigation.navigate('Storage')}
+        />
+      </Card>
+    </Section>
+  );
+}

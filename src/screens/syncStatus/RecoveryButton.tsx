@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui';
+import type { PendingChange } from '../../types/changes';
+import { retryChanges } from '../../usecases/retryChanges';
+import { useQueueAction } from './useQueueAction';
+
+/** Returns a function that opens the screen where `change` can be corrected, if there is one. */
+function useOpenFixScreen(change: PendingChange): (() => void) | null {
+  const { navigate } = useNavigation();
+  const { id: fixChangeId, entityId, agendaId, error } = change;
+  if (error?.status === 403 || error?.status === 404 || error?.code === 'dependency_removed') {
+    return null;
+  }
+  switch (change.kind) {
+    case 'createRecord':
+    case 'updateRecord':
+      return agendaId === null
+        ? null
+        : () => navigate('RecordForm', { agendaId, recordId: entityId });
+    case 'transfer':
+      return () => navigate('AssetTransfer', { recordIds: [entityId], fixChangeId });
+    case 'taskAction':
+      return () => navigate('TaskDetail', { taskId: change.payload.taskId, fixChangeId });
+    case 'checkIn':
+      return () => navigate('DocumentDetail', { documentId: entityId });
+    case 'agendaAction':
+      return () => navigate('RecordDetail', { recordId: entityId });
+    default:
+      return null;
+  }
+}
+
+/** The main action for a stopped change. An undone change that cannot be redone has none. */
+export function RecoveryButton({ change }: { change: PendingChange }): ReactElement | null {
+  const { t } = useTranslation(['sync', 'common']);
+  const { navigate } = useNavigation();
+  const retry = useQueueAction(retryChanges);
+  const openFixScreen = useOpenFixScreen(change);
+
+  if (change.state === 'conflict') {
+    return (
+      <Button
+        grow
+        label={t('actions.resolve')}
+        onPress={() => navigate('ConflictResolver', { recordId: change.entityId })}
+      />
+    );
+  }
+  if (change.state === 'undone') {
+    return openFixScreen && <Button grow label={t('actions.review')} onPress={openFixScreen} />;
+  }
+  if (change.state === 'invalid' && openFixScreen) {
+    return <Button grow icon="create-outline" label={t('actions.fix')} onPress={openFixScreen} />;
+  }
+  return (
+    <Button
+      grow
+      icon="refresh"
+      label={t('common:retry')}
+      isBusy={retry.isPending}
+      onPress={() => retry.mutate([change.id])}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconTile, ListRow, ProgressBar, Text } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMinuteRerender } from '../../hooks/useMinuteRerender';
+import { useUploadProgress } from '../../hooks/useSyncStatus';
+import { spacing } from '../../theme';
+import type { PendingChange } from '../../types/changes';
+import { describeChange } from './describeChange';
+
+export function WaitingChangeRow({ change }: { change: PendingChange }): ReactElement {
+  const { t } = useTranslation('sync');
+  const { formatFileSize, formatRelativeTime, formatTimePhrase } = useFormatters();
+  const sentBytes = useUploadProgress(change.id);
+  useMinuteRerender();
+
+  const { icon, tone, name, title, summary } = describeChange(change, t);
+  const leading = <IconTile icon={icon} tone={tone} />;
+
+  if (change.kind === 'upload' && sentBytes !== null) {
+    const { sizeBytes } = change.payload;
+    // `sentBytes` includes the multipart headers.
+    const sent = formatFileSize(Math.min(sentBytes, sizeBytes));
+    return (
+      <ListRow
+        title={name}
+        subtitle={t('uploading', { sent, total: formatFileSize(sizeBytes) })}
+        leading={leading}
+        footer={
+          <View style={styles.progress}>
+            <ProgressBar label={title} progress={sentBytes / Math.max(sizeBytes, 1)} />
+          </View>
+        }
+      />
+    );
+  }
+
+  const retryNote = change.nextAttemptAt !== null && (
+    <Text variant="caption" color="amber">
+      {t('nextAttempt', { time: formatTimePhrase(change.nextAttemptAt) })}
+    </Text>
+  );
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${summary} · ${formatRelativeTime(change.createdAt)}`}
+      leading={leading}
+      footer={retryNote}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginTop: spacing.xs },
+});

@@ -1,0 +1,5 @@
+export type MoreRoutes = {
+  SyncStatus: undefined;
+  Profile: undefined;
+  Diagnostics: undefined;
+};
