@@ -1,4 +1,3 @@
-import { ASSETS_SCHEMA } from './schema/assets';
 import { DOCUMENTS_SCHEMA } from './schema/documents';
 import { PAYMENTS_SCHEMA } from './schema/payments';
 import { RECORDS_SCHEMA } from './schema/records';
@@ -9,12 +8,5 @@ export type Migration = readonly string[];
 
 /** Builds new and upgraded databases alike. Append only: `user_version` counts the applied entries. */
 export const MIGRATIONS: readonly Migration[] = [
-  [
-    ...RECORDS_SCHEMA,
-    ...SYNC_SCHEMA,
-    ...TASKS_SCHEMA,
-    ...DOCUMENTS_SCHEMA,
-    ...ASSETS_SCHEMA,
-    ...PAYMENTS_SCHEMA,
-  ],
+  [...RECORDS_SCHEMA, ...SYNC_SCHEMA, ...TASKS_SCHEMA, ...DOCUMENTS_SCHEMA, ...PAYMENTS_SCHEMA],
 ];

@@ -1,3 +1,4 @@
+import { HttpError } from '../api/errors';
 import { type ChangePage, fetchChanges } from '../api/generated';
 import type { Transaction } from '../database/database';
 import { type FeedState, getFeedState, saveFeedState } from '../repositories/feedState';
@@ -11,6 +12,23 @@ import { removeServerRecords, storeServerRecords } from './recordCache';
 /** Small, so that the first list is usable at once. */
 const FIRST_PAGE_SIZE = 200;
 const PAGE_SIZE = 1000;
+
+async function fetchPage(context: CycleContext, cursor: string | null): Promise<ChangePage> {
+  try {
+    const { data } = await fetchChanges({
+      client: context.account.api.client,
+      signal: context.signal,
+      query: cursor === null ? { limit: FIRST_PAGE_SIZE } : { limit: PAGE_SIZE, since: cursor },
+    });
+    return data;
+  } catch (error) {
+    // An upgraded server may no longer read the cursors that it once issued.
+    if (cursor !== null && error instanceof HttpError && error.body?.code === 'invalid_cursor') {
+      return fetchPage(context, null);
+    }
+    throw error;
+  }
+}
 
 async function removeStaleRecords(transaction: Transaction): Promise<void> {
   let staleIds: string[];
@@ -46,19 +64,14 @@ async function storePage(transaction: Transaction, page: ChangePage): Promise<vo
 }
 
 /** Fetches one page of the change feed and commits it with its cursor. Returns `hasMore`. */
-export async function pullNextPage({ account, signal }: CycleContext): Promise<boolean> {
-  const { client } = account.api;
+export async function pullNextPage(context: CycleContext): Promise<boolean> {
+  const { account, signal } = context;
   const state = await getFeedState(account.database);
-  const { data: page } = await fetchChanges({
-    client,
-    signal,
-    query:
-      state.cursor === null
-        ? { limit: FIRST_PAGE_SIZE }
-        : { limit: PAGE_SIZE, since: state.cursor },
-  });
+  const page = await fetchPage(context, state.cursor);
   const metadata =
-    page.metadataVersion === state.metadataVersion ? null : await fetchMetadata(client, signal);
+    page.metadataVersion === state.metadataVersion
+      ? null
+      : await fetchMetadata(account.api.client, signal);
 
   await account.database.transaction(async transaction => {
     // The field definitions decide how the page's records are indexed, so they are stored first.
