@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import { convertToMajorUnits, convertToMinorUnits } from '../../src/utils/money';
 import type { AbortRequest, PaymentRequest, StatusRequest } from './nexoRequests';
 import {
@@ -12,8 +13,8 @@ type CompletedState = Exclude<PaymentResult['state'], 'unreachable' | 'timeout'>
 
 interface Transaction {
   request: PaymentRequest;
+  state: CompletedState;
   isAbortable: boolean;
-  timer: NodeJS.Timeout;
   onComplete: (response: PaymentResponse) => void;
   response?: PaymentResponse;
   charge?: Charge;
@@ -49,11 +50,18 @@ export class TerminalSimulator {
   }
 
   listCharges(terminalId?: string): Charge[] {
-    return this.transactions
-      .filter(
-        ({ request }) => terminalId === undefined || request.MessageHeader.POIID === terminalId,
-      )
-      .flatMap(({ charge }) => charge ?? []);
+    return this.listTransactions(terminalId).flatMap(({ charge }) => charge ?? []);
+  }
+
+  countWaitingPayments(terminalId?: string): number {
+    return this.listTransactions(terminalId).filter(({ response }) => !response).length;
+  }
+
+  /** Ends the delay of the payments that wait for a card. */
+  presentCard(terminalId?: string): void {
+    for (const transaction of this.listTransactions(terminalId)) {
+      completeTransaction(transaction, transaction.state);
+    }
   }
 
   processPayment(
@@ -62,16 +70,15 @@ export class TerminalSimulator {
     { delayMs, isAbortable }: PaymentResult,
   ): Promise<PaymentResponse> {
     return new Promise(onComplete => {
-      const timer = setTimeout(() => completeTransaction(transaction, state), delayMs).unref();
-      const transaction: Transaction = { request, isAbortable, timer, onComplete };
+      const transaction: Transaction = { request, state, isAbortable, onComplete };
+      setTimeout(() => completeTransaction(transaction, state), delayMs).unref();
       this.transactions.push(transaction);
     });
   }
 
   abortPayment({ MessageHeader, AbortRequest: { MessageReference } }: AbortRequest): void {
     const transaction = this.findTransaction(MessageHeader.POIID, MessageReference.ServiceID);
-    if (transaction?.isAbortable && !transaction.response) {
-      clearTimeout(transaction.timer);
+    if (transaction?.isAbortable) {
       completeTransaction(transaction, 'aborted');
     }
   }
@@ -85,16 +92,24 @@ export class TerminalSimulator {
     );
   }
 
+  private listTransactions(terminalId?: string): Transaction[] {
+    return this.transactions.filter(
+      ({ request }) => terminalId === undefined || request.MessageHeader.POIID === terminalId,
+    );
+  }
+
   private findTransaction(terminalId: string, serviceId: string): Transaction | undefined {
-    return this.transactions.find(
-      ({ request: { MessageHeader } }) =>
-        MessageHeader.POIID === terminalId && MessageHeader.ServiceID === serviceId,
+    return this.listTransactions(terminalId).find(
+      ({ request }) => request.MessageHeader.ServiceID === serviceId,
     );
   }
 }
 
 function completeTransaction(transaction: Transaction, state: CompletedState | 'aborted'): void {
-  const { request } = transaction;
+  const { request, response } = transaction;
+  if (response) {
+    return;
+  }
   if (state === 'approved' || state === 'partial') {
     const { Currency: currency, RequestedAmount } =
       request.PaymentRequest.PaymentTransaction.AmountsReq;

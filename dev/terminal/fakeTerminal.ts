@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import express, { type ErrorRequestHandler, type Express, type Response } from 'express';
+import express, { type ErrorRequestHandler, type Request, type Response, Router } from 'express';
 import { z } from 'zod';
 
 import { nexoRequestSchema, type PaymentRequest } from './nexoRequests';
@@ -10,13 +10,16 @@ import { paymentResultSchema } from './paymentResult';
 import { TerminalSimulator } from './TerminalSimulator';
 
 const API_KEY = 'fake-terminal-key';
-const chargesQuerySchema = z.object({ terminalId: z.string().optional() });
 
 export interface FakeTerminal {
   url: string;
   /** The settings that connect the server to this terminal. */
   serverEnvironment: Record<string, string>;
   stop: () => Promise<void>;
+}
+
+function getTerminalId(request: Request): string | undefined {
+  return z.string().optional().parse(request.query.terminalId);
 }
 
 async function respondToPayment(
@@ -45,10 +48,8 @@ const handleValidationError: ErrorRequestHandler = (error, _request, response, n
   }
 };
 
-function createApplication(simulator: TerminalSimulator): Express {
-  const application = express().use(express.json());
-
-  application.post('/nexo', async (request, response) => {
+function createNexoRouter(simulator: TerminalSimulator): Router {
+  return Router().post('/nexo', async (request, response) => {
     if (request.get('X-API-Key') !== API_KEY) {
       response.sendStatus(401);
       return;
@@ -63,26 +64,37 @@ function createApplication(simulator: TerminalSimulator): Express {
       response.json({ SaleToPOIResponse: simulator.getTransactionStatus(message) });
     }
   });
+}
 
-  application.put('/next-payment-result', (request, response) => {
-    simulator.setNextResult(paymentResultSchema.parse(request.body));
-    response.sendStatus(204);
-  });
-
-  application.get('/next-payment-result', (_request, response) => {
-    response.json(simulator.getNextResult() ?? null);
-  });
-
-  application.get('/charges', (request, response) => {
-    response.json(simulator.listCharges(chargesQuerySchema.parse(request.query).terminalId));
-  });
-
-  return application.use(handleValidationError);
+/** The routes through which tests and the device panel play the customer. */
+function createControlRouter(simulator: TerminalSimulator): Router {
+  return Router()
+    .put('/next-payment-result', (request, response) => {
+      simulator.setNextResult(paymentResultSchema.parse(request.body));
+      response.sendStatus(204);
+    })
+    .get('/next-payment-result', (_request, response) => {
+      response.json(simulator.getNextResult() ?? null);
+    })
+    .get('/waiting-count', (request, response) => {
+      response.json(simulator.countWaitingPayments(getTerminalId(request)));
+    })
+    .post('/present-card', (request, response) => {
+      simulator.presentCard(getTerminalId(request));
+      response.sendStatus(204);
+    })
+    .get('/charges', (request, response) => {
+      response.json(simulator.listCharges(getTerminalId(request)));
+    });
 }
 
 /** Starts the fake card terminal on loopback. Port 0 takes a free port. */
 export async function startFakeTerminal({ port }: { port: number }): Promise<FakeTerminal> {
-  const server = createApplication(new TerminalSimulator()).listen(port, '127.0.0.1');
+  const simulator = new TerminalSimulator();
+  const server = express()
+    .use(express.json(), createNexoRouter(simulator), createControlRouter(simulator))
+    .use(handleValidationError)
+    .listen(port, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   return {

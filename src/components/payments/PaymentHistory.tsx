@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Payment } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { useUserName } from '../../hooks/useUsers';
+import { getPaymentAmount, getPaymentStatus } from '../../utils/payments';
+import type { RecordSlotProps } from '../records/recordSlotProps';
+import { Card, Section, TimelineRow } from '../ui';
+import { STAGE_APPEARANCE } from './stageAppearance';
+
+function PaymentRow({ payment }: { payment: Payment }): ReactElement {
+  const { t } = useTranslation(['payments', 'common']);
+  const navigation = useNavigation();
+  const { formatTimeOrDate } = useFormatters();
+  const formatMoney = useMoneyFormatter();
+  const getUserName = useUserName();
+  const status = getPaymentStatus(payment);
+  const userName = getUserName(payment.createdBy) ?? t('common:unknownUser');
+  return (
+    <TimelineRow
+      {...STAGE_APPEARANCE[status]}
+      title={t(`titles.${status}`)}
+      subtitle={`${formatMoney(getPaymentAmount(payment))} · ${userName}`}
+      time={formatTimeOrDate(payment.createdAt)}
+      onPress={() =>
+        navigation.navigate('Payment', { recordId: payment.recordId, paymentId: payment.id })
+      }
+    />
+  );
+}
+
+export function PaymentHistory({ record }: RecordSlotProps): ReactElement | null {
+  const { t } = useTranslation('payments');
+  if (record.payments.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('history')}>
+      <Card>
+        {[...record.payments].reverse().map(payment => (
+          <PaymentRow key={payment.id} payment={payment} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useAccount } from '../context/AccountContext';
+import { getPaymentAttempt } from '../repositories/paymentAttempts';
+import type { PaymentAttempt } from '../types/payments';
+import { followPayment } from '../usecases/followPayment';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useIsOnline } from './useNetwork';
+
+const POLL_INTERVAL_MS = 1500;
+
+export function usePaymentAttempt(recordId: string): UseQueryResult<PaymentAttempt | null> {
+  return useDatabaseQuery({
+    queryKey: ['paymentAttempt', recordId],
+    tables: ['payment_attempts'],
+    read: database => getPaymentAttempt(database, recordId),
+  });
+}
+
+/** Polls the server for `paymentId` and stores each answer. Null stops the polling. */
+export function usePaymentPolling(
+  paymentId: string | null,
+  isSubmitting: boolean,
+): { isConnected: boolean; isNotReceived: boolean } {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const { data, isError } = useQuery({
+    // A "not received" from before the request ended, or the connection dropped, proves nothing now.
+    queryKey: ['paymentPolling', paymentId, isSubmitting, isOnline],
+    queryFn: paymentId && isOnline ? () => followPayment(account, paymentId) : skipToken,
+    refetchInterval: POLL_INTERVAL_MS,
+    gcTime: 0,
+    retry: false,
+  });
+  return { isConnected: isOnline && !isError, isNotReceived: data === 'notReceived' };
+}

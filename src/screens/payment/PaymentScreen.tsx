@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordUnavailable } from '../../components/records/RecordUnavailable';
+import { ErrorState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { useAgenda } from '../../hooks/useAgendas';
+import { usePaymentAttempt } from '../../hooks/usePayments';
+import { useRecord } from '../../hooks/useRecords';
+import { useCurrentUser } from '../../hooks/useUsers';
+import type { RootScreenProps } from '../../types/navigation';
+import { PaymentActions } from './PaymentActions';
+import { PaymentContent } from './PaymentContent';
+import { usePaymentFlow, type PaymentFlowInput } from './usePaymentFlow';
+
+function PaymentHeader(): ReactElement {
+  const { t } = useTranslation('payments');
+  return <ScreenHeader leading="close" title={t('title')} />;
+}
+
+function LoadedPaymentScreen(input: PaymentFlowInput): ReactElement {
+  const flow = usePaymentFlow(input);
+  return (
+    <Screen header={<PaymentHeader />} footer={<PaymentActions flow={flow} />}>
+      <PaymentContent flow={flow} />
+    </Screen>
+  );
+}
+
+export function PaymentScreen({ route }: RootScreenProps<'Payment'>): ReactElement {
+  const { recordId, paymentId } = route.params;
+  const record = useRecord(recordId);
+  const agenda = useAgenda(record.data?.agendaId ?? null);
+  const user = useCurrentUser();
+  const attempt = usePaymentAttempt(recordId);
+
+  if (record.data && agenda.data && user.data && attempt.data !== undefined) {
+    return (
+      <LoadedPaymentScreen
+        record={record.data}
+        agenda={agenda.data}
+        user={user.data}
+        attempt={attempt.data}
+        paymentId={paymentId}
+      />
+    );
+  }
+  if (record.data === null) {
+    return (
+      <Screen header={<PaymentHeader />}>
+        <RecordUnavailable />
+      </Screen>
+    );
+  }
+  const failedQuery = [record, agenda, user, attempt].find(query => query.isError);
+  return (
+    <Screen header={<PaymentHeader />}>
+      {failedQuery ? <ErrorState onRetry={failedQuery.refetch} /> : <SkeletonDetail />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { Payment, User } from '../../api/generated';
+import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import { usePaymentPolling } from '../../hooks/usePayments';
+import type { PaymentAttempt, PaymentStage } from '../../types/payments';
+import { getPayableAmount, type Money } from '../../utils/money';
+import {
+  canTakePayment,
+  findCurrentPayment,
+  getPaymentAmount,
+  isAttemptPending,
+} from '../../utils/payments';
+import {
+  getNewPaymentStage,
+  getStartedPaymentStage,
+  isPendingStage,
+} from '../../utils/paymentStage';
+import { usePaymentSubmission, type PaymentSubmission } from './usePaymentSubmission';
+
+export interface PaymentFlowInput extends RecordSlotProps {
+  user: User;
+  attempt: PaymentAttempt | null;
+  /** A payment of the record to show instead of a new one. */
+  paymentId?: string;
+}
+
+export interface PaymentFlow extends PaymentFlowInput {
+  stage: PaymentStage;
+  amount: Money | null;
+  payment: Payment | null;
+  isConnected: boolean;
+  submission: PaymentSubmission;
+}
+
+/** An attempt outlives the screen only while nothing else on the phone knows of its payment. */
+function useDismissOnClose({
+  record,
+  attempt,
+  stage,
+  submission: { dismissAttempt },
+}: PaymentFlow): void {
+  const navigation = useNavigation();
+  const isInHistory = record.payments.some(({ id }) => id === attempt?.request.id);
+  const isDismissible = attempt !== null && (isInHistory || !isPendingStage(stage));
+  useEffect(() => {
+    return isDismissible
+      ? navigation.addListener('beforeRemove', () => dismissAttempt())
+      : undefined;
+  }, [navigation, isDismissible, dismissAttempt]);
+}
+
+export function usePaymentFlow(input: PaymentFlowInput): PaymentFlow {
+  const { record, agenda, user, attempt, paymentId } = input;
+  const recordAmount = getPayableAmount(record.values);
+  const submission = usePaymentSubmission(record.id, recordAmount);
+  const current = findCurrentPayment(record, attempt, paymentId);
+  const payment = current?.payment ?? null;
+  const pendingId = current && isAttemptPending(current) ? current.request.id : null;
+  const polling = usePaymentPolling(pendingId, submission.isSubmitting);
+
+  const stage = current
+    ? getStartedPaymentStage({ ...polling, payment, isSubmitting: submission.isSubmitting })
+    : getNewPaymentStage({
+        isPaid: record.paid,
+        hasRight: canTakePayment(record, agenda, user),
+        hasTerminal: Boolean(user.terminalId),
+        amount: recordAmount,
+        quotedAmount: submission.quotedAmount,
+        refusal: submission.refusal,
+      });
+  const amount = payment ? getPaymentAmount(payment) : (current?.request ?? recordAmount);
+
+  const flow = { ...input, stage, amount, payment, submission, isConnected: polling.isConnected };
+  useDismissOnClose(flow);
+  return flow;
+}

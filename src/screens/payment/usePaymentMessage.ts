@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import type { PaymentFlow } from './usePaymentFlow';
+
+function getWaitingMessageKey({
+  payment,
+  user,
+  submission,
+}: PaymentFlow): 'waiting' | 'waitingForColleague' | 'cancelling' {
+  if (payment && payment.createdBy !== user.id) {
+    return 'waitingForColleague';
+  }
+  return submission.cancellationStatus === 'success' ? 'cancelling' : 'waiting';
+}
+
+/** Returns what happened to the customer's money, and what to do next. */
+export function usePaymentMessage(flow: PaymentFlow): string {
+  const { t } = useTranslation(['payments', 'common']);
+  const formatMoney = useMoneyFormatter();
+  const {
+    stage,
+    payment,
+    record,
+    submission: { quotedAmount },
+  } = flow;
+  switch (stage) {
+    case 'amountChanged':
+      return t('messages.amountChanged', {
+        previousAmount: quotedAmount ? formatMoney(quotedAmount) : '',
+      });
+    case 'waiting':
+      return t(`messages.${getWaitingMessageKey(flow)}`);
+    case 'checking':
+      return t(flow.isConnected ? 'messages.checking' : 'messages.checkingOffline');
+    case 'declined':
+    case 'cancelled':
+    case 'error':
+      return [
+        payment?.failureReason && t(`failureReasons.${payment.failureReason}`),
+        t('messages.notCharged'),
+        !record.paid && t('messages.staysUnpaid'),
+      ]
+        .filter(Boolean)
+        .join('\n');
+    case 'partial':
+      return t('failureReasons.partial_approval');
+    case 'noRights':
+      return t('common:errors.noRights');
+    default:
+      return t(`messages.${stage}`);
+  }
+}

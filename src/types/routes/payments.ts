@@ -1,0 +1,3 @@
+export type PaymentRoutes = {
+  Payment: { recordId: string; paymentId?: string };
+};
