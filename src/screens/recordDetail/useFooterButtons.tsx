@@ -9,7 +9,7 @@ import type { RecordSlotProps } from '../../components/records/recordSlotProps';
 import { Button } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useUsers';
 import { canTakePayment } from '../../utils/payments';
-import { canTransferRecord } from '../../utils/transferRules';
+import { canTransferAssets } from '../../utils/transferRules';
 
 /** Returns the buttons of the bottom bar, exactly one of them primary, or null when the user has no action. */
 export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElement | null {
@@ -28,7 +28,7 @@ export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElem
     );
   }
   const canPay = user !== undefined && canTakePayment(record, agenda, user);
-  const canTransfer = user !== undefined && canTransferRecord(record, agenda, user);
+  const canTransfer = user !== undefined && canTransferAssets(agenda, user);
   const isEditPrimary = !canPay && !canTransfer;
   if (isEditPrimary && !agenda.canUpdate) {
     return null;
@@ -48,7 +48,7 @@ export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElem
       )}
       {canTransfer && (
         <View style={styles.slot}>
-          <TransferButton record={record} agenda={agenda} isPrimary={!canPay} />
+          <TransferButton recordId={record.id} isPrimary={!canPay} />
         </View>
       )}
       {canPay && (

@@ -27,7 +27,7 @@ function getInitialValues({ agenda, baseRecord, barcode }: FormSubject): FlatPat
   if (baseRecord) {
     return flattenPatch(baseRecord);
   }
-  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode');
+  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode' && !field.readOnly);
   return {
     status: agenda.statuses.at(0)?.value,
     ...(barcodeField && { [barcodeField.key]: barcode }),

@@ -1,0 +1,83 @@
+import { expect, test } from './support/fixtures';
+import {
+  createCustomerAgenda,
+  expectServerRecord,
+  fillFields,
+  getHeading,
+  openAgenda,
+  openNewCustomer,
+} from './support/records';
+
+test('the input of a new record survives a restart', async ({ phone, mainSystem }) => {
+  const { user } = await createCustomerAgenda(mainSystem);
+  await phone.signIn(user.systemLogin);
+  await openAgenda(phone, 'Customers');
+  await phone.getButton('New record').click();
+  await fillFields(phone, { 'E-mail': 'unfinished@', Title: 'Mlékárna Olešnice' });
+  // The screens behind the form list the draft once it is stored.
+  await expect(phone.app.getByText('Mlékárna Olešnice').first()).toBeAttached();
+
+  await phone.restart();
+  await phone.getText('Mlékárna Olešnice').click();
+
+  await expect(phone.getField('E-mail')).toHaveValue('unfinished@');
+});
+
+test.describe('leaving a changed form', () => {
+  let recordId: string;
+
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    recordId = (await openNewCustomer(phone, mainSystem, { title: 'Original' })).record.id;
+    await phone.getButton('Edit').click();
+    await fillFields(phone, { Title: 'Changed' });
+  });
+
+  test('Keep editing returns to the input', async ({ phone }) => {
+    await phone.getButton('Close').click();
+    await phone.getButton('Keep editing').click();
+
+    await expect(phone.getField('Title')).toHaveValue('Changed');
+  });
+
+  test('Discard drops the input', async ({ phone }) => {
+    await phone.getButton('Close').click();
+    await phone.getButton('Discard').click();
+    await phone.getButton('Edit').click();
+
+    await expect(phone.getField('Title')).toHaveValue('Original');
+  });
+
+  test('nothing is asked after the change is reverted', async ({ phone }) => {
+    await fillFields(phone, { Title: 'Original' });
+    await phone.getButton('Close').click();
+
+    await expect(getHeading(phone, 'Original')).toBeVisible();
+    await expect(phone.getButton('Continue')).toBeHidden();
+  });
+
+  test('a kept draft can be saved later', async ({ phone, mainSystem }) => {
+    await phone.getButton('Close').click();
+    await phone.getButton('Keep as draft').click();
+
+    await phone.getButton('Continue').click();
+    await phone.getButton('Save').click();
+
+    await expectServerRecord(mainSystem, recordId, { title: 'Changed' });
+    await expect(phone.getButton('Continue')).toBeHidden();
+  });
+
+  test('a kept draft does not overwrite an edit that arrived meanwhile', async ({
+    phone,
+    mainSystem,
+  }) => {
+    await phone.getButton('Close').click();
+    await phone.getButton('Keep as draft').click();
+    await mainSystem.updateRecord(recordId, { title: 'From the office' });
+    await expect(getHeading(phone, 'From the office')).toBeVisible();
+
+    await phone.getButton('Continue').click();
+    await phone.getButton('Save').click();
+
+    await expect(getHeading(phone, 'Resolve conflict')).toBeVisible();
+  });
+});

@@ -1,0 +1,104 @@
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+import { createCustomerAgenda, getSheet, openAgenda } from './support/records';
+
+function getDaysAgo(dayCount: number) {
+  return new Date(Date.now() - dayCount * 86_400_000).toISOString();
+}
+
+async function expectRows(phone: Phone, titles: string[]) {
+  await expect(phone.getButton(/ C-\d+/)).toHaveText(titles.map(title => new RegExp(`^${title}`)));
+}
+
+test.describe('with three records', () => {
+  let pumpKey: string;
+
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    const { user, createCustomer } = await createCustomerAgenda(mainSystem);
+    await createCustomer({
+      title: 'Žádost o převod',
+      status: 'active',
+      ownerId: user.id,
+      updatedAt: getDaysAgo(1),
+    });
+    await createCustomer({ title: 'Dílna', status: 'prospect', updatedAt: getDaysAgo(3) });
+    ({ key: pumpKey } = await createCustomer({
+      title: 'Čerpadla',
+      status: 'inactive',
+      updatedAt: getDaysAgo(20),
+    }));
+    await phone.signIn(user.systemLogin);
+    await openAgenda(phone, 'Customers');
+  });
+
+  test('the search ignores case and accents', async ({ phone }) => {
+    await phone.getField('Search this agenda').fill('ZADOST');
+
+    await expectRows(phone, ['Žádost o převod']);
+  });
+
+  test('the search finds a record by part of its key', async ({ phone }) => {
+    await phone.getField('Search this agenda').fill(pumpKey.slice(-6));
+
+    await expectRows(phone, ['Čerpadla']);
+  });
+
+  test('the status filter accepts several statuses', async ({ phone }) => {
+    await phone.getButton('Status').click();
+    await phone.app.getByRole('checkbox', { name: 'Prospect' }).click();
+    await phone.app.getByRole('checkbox', { name: 'Inactive' }).click();
+    await phone.getButton('Done').click();
+
+    await expectRows(phone, ['Dílna', 'Čerpadla']);
+  });
+
+  test('the owner filter shows the records of one user until it is cleared', async ({ phone }) => {
+    await phone.getButton('Owner').click();
+    await getSheet(phone, 'Owner').getByRole('radio', { name: /You$/ }).click();
+    await expectRows(phone, ['Žádost o převod']);
+
+    await phone.getButton('Clear Owner: Me').click();
+
+    await expectRows(phone, ['Žádost o převod', 'Dílna', 'Čerpadla']);
+  });
+
+  test('the date filter selects by the last change', async ({ phone }) => {
+    await phone.getButton('Date').click();
+    await phone.getButton('Last 7 days').click();
+
+    await expectRows(phone, ['Žádost o převod', 'Dílna']);
+  });
+
+  test('sorting by title orders accented letters with their base letters', async ({ phone }) => {
+    await phone.getButton('Sort').click();
+    await phone.app.getByRole('radio', { name: 'By title' }).click();
+
+    await expectRows(phone, ['Čerpadla', 'Dílna', 'Žádost o převod']);
+  });
+});
+
+test('scrolling loads further pages up to the last record', async ({ phone }) => {
+  await phone.signIn('jnovakova');
+  await openAgenda(phone, 'Service orders');
+  await phone.getButton(/ SO-/).first().hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 10_000);
+    await expect(phone.getText(/^SO-\d{4}-0001/)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});
+
+test('pull to refresh starts a sync', async ({ phone, mainSystem }) => {
+  const { user, createCustomer } = await createCustomerAgenda(mainSystem);
+  // A silent socket leaves the gesture as the only trigger.
+  await phone.page.routeWebSocket('**/live', () => {});
+  await phone.restart();
+  await phone.signIn(user.systemLogin);
+  await openAgenda(phone, 'Customers');
+  await createCustomer({ title: 'Dílna' });
+  await expect(phone.getText('No records yet')).toBeVisible();
+
+  await phone.pullToRefresh();
+
+  await expectRows(phone, ['Dílna']);
+});

@@ -1,0 +1,167 @@
+import { DEMO_PASSWORD } from '../../dev/demo/users';
+import { expect, test } from '../support/fixtures';
+import {
+  createCustomerAgenda,
+  editRecord,
+  fillFields,
+  getHeading,
+  openAgenda,
+  openNewCustomer,
+} from '../support/records';
+
+test('agenda scenes', async ({ phone, captureScene }) => {
+  await phone.page.route('**/changes?*since=*', route => route.abort());
+  await phone.submitCredentials('jnovakova', DEMO_PASSWORD);
+  await expect(phone.getText(/^\d+ of \d+/)).toBeVisible();
+  await captureScene('agendas-first-sync');
+  await phone.page.unrouteAll();
+  await phone.pullToRefresh();
+
+  await phone.getField('Search all records').fill('pekarna');
+  await captureScene('agendas-search');
+  await phone.getText(/^Invoices · FV-\d{4}-0084$/).click();
+  await captureScene('record-detail');
+  await phone.getText('Spare parts').scrollIntoViewIfNeeded();
+  await captureScene('record-detail-line-items');
+  await phone.getButton(/^Service order /).click();
+  await captureScene('record-detail-actions');
+  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await captureScene('record-detail-history');
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Customer /).click();
+  await phone
+    .getText(/^Invoices · /)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScene('record-detail-related');
+  await phone.getButton('More actions').click();
+  await phone.getButton('Delete').click();
+  await captureScene('record-delete');
+
+  await phone.restart();
+  await expect(getHeading(phone, 'Recently opened')).toBeVisible();
+  await captureScene('agendas');
+});
+
+test('record list scenes', async ({ phone, captureScene }) => {
+  await phone.signIn('jnovakova');
+  await openAgenda(phone, 'Service orders');
+  await captureScene('record-list');
+  await phone.getButton('Owner').click();
+  await captureScene('record-list-owner-filter');
+  await phone.app.getByRole('radio', { name: /You$/ }).click();
+  await phone.setConnection('offline');
+  await phone.getButton(/ SO-/).first().click();
+  await editRecord(phone, { Hours: '2' });
+  await phone.getButton('Back').click();
+  await captureScene('record-list-offline');
+
+  await phone.getButton('Status').click();
+  await phone.app.getByRole('checkbox', { name: 'Cancelled' }).click();
+  await captureScene('record-list-status-filter');
+  await phone.getButton('Done').click();
+  await phone.getButton('Date').click();
+  await captureScene('record-list-date-filter');
+  await phone.getButton('Today').click();
+  await captureScene('record-list-no-matches');
+});
+
+test('empty and unavailable scenes', async ({ phone, mainSystem, captureScene }) => {
+  const { user, createCustomer } = await createCustomerAgenda(mainSystem);
+  await phone.signIn(user.systemLogin);
+  await openAgenda(phone, 'Customers');
+  await captureScene('record-list-empty');
+
+  const record = await createCustomer({
+    title: 'Společenství vlastníků jednotek domu Nábřeží Svazu protifašistických bojovníků 1284/16',
+    values: {
+      email: 'predsedkyne.vyboru.spolecenstvi@nabrezi-svazu-bojovniku.example.com',
+      town: 'Brandýs nad Labem-Stará Boleslav',
+    },
+  });
+  await expect(phone.getText(record.key)).toBeVisible();
+  await captureScene('record-list-long-values');
+  await phone.getText(record.key).click();
+  await captureScene('record-detail-long-values');
+
+  await mainSystem.upsert('users', { id: user.id, agendaIds: [] });
+  await expect(phone.getText('Record not available')).toBeVisible();
+  await captureScene('record-detail-unavailable');
+  await phone.getButton('Go back').click();
+  await captureScene('record-list-no-access');
+  await phone.getButton('Go back').click();
+  await captureScene('agendas-empty');
+});
+
+test('record form scenes', async ({ phone, captureScene }) => {
+  await phone.signIn('jnovakova');
+  await openAgenda(phone, 'Service orders');
+  await phone.getButton('New record').click();
+  await fillFields(phone, { Title: 'Heat pump inspection' });
+  await captureScene('record-form');
+  await fillFields(phone, { Phone: '555' });
+  await phone.getButton('Save').click();
+  await captureScene('record-form-invalid');
+  await phone.getButton('Customer').click();
+  await captureScene('record-form-reference');
+  await phone.app.getByRole('radio').first().click();
+  await phone.getButton('Close').click();
+  await captureScene('record-form-leave');
+  await phone.getButton('Keep as draft').click();
+  await captureScene('record-list-draft');
+  await phone.getText(/^Service orders · /).click();
+  await captureScene('record-form-restored');
+});
+
+test('conflict scenes', async ({ phone, openSecondPhone, mainSystem, captureScene }) => {
+  const { record, createColleague } = await openNewCustomer(phone, mainSystem);
+  await phone.setConnection('offline');
+  await editRecord(phone, {
+    Town: 'Kuřim',
+    Street: 'Lipová 8',
+    Note: 'The key to the plant room is at reception until 15:00.',
+  });
+  const colleaguePhone = await openSecondPhone();
+  await colleaguePhone.signIn((await createColleague()).systemLogin);
+  await colleaguePhone.openRecord(record);
+  await editRecord(colleaguePhone, {
+    Town: 'Tišnov',
+    Phone: '+420 555 010 377',
+    Note: 'Call before each visit.',
+  });
+  await expect(colleaguePhone.getText('Waiting to sync')).toBeHidden();
+
+  await phone.setConnection('wifi');
+  await phone.getButton('All mine').click();
+  await phone.app.getByRole('radio', { name: 'Theirs Tišnov' }).click();
+  await captureScene('conflict-resolver');
+  await phone.getButton(/^Phone/).click();
+  await phone.getButton(/^Street/).scrollIntoViewIfNeeded();
+  await captureScene('conflict-resolver-preselected');
+  await phone.getButton('Close').click();
+  await captureScene('record-detail-conflict');
+  await phone.getButton('Back').click();
+  await captureScene('record-list-conflict');
+
+  await phone.getText(record.key).click();
+  await phone.getButton('Resolve conflict').click();
+  await mainSystem.updateRecord(record.id, { deleted: true });
+  await phone.app.getByRole('radio', { name: 'Keep my version' }).click();
+  await captureScene('conflict-resolver-deleted');
+});
+
+test('refused edit scenes', async ({ phone, mainSystem, captureScene }) => {
+  const { agenda } = await openNewCustomer(phone, mainSystem);
+  await phone.setConnection('offline');
+  await editRecord(phone, { Town: 'Nové Město na Moravě' });
+  await mainSystem.upsert('agendas', {
+    id: agenda.id,
+    fieldDefs: [{ key: 'town', label: 'Town', type: 'text', maxLength: 10 }],
+  });
+  await phone.setConnection('wifi');
+
+  await expect(phone.getButton('Fix')).toBeVisible();
+  await captureScene('record-detail-refused');
+  await phone.getButton('Fix').click();
+  await captureScene('record-form-refused');
+});
