@@ -30,7 +30,7 @@ export function ScreenErrorBoundary({
   return (
     <ErrorBoundary
       fallbackRender={renderFallback}
-      onError={error => logger.error('screen', 'Rendering failed', { error })}
+      onError={error => logger.error('screen', 'Rendering failed', error)}
     >
       {children}
     </ErrorBoundary>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useSyncToasts } from '../components/sync/useSyncToasts';
+import { useResumePayment } from '../hooks/useResumePayment';
 import { AgendasScreen } from '../screens/agendas/AgendasScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -32,6 +33,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   useSyncToasts();
+  useResumePayment();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useStoppedChangeListener } from '../../hooks/useSyncStatus';
 import { useToast } from '../ui';
+import { getStopReason } from './explainStoppedChange';
 
 /** Tells the user, on any screen, that a sync has stopped one of their changes. */
 export function useSyncToasts(): void {
   const { t } = useTranslation(['sync', 'common']);
   const showToast = useToast();
-  useStoppedChangeListener(({ state, error, title }) => {
+  useStoppedChangeListener(change => {
+    const { state, error, title } = change;
     if (error?.status === 403) {
       showToast(t('common:errors.noRights'), 'error');
     } else if (state === 'conflict') {
       showToast(t('toast.conflict', { title }), 'info');
     } else {
-      showToast(t('toast.stopped', { title }), 'error');
+      showToast(t('toast.stopped', { title, reason: getStopReason(change, t) }), 'error');
     }
   });
 }

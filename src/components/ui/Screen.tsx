@@ -11,6 +11,8 @@ interface ScreenProps {
   floating?: ReactNode;
   /** Extends the content under the system's bottom bar, for a map or a `BottomPanel`. */
   isEdgeToEdge?: boolean;
+  /** Uses a dark background in both themes. */
+  isOnCamera?: boolean;
   children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function Screen({
   footer,
   floating,
   isEdgeToEdge,
+  isOnCamera,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -29,7 +32,11 @@ export function Screen({
       // Edge-to-edge Android does not resize the window either, so both platforms need the padding.
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.screen,
+        isOnCamera && styles.cameraScreen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
     >
       {header}
       <View style={[styles.content, !footer && !isEdgeToEdge && { marginBottom: bottomInset }]}>
@@ -45,6 +52,7 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  cameraScreen: { backgroundColor: colors.cameraBackground },
   content: { flex: 1 },
   footer: {
     flexDirection: 'row',

@@ -8,7 +8,8 @@ import { formatServerAddress } from '../../utils/formatServerAddress';
 export function DiagnosticsReport({ diagnostics }: { diagnostics: Diagnostics }): ReactElement {
   const { t } = useTranslation(['more', 'sync']);
   const { formatDateTime, formatFileSize, formatNumber } = useFormatters();
-  const { lastSyncAt, permissions } = diagnostics;
+  const { lastSyncAt, network, permissions } = diagnostics;
+  const connectionType = network.isCellular ? 'cellular' : 'wifi';
   const changeCount = Object.values(diagnostics.changeCounts).reduce(
     (sum, count) => sum + count,
     0,
@@ -29,7 +30,7 @@ export function DiagnosticsReport({ diagnostics }: { diagnostics: Diagnostics })
         <Card>
           <ValueRow
             label={t('diagnostics.connection')}
-            value={t(`diagnostics.connections.${diagnostics.network}`)}
+            value={t(`diagnostics.connections.${network.isConnected ? connectionType : 'offline'}`)}
           />
           <ValueRow
             label={t('sync:summary.lastSync')}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, MenuRow, Section, SwitchRow, useToast } from '../../components/ui';
+import { Card, MenuRow, Section, SwitchRow } from '../../components/ui';
 import { PHOTO_PRESETS } from '../../config/files';
-import type { Settings } from '../../config/settings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { useStorageSize } from '../../hooks/useStorageSize';
@@ -19,16 +18,11 @@ const LANGUAGE_OPTIONS = [
 ] as const;
 
 export function SettingsSection(): ReactElement {
-  const { t } = useTranslation(['more', 'common']);
+  const { t } = useTranslation('more');
   const navigation = useNavigation();
-  const showToast = useToast();
   const { formatFileSize } = useFormatters();
   const { settings, updateSettings } = useSettings();
   const storageBytes = useStorageSize();
-
-  function saveSettings(changes: Partial<Settings>): void {
-    updateSettings(changes).catch(() => showToast(t('common:errors.saveFailed'), 'error'));
-  }
 
   const photoQualityOptions = PHOTO_QUALITIES.map(value => ({
     value,
@@ -45,28 +39,28 @@ export function SettingsSection(): ReactElement {
           icon="wifi"
           label={t('settings.wifiOnly')}
           value={settings.isWifiOnly}
-          onChange={isWifiOnly => saveSettings({ isWifiOnly })}
+          onChange={isWifiOnly => updateSettings({ isWifiOnly })}
         />
         <SettingRow
           icon="image-outline"
           label={t('settings.photoQuality')}
           options={photoQualityOptions}
           value={settings.photoQuality}
-          onChange={photoQuality => saveSettings({ photoQuality })}
+          onChange={photoQuality => updateSettings({ photoQuality })}
         />
         <SettingRow
           icon="contrast-outline"
           label={t('settings.appearance')}
           options={APPEARANCES.map(value => ({ value, label: t(`appearances.${value}`) }))}
           value={settings.appearance}
-          onChange={appearance => saveSettings({ appearance })}
+          onChange={appearance => updateSettings({ appearance })}
         />
         <SettingRow
           icon="language-outline"
           label={t('settings.language')}
           options={[{ value: 'system', label: t('systemLanguage') }, ...LANGUAGE_OPTIONS]}
           value={settings.language}
-          onChange={language => saveSettings({ language })}
+          onChange={language => updateSettings({ language })}
         />
         <MenuRow
           icon="archive-outline"

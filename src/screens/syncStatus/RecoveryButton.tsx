@@ -9,7 +9,7 @@ import { useQueueAction } from './useQueueAction';
 /** Returns a function that opens the screen where `change` can be corrected, if there is one. */
 function useOpenFixScreen(change: PendingChange): (() => void) | null {
   const { navigate } = useNavigation();
-  const { id: fixChangeId, entityId, agendaId, error } = change;
+  const { entityId, agendaId, error } = change;
   if (error?.status === 403 || error?.status === 404 || error?.code === 'dependency_removed') {
     return null;
   }
@@ -20,9 +20,9 @@ function useOpenFixScreen(change: PendingChange): (() => void) | null {
         ? null
         : () => navigate('RecordForm', { agendaId, recordId: entityId });
     case 'transfer':
-      return () => navigate('AssetTransfer', { recordIds: [entityId], fixChangeId });
+      return () => navigate('StoppedTransfer', { changeId: change.id });
     case 'taskAction':
-      return () => navigate('TaskDetail', { taskId: change.payload.taskId, fixChangeId });
+      return () => navigate('TaskDetail', { taskId: change.payload.taskId });
     case 'checkIn':
       return () => navigate('DocumentDetail', { documentId: entityId });
     case 'agendaAction':
@@ -49,7 +49,8 @@ export function RecoveryButton({ change }: { change: PendingChange }): ReactElem
     );
   }
   if (change.state === 'undone') {
-    return openFixScreen && <Button grow label={t('actions.review')} onPress={openFixScreen} />;
+    const label = change.kind === 'taskAction' ? t('actions.openTask') : t('actions.review');
+    return openFixScreen && <Button grow label={label} onPress={openFixScreen} />;
   }
   if (change.state === 'invalid' && openFixScreen) {
     return <Button grow icon="create-outline" label={t('actions.fix')} onPress={openFixScreen} />;

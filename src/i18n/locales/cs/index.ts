@@ -1,4 +1,5 @@
 export { common } from './common';
+export { documents } from './documents';
 export { conflicts } from './conflicts';
 export { files } from './files';
 export { formats } from './formats';

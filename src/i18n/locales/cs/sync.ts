@@ -34,7 +34,7 @@ export const sync = {
   },
   toast: {
     conflict: 'Záznam „{{title}}“ změnil i někdo jiný.',
-    stopped: 'Změna položky „{{title}}“ se neodeslala. Otevřete Synchronizaci.',
+    stopped: 'Změna položky „{{title}}“ se neodeslala. {{reason}}',
   },
   summary: { lastSync: 'Naposledy', waiting: 'Čeká', failed: 'Chyby' },
   offline: {
@@ -127,6 +127,7 @@ export const sync = {
   },
   actions: {
     fix: 'Opravit',
+    openTask: 'Otevřít úkol',
     resolve: 'Vyřešit konflikt',
     retryAll: 'Opakovat vše',
     review: 'Otevřít',

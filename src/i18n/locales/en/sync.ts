@@ -26,7 +26,7 @@ export const sync = {
   },
   toast: {
     conflict: '“{{title}}” was also changed by someone else.',
-    stopped: 'A change to “{{title}}” was not sent. See Sync status.',
+    stopped: 'A change to “{{title}}” was not sent. {{reason}}',
   },
   summary: { lastSync: 'Last sync', waiting: 'Waiting', failed: 'Failed' },
   offline: {
@@ -78,7 +78,7 @@ export const sync = {
     timeout: 'The server did not answer after {{attempts}} tries.',
     server_error: 'The server could not process this after {{attempts}} tries.',
     action_not_available: 'This action is no longer available for the record.',
-    asset_moved: 'Someone else transferred this asset first.',
+    asset_moved: 'Someone else moved this asset meanwhile.',
     checked_out: 'Someone else has this document checked out.',
     dependency_removed: 'It needed a record or file that was not sent.',
     file_missing:
@@ -119,6 +119,7 @@ export const sync = {
   },
   actions: {
     fix: 'Fix',
+    openTask: 'Open task',
     resolve: 'Resolve conflict',
     retryAll: 'Retry all',
     review: 'Review',

@@ -22,7 +22,7 @@ const TRANSLATED_CODES = [
   'version_conflict',
 ] as const;
 
-function getReason({ state, error, attempts }: PendingChange, t: Translate): string {
+export function getStopReason({ state, error, attempts }: PendingChange, t: Translate): string {
   if (state === 'failed') {
     return error?.code === 'timeout'
       ? t('reasons.timeout', { attempts })
@@ -39,7 +39,7 @@ export function explainStoppedChange(change: PendingChange, t: Translate): strin
   if (change.state === 'conflict') {
     return t('conflictMessage');
   }
-  const reason = getReason(change, t);
+  const reason = getStopReason(change, t);
   if (change.error?.code === 'file_missing') {
     return reason;
   }
