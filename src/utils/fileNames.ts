@@ -1,3 +1,5 @@
+import { toDateOnly } from './dateOnly';
+
 /** File systems allow 255 bytes per name. */
 const MAX_FILE_NAME_BYTES = 255;
 const EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
@@ -40,4 +42,10 @@ export function toPathSegment(fileName: string): string {
     stem += character;
   }
   return stem + extension;
+}
+
+/** Returns the local time as "2027-01-09 09.41.07", which sorts well and is valid on any system. */
+export function formatFileNameTimestamp(date: Date): string {
+  const timeParts = [date.getHours(), date.getMinutes(), date.getSeconds()];
+  return `${toDateOnly(date)} ${timeParts.map(part => String(part).padStart(2, '0')).join('.')}`;
 }

@@ -2,16 +2,12 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 
 const { fs } = ReactNativeBlobUtil;
 
-export function getStoreRoot(): string {
-  return `${fs.dirs.DocumentDir}/attachments`;
-}
-
 export function getTemporaryRoot(): string {
   return `${fs.dirs.CacheDir}/attachments`;
 }
 
 export function resolveStorePath(path: string): string {
-  return `${getStoreRoot()}/${path}`;
+  return `${fs.dirs.DocumentDir}/attachments/${path}`;
 }
 
 export function toFileUri(absolutePath: string): string {

@@ -4,7 +4,6 @@ import type { FileStore } from '../mediaServices';
 import {
   createParentDirectory,
   deleteIfPresent,
-  getStoreRoot,
   getTemporaryRoot,
   resolveStorePath,
   toAbsolutePath,
@@ -17,9 +16,6 @@ export const fileStore: FileStore = {
   async importFile(uri, path) {
     const destination = resolveStorePath(path);
     await createParentDirectory(destination);
-    if (Platform.OS === 'ios') {
-      await ReactNativeBlobUtil.ios.excludeFromBackupKey(getStoreRoot());
-    }
     await fs.mv(toAbsolutePath(uri), destination);
   },
 

@@ -1,0 +1,19 @@
+import { TransferError, type TransferResponse } from '../services/mediaServices';
+import type { ApiClient } from './apiClient';
+import { HttpError, TransportError } from './errors';
+
+/** Gives a file transfer the token refresh and the errors of any API call. Returns its body. */
+export function sendAuthorizedTransfer(
+  api: ApiClient,
+  transfer: (headers: Record<string, string>) => Promise<TransferResponse>,
+): Promise<string> {
+  return api.sendAuthorized(async headers => {
+    const { status, body } = await transfer(headers).catch((error: unknown) => {
+      throw error instanceof TransferError ? new TransportError(error.reason, error) : error;
+    });
+    if (status !== 200) {
+      throw new HttpError(status, body);
+    }
+    return body;
+  });
+}

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '../../context/AccountContext';
+import { useDraftFiles } from '../../hooks/useDraftFiles';
+import type { LocalFile } from '../../repositories/localFiles';
+import { deleteLocalFiles } from '../../sync/localFiles';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { Icon, Row, Section, Text, Touchable, useConfirm, useToast, type IconName } from '../ui';
+import { FileThumbnail } from './FileThumbnail';
+import { useAddPickedFiles } from './useAddPickedFiles';
+
+const TILE_SIZE = 88;
+
+function AddTile({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.addTile}>
+      <Icon name={icon} size={24} color="link" />
+      <Text variant="badge" color="link" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function DraftFileTile({ file }: { file: LocalFile }): ReactElement {
+  const { t } = useTranslation(['files', 'common']);
+  const styles = useStyles();
+  const account = useAccount();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { id: attachmentId, fileName } = file.attachment;
+
+  const { mutate: removeFile } = useMutation({
+    mutationFn: async () => {
+      const title = t('form.removeQuestion', { fileName });
+      if (await confirm({ title, confirmLabel: t('common:remove'), isDestructive: true })) {
+        await deleteLocalFiles(account, [file]);
+      }
+    },
+    onError: () => showToast(t('common:errors.unexpected'), 'error'),
+  });
+
+  return (
+    <View>
+      <Touchable
+        aria-label={fileName}
+        onPress={() => navigation.navigate('FileViewer', { attachmentId })}
+      >
+        <FileThumbnail attachment={file.attachment} style={styles.thumbnail} />
+      </Touchable>
+      <Touchable
+        aria-label={t('form.remove', { fileName })}
+        onPress={() => removeFile()}
+        style={styles.removeButton}
+      >
+        <View style={styles.removeMark}>
+          <Icon name="close" size={16} color="onCamera" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+/** The files of a record form. They are stored at once, and queued when the form is saved. */
+export function FormPhotos({ draftId }: { draftId: string }): ReactElement {
+  const { t } = useTranslation('files');
+  const navigation = useNavigation();
+  const { data: files = [] } = useDraftFiles(draftId);
+  const { addPickedFiles, isAdding } = useAddPickedFiles();
+  const target = { type: 'draft', draftId } as const;
+  return (
+    <Section title={t('form.title')}>
+      <Row wrap>
+        <AddTile
+          icon="camera-outline"
+          label={t('addPhoto')}
+          onPress={() => navigation.navigate('Camera', { target })}
+        />
+        <AddTile
+          icon="attach"
+          label={t('addFile')}
+          onPress={() => !isAdding && addPickedFiles(target)}
+        />
+        {files.map(file => (
+          <DraftFileTile key={file.path} file={file} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  addTile: {
+    width: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    borderRadius: radii.card,
+  },
+  thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.card },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeMark: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.cameraBackground,
+  },
+}));

@@ -1,0 +1,46 @@
+export const DOCUMENTS_SCHEMA = [
+  // is_stale marks the rows that the running full resync has not delivered yet.
+  `CREATE TABLE folders (
+    id TEXT PRIMARY KEY,
+    parent_id TEXT,
+    name TEXT NOT NULL,
+    sort_name TEXT NOT NULL,
+    is_stale INTEGER NOT NULL DEFAULT 0
+  )`,
+  `CREATE INDEX folders_by_parent ON folders (parent_id, sort_name)`,
+  `CREATE INDEX stale_folders ON folders (id) WHERE is_stale = 1`,
+
+  `CREATE TABLE documents (
+    id TEXT PRIMARY KEY,
+    folder_id TEXT NOT NULL,
+    sort_name TEXT NOT NULL,
+    checked_out_by TEXT,
+    change_sequence INTEGER NOT NULL,
+    is_stale INTEGER NOT NULL DEFAULT 0,
+    document TEXT NOT NULL
+  )`,
+  `CREATE INDEX documents_by_folder ON documents (folder_id, sort_name, id)`,
+  `CREATE INDEX documents_by_name ON documents (sort_name, id)`,
+  `CREATE INDEX documents_by_holder ON documents (checked_out_by, sort_name, id)
+    WHERE checked_out_by IS NOT NULL`,
+  `CREATE INDEX stale_documents ON documents (id) WHERE is_stale = 1`,
+
+  // draft_id is set while the file belongs to a record form that has not been saved.
+  `CREATE TABLE local_files (
+    attachment_id TEXT PRIMARY KEY,
+    parent_type TEXT NOT NULL,
+    parent_id TEXT NOT NULL,
+    draft_id TEXT,
+    path TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    attachment TEXT NOT NULL
+  )`,
+  `CREATE INDEX local_files_by_parent ON local_files (parent_type, parent_id)`,
+
+  // The records and documents whose files the user keeps offline.
+  `CREATE TABLE kept_parents (
+    parent_type TEXT NOT NULL,
+    parent_id TEXT NOT NULL,
+    PRIMARY KEY (parent_type, parent_id)
+  ) WITHOUT ROWID`,
+];

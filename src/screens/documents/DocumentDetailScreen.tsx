@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Attachment } from '../../api/generated';
+import { FileThumbnail } from '../../components/attachments/FileThumbnail';
+import { KeepOfflineRow } from '../../components/attachments/KeepOfflineRow';
+import { ShareButton } from '../../components/attachments/ShareButton';
+import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
+import {
+  Badge,
+  EmptyState,
+  ObjectHeader,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SkeletonDetail,
+  Touchable,
+} from '../../components/ui';
+import { useDocument, useFolderPath } from '../../hooks/useDocuments';
+import { radii } from '../../theme';
+import type { DisplayedDocument } from '../../types/files';
+import type { RootScreenProps } from '../../types/navigation';
+import { DocumentActions } from './DocumentActions';
+import { CheckOutNotice, SyncNotice } from './DocumentNotice';
+import { VersionHistory } from './VersionHistory';
+
+function DocumentDetail({ document }: { document: DisplayedDocument }): ReactElement {
+  const { t } = useTranslation('documents');
+  const navigation = useNavigation();
+  const refreshControl = useSyncRefreshControl();
+  const { data: folderPath = [] } = useFolderPath(document.folderId);
+
+  function openFile(attachment: Attachment): void {
+    navigation.navigate('FileViewer', { attachmentId: attachment.id, attachments: [attachment] });
+  }
+  const openCurrentVersion = (): void => openFile(document.attachment);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('detail.title')}
+          right={<ShareButton attachment={document.attachment} />}
+        />
+      }
+      footer={<DocumentActions document={document} onOpen={openCurrentVersion} />}
+    >
+      <ScrollContent refreshControl={refreshControl}>
+        <ObjectHeader
+          title={document.name}
+          badge={
+            <>
+              <Badge tone="blue" label={t('version', { version: document.currentVersion })} />
+              {document.isDownloaded && (
+                <Badge tone="green" icon="arrow-down-circle" label={t('downloaded')} />
+              )}
+            </>
+          }
+          caption={folderPath.map(folder => folder.name).join(' › ')}
+        />
+        <SyncNotice document={document} />
+        <CheckOutNotice document={document} />
+        <Touchable
+          aria-label={t('detail.openFile', { name: document.name })}
+          onPress={openCurrentVersion}
+        >
+          <FileThumbnail attachment={document.attachment} style={styles.preview} />
+        </Touchable>
+        <KeepOfflineRow parentType="document" parentId={document.id} />
+        <VersionHistory versions={document.versions} onOpen={openFile} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function DocumentDetailScreen({ route }: RootScreenProps<'DocumentDetail'>): ReactElement {
+  const { t } = useTranslation('documents');
+  const query = useDocument(route.params.documentId);
+  if (query.data) {
+    return <DocumentDetail document={query.data} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('detail.title')} />}>
+      <QueryState query={query} skeleton={<SkeletonDetail />}>
+        {() => (
+          <EmptyState
+            icon="document-outline"
+            tone="gray"
+            title={t('detail.goneTitle')}
+            message={t('detail.goneMessage')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 132, borderRadius: radii.card },
+});

@@ -1,0 +1,22 @@
+import { TransportError } from '../../api/errors';
+import { getMissingKeptAttachments } from '../../repositories/keptParents';
+import { getOrphanedFiles } from '../../repositories/localFiles';
+import type { Account } from '../account';
+import { deleteLocalFiles, ensureLocalFile } from '../localFiles';
+
+/** Deletes the files that the user no longer has access to, and downloads those kept offline. */
+export async function syncFiles(account: Account, signal: AbortSignal): Promise<void> {
+  await deleteLocalFiles(account, await getOrphanedFiles(account.database));
+
+  for (const attachment of await getMissingKeptAttachments(account.database)) {
+    try {
+      await ensureLocalFile(account, attachment, { signal });
+    } catch (error) {
+      if (error instanceof TransportError) {
+        throw error;
+      }
+      // One refused or damaged file must not hold back the others. The next cycle tries again.
+      account.logger.warn('files', 'Download failed', { attachmentId: attachment.id, error });
+    }
+  }
+}
