@@ -16,6 +16,7 @@ from tereno.core.error_handlers import register_error_handlers
 from tereno.core.logs import RequestLogMiddleware, configure_logging
 from tereno.core.middleware import (
     BodyLimitMiddleware,
+    EncodedPathMiddleware,
     HttpsOnlyMiddleware,
     JsonCompressionMiddleware,
 )
@@ -24,6 +25,7 @@ from tereno.core.settings import Settings
 from tereno.documents.router import router as documents_router
 from tereno.health.router import router as health_router
 from tereno.integration.router import router as integration_router
+from tereno.mail.settings import load_mail_settings
 from tereno.payments.nexo.terminal import get_terminal
 from tereno.payments.router import router as payments_router
 from tereno.records.router import router as records_router
@@ -79,12 +81,14 @@ def build_api() -> FastAPI:
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
     configure_logging(settings.log_level)
-    # Invalid terminal settings must stop the start, not the first payment.
+    # Invalid terminal or mail settings must stop the start, not the first request.
+    load_mail_settings()
     get_terminal()
     app = build_api()
     app.state.settings = settings
     # The middleware added last runs first.
     app.add_middleware(JsonCompressionMiddleware, minimum_size=2000, compresslevel=1)
+    app.add_middleware(EncodedPathMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(HttpsOnlyMiddleware, allow_loopback_http=settings.allow_loopback_http)
     app.add_middleware(RequestLogMiddleware)

@@ -25,6 +25,7 @@ async def start_session(
     await throttle.require_below_limit()
     user = await authenticate_user(session, settings, login, credentials.password)
     # Concurrent guesses all pass the first check. This one withholds the verdicts past the limit.
+    await throttle.lock_counts()
     await throttle.require_below_limit()
     if user is None:
         await throttle.record_failure()

@@ -4,7 +4,7 @@ import math
 from datetime import timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, delete, func, select
+from sqlalchemy import case, delete, extract, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,17 +30,23 @@ class LoginThrottle:
             self.address_key: MAX_FAILURES_PER_ADDRESS,
         }
 
+    async def lock_counts(self) -> None:
+        """Serialize the attempts on this login until the transaction ends."""
+        await self.session.execute(
+            select(func.pg_advisory_xact_lock(func.hashtext(self.login_key)))
+        )
+
     async def require_below_limit(self) -> None:
-        remaining_time = await self.session.scalar(
-            select(func.max(LoginFailureRow.expires_at) - func.now()).where(
+        remaining_seconds = await self.session.scalar(
+            select(extract("epoch", func.max(LoginFailureRow.expires_at) - func.now())).where(
                 LoginFailureRow.key.in_(self.limits_by_key),
                 LoginFailureRow.failure_count
                 >= case(self.limits_by_key, value=LoginFailureRow.key),
                 LoginFailureRow.expires_at > func.now(),
             )
         )
-        if remaining_time:
-            raise TooManyAttemptsError(math.ceil(remaining_time.total_seconds()))
+        if remaining_seconds:
+            raise TooManyAttemptsError(math.ceil(remaining_seconds))
 
     async def record_failure(self) -> None:
         window_end = func.now() + WINDOW

@@ -3,11 +3,12 @@
 import secrets
 from collections.abc import AsyncIterator
 from typing import Annotated
+from urllib.parse import unquote
 
 from fastapi import Depends, Path
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from pydantic import AfterValidator
+from pydantic import AfterValidator, BeforeValidator
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.callers import Caller, load_caller
@@ -21,7 +22,10 @@ ACCESS_TOKEN_SCHEME = HTTPBearer(scheme_name="AccessToken", auto_error=False)
 INTEGRATION_KEY_SCHEME = HTTPBearer(scheme_name="IntegrationKey", auto_error=False)
 
 PathId = Annotated[
-    str, Path(alias="id", min_length=1, max_length=MAX_ID_LENGTH), AfterValidator(require_storable)
+    str,
+    Path(alias="id", min_length=1, max_length=MAX_ID_LENGTH),
+    BeforeValidator(lambda text: unquote(text)),
+    AfterValidator(require_storable),
 ]
 
 

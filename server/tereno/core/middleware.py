@@ -64,6 +64,18 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
 
+@dataclass
+class EncodedPathMiddleware:
+    """Routes on the percent-encoded path, so that an id may contain "/". `PathId` decodes it."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "http":
+            scope["path"] = scope["raw_path"].decode("latin-1")
+        await self.app(scope, receive, send)
+
+
 class JsonCompressionMiddleware(GZipMiddleware):
     """Leaves file downloads uncompressed, so that they keep their Content-Length."""
 

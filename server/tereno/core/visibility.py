@@ -1,5 +1,6 @@
 """The one rule for who may see a record. Every query for a user starts from it."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, Text, and_, any_, bindparam, or_, select, type_coerce
@@ -17,7 +18,7 @@ class ReaderParameters:
     """Stands for the user in a statement that is built once and executed for many users."""
 
     id: ColumnElement[str]
-    agenda_ids: ColumnElement[list[str]]
+    agenda_ids: ColumnElement[Sequence[str]]
 
 
 READER_PARAMETERS = ReaderParameters(

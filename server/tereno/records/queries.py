@@ -30,7 +30,7 @@ RECORD_LIST_ADAPTER = TypeAdapter(list[BusinessRecord])
 
 
 def aggregate_children(model: type[Base]) -> ColumnElement[Any]:
-    table = model.__table__
+    table = Base.metadata.tables[model.__tablename__]
     children = func.json_agg(
         aggregate_order_by(table.table_valued(), table.c.created_at, table.c.id)
     )

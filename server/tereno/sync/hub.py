@@ -18,9 +18,9 @@ logger = structlog.get_logger()
 
 @dataclass(eq=False)
 class Subscription:
-    topics: set[str] = field(default_factory=set)
     # A notification on this topic means that the session or the rights may have changed.
-    access_topic: str | None = None
+    access_topic: str
+    topics: set[str] = field(default_factory=set)
     is_access_stale: bool = True
     changed: asyncio.Event = field(default_factory=asyncio.Event)
 

@@ -41,7 +41,7 @@ async def load_push_state(
     agenda_ids = {record.agenda_id for record in records.values()} | {
         change.payload.agenda_id for change in changes if change.payload
     }
-    agendas = await load_agendas(session, agenda_ids.intersection(user.agenda_ids))
+    agendas = await load_agendas(session, set(user.agenda_ids) & agenda_ids)
     payable_ids = [record.id for record in records.values() if agendas[record.agenda_id].payable]
     return PushState(
         applied_changes=await find_applied_changes(

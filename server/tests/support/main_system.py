@@ -1,5 +1,7 @@
 """Sets up test data the way a main system does: through /integration."""
 
+from urllib.parse import quote
+
 PASSWORD = "správné heslo"
 DEFAULT_RIGHTS = [f"agenda:orders:{operation}" for operation in ("create", "update", "delete")]
 
@@ -62,7 +64,7 @@ class MainSystem:
         return self.put_valid_item("records", {"id": "r1"} | defaults | fields)
 
     def fetch_record(self, record_id="r1"):
-        return get_json(self.client.get(f"/integration/records/{record_id}"))
+        return get_json(self.client.get(f"/integration/records/{quote(record_id, safe='')}"))
 
     def fetch_events(self):
         return get_json(self.client.get("/integration/events"))["events"]

@@ -1,0 +1,55 @@
+import pytest
+from fastapi.testclient import TestClient
+from starlette.testclient import WebSocketDenialResponse
+
+from tereno.app import create_app
+from tests.support.database import build_database_url
+
+LOOPBACK_CLIENT = {"base_url": "http://localhost", "client": ("127.0.0.1", 1)}
+
+
+def test_plain_http_from_loopback_is_refused_by_default(settings):
+    app = create_app(settings.model_copy(update={"allow_loopback_http": False}))
+
+    response = TestClient(app, **LOOPBACK_CLIENT).get("/health/live")
+
+    assert (response.status_code, response.json()["code"]) == (426, "https_required")
+
+
+def test_loopback_exception_does_not_cover_other_addresses(create_client):
+    remote_client = create_client(base_url="http://localhost", client=("192.0.2.1", 1))
+
+    assert create_client(**LOOPBACK_CLIENT).get("/health/live").status_code == 200
+    assert remote_client.get("/health/live").status_code == 426
+
+
+def test_unencrypted_websocket_is_refused(client):
+    with pytest.raises(WebSocketDenialResponse), client.websocket_connect("ws://testserver/live"):
+        pass
+
+
+def test_unknown_route_gets_an_error_body(client):
+    assert client.get("/missing").json() == {"code": "not_found", "message": "Not Found"}
+
+
+@pytest.mark.parametrize("content", [b"{", b"\xff\xfe\xfd", b"[" * 100_000], ids=len)
+def test_malformed_json_gets_an_error_body(client, content):
+    headers = {"Content-Type": "application/json"}
+
+    response = client.post("/auth/login", content=content, headers=headers)
+
+    assert response.json()["code"] in {"validation_failed", "bad_request"}
+
+
+def test_server_with_a_database_is_ready(client):
+    assert client.get("/health/ready").json() == {"status": "ok"}
+
+
+def test_server_without_a_database_is_live_but_not_ready(settings):
+    database_url = build_database_url("tereno_test_missing")
+
+    with TestClient(
+        create_app(settings.model_copy(update={"database_url": database_url})), **LOOPBACK_CLIENT
+    ) as client:
+        assert client.get("/health/live").status_code == 200
+        assert client.get("/health/ready").status_code == 503

@@ -1,0 +1,134 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from tereno.sync.feed import FeedCursor
+from tereno.sync.feed_sources import FeedPosition
+from tests.support.sync import (
+    build_create,
+    build_delete,
+    build_update,
+    list_record_ids,
+    pull_page,
+    push_change,
+    push_changes,
+)
+
+
+def test_first_page_starts_a_full_sync_and_counts_the_visible_records(jana, main_system):
+    push_changes(jana, *map(build_create, "abc"))
+    main_system.put_record(id="hidden", readerIds=[])
+
+    page = pull_page(jana, limit=2)
+
+    assert (page["isFullResync"], page["totalRecordCount"], page["hasMore"]) == (True, 3, True)
+
+
+def test_paging_resumes_inside_one_transaction(jana):
+    push_changes(jana, *map(build_create, "abc"))
+
+    page = pull_page(jana, pull_page(jana, limit=2)["cursor"], limit=2)
+
+    assert (list_record_ids(page), page["hasMore"], page["isFullResync"]) == (["c"], False, False)
+
+
+def test_incremental_page_has_only_what_changed(jana, petr):
+    push_changes(jana, *map(build_create, "abc"))
+    cursor = pull_page(jana)["cursor"]
+    push_changes(petr, build_update("a", title="Changed"), build_delete("b"))
+
+    page = pull_page(jana, cursor)
+
+    assert (list_record_ids(page), page["removedRecordIds"]) == (["a"], ["b"])
+    assert pull_page(jana, page["cursor"])["records"] == []
+
+
+def test_no_record_is_skipped_while_writers_commit_concurrently(jana, petr):
+    expected_ids = {f"r{index}" for index in range(60)}
+    pulled_ids, cursor, is_finished = set(), "", False
+
+    with ThreadPoolExecutor(6) as executor:
+        writes = [executor.submit(push_change, petr, build_create(name)) for name in expected_ids]
+        while not is_finished:
+            is_finished = all(write.done() for write in writes)
+            page = pull_page(jana, cursor)
+            pulled_ids.update(list_record_ids(page))
+            cursor = page["cursor"]
+
+    assert pulled_ids == expected_ids
+
+
+@pytest.mark.parametrize(
+    "initial_access", [{}, {"readerIds": ["jana"]}, {"readerIds": [], "ownerId": "jana"}]
+)
+def test_record_is_removed_for_a_former_reader(jana, main_system, initial_access):
+    main_system.put_record(**initial_access)
+    cursor = pull_page(jana)["cursor"]
+    main_system.put_record(baseVersion=1, readerIds=["petr"], ownerId=None)
+    main_system.put_record(baseVersion=2, title="Changed afterwards")
+
+    page = pull_page(jana, cursor)
+
+    assert (page["records"], page["removedRecordIds"]) == ([], ["r1"])
+
+
+def test_id_of_a_record_that_was_never_visible_is_not_disclosed(jana, main_system):
+    main_system.put_record(readerIds=["petr"])
+    main_system.put_record(baseVersion=1, deleted=True)
+
+    page = pull_page(jana)
+
+    assert (page["records"], page["removedRecordIds"]) == ([], [])
+
+
+def test_record_arrives_for_a_new_reader(jana, main_system):
+    main_system.put_record(readerIds=[])
+    cursor = pull_page(jana)["cursor"]
+    main_system.put_record(baseVersion=1, readerIds=["jana"])
+
+    assert list_record_ids(pull_page(jana, cursor)) == ["r1"]
+
+
+def test_change_of_agendas_restarts_the_feed_with_the_new_access(jana, main_system):
+    main_system.put_record()
+    main_system.put_agenda(id="assets")
+    main_system.put_record(id="old-asset", agendaId="assets")
+    cursor = pull_page(jana)["cursor"]
+    main_system.put_user(agendaIds=["assets"])
+
+    page = pull_page(jana, cursor)
+
+    assert (page["isFullResync"], list_record_ids(page)) == (True, ["old-asset"])
+
+
+def test_reordered_rights_and_a_new_name_do_not_restart_the_feed(jana, main_system):
+    cursor = pull_page(jana)["cursor"]
+    main_system.put_user(displayName="Jana Nová", rights=jana.get("/me").json()["rights"][::-1])
+
+    assert pull_page(jana, cursor)["isFullResync"] is False
+
+
+@pytest.mark.parametrize(
+    ("collection", "item"),
+    [("users", {"id": "jana", "displayName": "J"}), ("agendas", {"id": "orders", "name": "O"})],
+)
+def test_metadata_version_changes_only_with_the_content(jana, main_system, collection, item):
+    versions = [pull_page(jana)["metadataVersion"]]
+    for _ in range(2):
+        main_system.put_valid_item(collection, item)
+        versions.append(pull_page(jana)["metadataVersion"])
+
+    assert versions[0] != versions[1] == versions[2]
+
+
+@pytest.mark.parametrize("since", ["forged", "žluť", "e30", "\x00"])
+def test_undecodable_cursor_is_refused(jana, since):
+    assert jana.get("/changes", params={"since": since}).json()["code"] == "invalid_cursor"
+
+
+@pytest.mark.parametrize("position", [FeedPosition(2**70), FeedPosition(0, "\x00")])
+def test_cursor_with_an_impossible_position_is_refused(jana, position):
+    cursor = FeedCursor.decode(pull_page(jana)["cursor"])
+    cursor.positions["records"] = position
+
+    assert jana.get("/changes", params={"since": cursor.encode()}).status_code == 422
