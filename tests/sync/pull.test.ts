@@ -1,0 +1,251 @@
+import { getAgendas } from '../../src/repositories/agendas';
+import { getFeedState } from '../../src/repositories/feedState';
+import { countRecords } from '../../src/repositories/recordList';
+import { getRejections } from '../../src/repositories/rejections';
+import { getUserDirectory } from '../../src/repositories/users';
+import { lookUpRecords } from '../../src/sync/lookup';
+import { dismissRejection } from '../../src/usecases/dismissRejection';
+import { setUpSyncedRecord } from '../support/syncedRecord';
+import { setUpTestCompany } from '../support/testCompany';
+
+const company = setUpTestCompany();
+
+/** Leaves the client with the first page of 250 records. */
+async function setUpInterruptedFirstSync() {
+  const agendaId = await company.createAgenda();
+  await company.upsert(
+    'records',
+    Array.from({ length: 250 }, (_, index) => ({
+      id: `${agendaId}-${index}`,
+      agendaId,
+      title: 'Pump',
+    })),
+  );
+  const client = await company.signInNewUser({ agendaIds: [agendaId] });
+  const { transport } = client.device;
+  transport.runBeforeNextResponse('GET /changes', () =>
+    transport.failNext('GET /changes', 'dropRequest'),
+  );
+  await client.sync();
+  return { agendaId, client, transport };
+}
+
+describe('the feed', () => {
+  test('delivers edits and deletions', async () => {
+    const { client, agendaId, recordId } = await setUpSyncedRecord(company);
+    const otherRecordId = await company.createRecord({ agendaId, title: 'Boiler' });
+    await client.sync();
+    await company.updateRecord(recordId, { title: 'Pump 8' });
+    await company.updateRecord(otherRecordId, { deleted: true });
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Pump 8']);
+  });
+
+  test('never replaces a value with a pending change', async () => {
+    const { client, recordId, transport } = await setUpSyncedRecord(company);
+    await client.updateRecord(recordId, { title: 'My title' });
+    await company.updateRecord(recordId, { title: 'Their title', values: { hours: 2 } });
+    transport.failNext('POST /sync', 503);
+
+    await client.sync();
+
+    expect(await client.getRecord(recordId)).toMatchObject({
+      title: 'My title',
+      values: { hours: 2 },
+    });
+  });
+
+  test('does not bring back a record with a pending delete', async () => {
+    const { client, agendaId, transport } = await setUpSyncedRecord(company);
+    const recordId = await client.createRecord(agendaId, 'Boiler');
+    transport.runBeforeNextResponse('GET /changes', async () => {
+      await client.deleteRecord(recordId);
+      transport.failNext('POST /sync', 'dropRequest');
+    });
+
+    await client.sync();
+    await client.sync();
+    expect(await client.getRecord(recordId)).toBeNull();
+
+    await client.sync();
+    expect(await company.fetchRecord(recordId)).toMatchObject({ deleted: true });
+  });
+
+  test('repeats a page that could not be stored', async () => {
+    const { client, recordId } = await setUpSyncedRecord(company);
+    await company.updateRecord(recordId, { title: 'Pump 8' });
+    client.device.sqlite.failNextStatement(/INSERT INTO records/);
+    await client.sync();
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Pump 8']);
+  });
+
+  test('starts from the beginning when the server cannot read the cursor', async () => {
+    const { client, recordId } = await setUpSyncedRecord(company);
+    await client.account.database.query("UPDATE feed_state SET cursor = 'old-format'");
+    await company.updateRecord(recordId, { title: 'Pump 8' });
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Pump 8']);
+  });
+
+  test('refetches the metadata only when it has changed', async () => {
+    const { client, userId, transport } = await setUpSyncedRecord(company);
+    const requestCount = transport.countRequests('GET /users');
+    await client.sync();
+    await company.updateUser(userId, { displayName: 'Jana Malá' });
+
+    await client.sync();
+
+    expect(transport.countRequests('GET /users')).toBe(requestCount + 1);
+    expect(await getUserDirectory(client.account.database)).toContainEqual(
+      expect.objectContaining({ displayName: 'Jana Malá' }),
+    );
+  });
+});
+
+describe('the first sync', () => {
+  test('reports its progress', async () => {
+    const { client } = await setUpInterruptedFirstSync();
+
+    expect(await getFeedState(client.account.database)).toMatchObject({
+      receivedCount: 200,
+      totalCount: 250,
+      lastSyncAt: null,
+    });
+  });
+
+  test('resumes after a restart', async () => {
+    const { client } = await setUpInterruptedFirstSync();
+
+    await client.restart();
+    await client.sync();
+
+    expect(await countRecords(client.account.database, {})).toMatchObject({ count: 250 });
+    expect(client.device.transport.countRequests('GET /changes')).toBe(3);
+  });
+
+  test('sends an edit between two pages', async () => {
+    const { client, agendaId, transport } = await setUpInterruptedFirstSync();
+    await client.account.database.query('UPDATE feed_state SET cursor = NULL');
+    transport.runBeforeNextResponse('GET /changes', () => client.createRecord(agendaId, 'Boiler'));
+
+    await client.sync();
+
+    expect(transport.requests.slice(-3).map(request => request.route)).toEqual([
+      'GET /changes',
+      'POST /sync',
+      'GET /changes',
+    ]);
+  });
+});
+
+describe('a change of rights', () => {
+  test('removes a revoked agenda with its records', async () => {
+    const { client, userId } = await setUpSyncedRecord(company);
+    await company.updateUser(userId, { agendaIds: [] });
+
+    await client.sync();
+
+    expect(await getAgendas(client.account.database)).toEqual([]);
+    expect(await client.listTitles({ search: 'pump' })).toEqual([]);
+    expect(await client.account.database.query('SELECT id FROM records')).toHaveLength(0);
+  });
+
+  test('removes a record that is restricted to other readers', async () => {
+    const { client, recordId } = await setUpSyncedRecord(company);
+    await company.updateRecord(recordId, { readerIds: [await company.createUser()] });
+
+    await client.sync();
+
+    expect(await client.getRecord(recordId)).toBeNull();
+  });
+
+  test('delivers the old records of a granted agenda', async () => {
+    const grantedAgendaId = await company.createAgenda();
+    await company.createRecord({ agendaId: grantedAgendaId, title: 'Old invoice' });
+    const { client, agendaId, userId } = await setUpSyncedRecord(company);
+    await company.updateUser(userId, { agendaIds: [agendaId, grantedAgendaId] });
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Old invoice', 'Pump 7']);
+  });
+});
+
+describe('a lookup', () => {
+  test.each(['zadost', 'žádost', 'PŘEVOD'])(
+    'for "%s" stores an accented title that the cache lacks',
+    async q => {
+      const { client, agendaId } = await setUpSyncedRecord(company);
+      await company.createRecord({ agendaId, title: 'Žádost o převod' });
+
+      await lookUpRecords(client.account, { q, agendaId });
+
+      expect(await client.listTitles({ agendaId, search: q })).toEqual(['Žádost o převod']);
+    },
+  );
+
+  test('does not lower a version that a pull stored meanwhile', async () => {
+    const { client, recordId, transport } = await setUpSyncedRecord(company);
+    transport.runBeforeNextResponse('GET /records', async () => {
+      await company.updateRecord(recordId, { title: 'Pump 8' });
+      await client.sync();
+    });
+
+    await lookUpRecords(client.account, { q: 'pump' });
+
+    expect(await client.listTitles()).toEqual(['Pump 8']);
+  });
+
+  test('does not bring back a record that a pull removed meanwhile', async () => {
+    const { client, recordId, transport } = await setUpSyncedRecord(company);
+    transport.runBeforeNextResponse('GET /records', async () => {
+      await company.updateRecord(recordId, { deleted: true });
+      await client.sync();
+    });
+
+    await lookUpRecords(client.account, { q: 'pump' });
+
+    expect(await client.listTitles()).toEqual([]);
+  });
+});
+
+describe('a rejection by the main system', () => {
+  async function setUpRejection() {
+    const { client, recordId, userId } = await setUpSyncedRecord(company);
+    await client.updateRecord(recordId, { title: 'Pump 8' });
+    await client.sync();
+    const { data } = await company.server.integration.get('/events');
+    await company.server.integration.post('/rejections', {
+      eventId: data.events.at(-1).id,
+      message: 'The order is closed.',
+    });
+    await client.sync();
+    return { client, userId };
+  }
+
+  test('reaches its author', async () => {
+    const { client } = await setUpRejection();
+
+    expect(await getRejections(client.account.database)).toMatchObject([
+      { message: 'The order is closed.' },
+    ]);
+  });
+
+  test('stays dismissed after a full resync', async () => {
+    const { client, userId } = await setUpRejection();
+    const [rejection] = await getRejections(client.account.database);
+    await dismissRejection(client.account, rejection.id);
+    await company.updateUser(userId, { rights: [] });
+
+    await client.sync();
+
+    expect(await getRejections(client.account.database)).toEqual([]);
+  });
+});
