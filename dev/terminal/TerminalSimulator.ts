@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { convertToMajorUnits, convertToMinorUnits } from '../../src/utils/money';
 import type { AbortRequest, PaymentRequest, StatusRequest } from './nexoRequests';
 import {
@@ -71,7 +71,9 @@ export class TerminalSimulator {
   ): Promise<PaymentResponse> {
     return new Promise(onComplete => {
       const transaction: Transaction = { request, state, isAbortable, onComplete };
-      setTimeout(() => completeTransaction(transaction, state), delayMs).unref();
+      void sleep(delayMs, undefined, { ref: false }).then(() =>
+        completeTransaction(transaction, state),
+      );
       this.transactions.push(transaction);
     });
   }
