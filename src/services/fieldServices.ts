@@ -13,6 +13,8 @@ export interface ScannedCode {
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;
+  /** Prevents the screen from locking while nobody touches it. */
+  keepsScreenOn?: boolean;
   onReady: (capabilities: { hasTorch: boolean }) => void;
   /** Called for each code in each analysed frame, so many times a second for one label. */
   onScan: (code: ScannedCode) => void;
@@ -52,7 +54,7 @@ export interface MapMarker {
 }
 
 export interface MapHandle {
-  moveCamera(camera: MapCamera, durationMs: number): void;
+  moveCamera: (camera: MapCamera, durationMs: number) => void;
 }
 
 export interface MapProps {
@@ -63,6 +65,8 @@ export interface MapProps {
 }
 
 export interface TileMapProps extends MapProps {
+  /** The height of what covers the map's lower edge. The attribution stays above it. */
+  bottomInset: number;
   colorScheme: 'light' | 'dark';
   onLoad: () => void;
   /** Android reports no loading errors, so the caller also needs a timeout on `onLoad`. */

@@ -11,6 +11,10 @@ export type CaptureResult =
   | { outcome: 'accurate' | 'inaccurate'; fix: PositionFix }
   | { outcome: PositionFailure | 'timeout' | 'cancelled' };
 
+export function isFreshFix(fix: PositionFix): boolean {
+  return Date.now() - fix.timestamp <= MAX_FIX_AGE_MS;
+}
+
 /** Waits for a fresh fix. The caller has already obtained the location permission. */
 export function capturePosition(
   geolocation: GeolocationService,
@@ -29,7 +33,7 @@ export function capturePosition(
     signal.addEventListener('abort', finishOnAbort);
 
     function handleFix(fix: PositionFix): void {
-      if (Date.now() - fix.timestamp > MAX_FIX_AGE_MS) {
+      if (!isFreshFix(fix)) {
         return;
       }
       if (fix.accuracyM <= MAX_ACCURATE_RADIUS_M) {

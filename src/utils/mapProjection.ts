@@ -16,6 +16,9 @@ export interface WorldPoint {
   y: number;
 }
 
+/** A `MapCamera` whose centre is projected. */
+export type WorldCamera = { x: number; y: number; zoom: number };
+
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 19;
 export const STREET_ZOOM = 15;
@@ -31,13 +34,40 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-export function clampZoom(zoom: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   'worklet';
-  return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Returns the camera after the map was dragged by `deltaX` and `deltaY` screen points. */
+export function panCamera(
+  { x, y, zoom }: WorldCamera,
+  deltaX: number,
+  deltaY: number,
+): WorldCamera {
+  'worklet';
+  const worldSize = getWorldSize(zoom);
+  return {
+    x: clampValue(x - deltaX / worldSize, 0, 1),
+    y: clampValue(y - deltaY / worldSize, 0, 1),
+    zoom,
+  };
+}
+
+/** Scales the map around the point that is `offsetX` and `offsetY` from the viewport's centre. */
+export function zoomCamera(
+  camera: WorldCamera,
+  scale: number,
+  offsetX: number,
+  offsetY: number,
+): WorldCamera {
+  'worklet';
+  const zoom = clampValue(camera.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM);
+  return panCamera({ ...panCamera(camera, -offsetX, -offsetY), zoom }, offsetX, offsetY);
 }
 
 export function projectCoordinates({ lat, lng }: Coordinates): WorldPoint {
-  const clampedLatitude = Math.min(Math.max(lat, -MAX_MERCATOR_LATITUDE), MAX_MERCATOR_LATITUDE);
+  const clampedLatitude = clampValue(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan(toRadians(clampedLatitude))) / (2 * Math.PI),
@@ -65,7 +95,7 @@ export function fitCamera(locations: Coordinates[], viewport: ViewportSize): Map
     FITTED_FRACTION * Math.min(viewport.width / (right - left), viewport.height / (bottom - top));
   return {
     center: unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }),
-    zoom: clampZoom(Math.min(Math.log2(worldSize / TILE_SIZE), STREET_ZOOM)),
+    zoom: clampValue(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, STREET_ZOOM),
   };
 }
 

@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { act, render } from '@testing-library/react-native';
 import {
   type CameraDevice,
@@ -13,6 +14,10 @@ import { BarcodeCamera } from '../../src/services/native/BarcodeCamera';
 const mockRenderCamera = jest.fn((_props: CameraViewProps) => null);
 const mockCreateOutput = jest.fn((_options: BarcodeScannerOutputOptions) => ({}));
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: (props: CameraViewProps) => mockRenderCamera(props),
   useCameraDevice: jest.fn(),
@@ -94,6 +99,15 @@ test('a device without a torch gets no torch mode', async () => {
 
   expect(handlers.onReady).toHaveBeenCalledWith({ hasTorch: false });
   expect(getCameraProps().torchMode).toBeUndefined();
+});
+
+test('the screen is kept on only until the camera is unmounted', async () => {
+  const { unmount } = await render(<BarcodeCamera isTorchOn={false} keepsScreenOn {...handlers} />);
+  expect(activateKeepAwake).toHaveBeenCalled();
+
+  await unmount();
+
+  expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
 test('a session error is reported', async () => {

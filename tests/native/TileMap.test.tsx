@@ -32,6 +32,7 @@ async function renderMap() {
       {...props}
       initialCamera={{ center: BRNO, zoom: 12 }}
       markers={[{ key: 'pump', coordinates: BRNO, element: <Text>Pump</Text> }]}
+      bottomInset={0}
       colorScheme="light"
     />,
   );

@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import {
@@ -22,6 +23,7 @@ const BARCODE_FORMATS = Object.keys(FORMAT_NAMES) as TargetBarcodeFormat[];
 
 export function BarcodeCamera({
   isTorchOn,
+  keepsScreenOn,
   onReady,
   onScan,
   onError,
@@ -41,6 +43,13 @@ export function BarcodeCamera({
   });
   const outputs = useMemo(() => [scannerOutput], [scannerOutput]);
 
+  useEffect(() => {
+    if (keepsScreenOn) {
+      activateKeepAwake();
+      return deactivateKeepAwake;
+    }
+  }, [keepsScreenOn]);
+
   if (!device) {
     return null;
   }
@@ -53,6 +62,8 @@ export function BarcodeCamera({
       device={device}
       outputs={outputs}
       isActive
+      // Android's default SurfaceView can be neither clipped nor moved with a sheet.
+      implementationMode="compatible"
       torchMode={canSetTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture

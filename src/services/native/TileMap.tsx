@@ -21,8 +21,8 @@ import { fromGeoJsonPosition, toGeoJsonPosition } from '../../utils/geography';
 import { MAX_ZOOM, MIN_ZOOM } from '../../utils/mapProjection';
 import type { TileMapProps } from '../fieldServices';
 
-// Beside the logo: the default corner on iOS lies under the map's buttons.
-const ATTRIBUTION_POSITION = { bottom: 8, left: 96 };
+const LOGO_MARGIN = 8;
+const LOGO_WIDTH = 88;
 
 /** Mapbox is configured when a map opens, so that its SDK adds nothing to the app's start. */
 export function createTileMap(accessToken: string): ComponentType<TileMapProps> {
@@ -51,6 +51,7 @@ function MapboxMap({
   ref,
   initialCamera,
   markers,
+  bottomInset,
   colorScheme,
   onCameraIdle,
   onLoad,
@@ -80,7 +81,8 @@ function MapboxMap({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      attributionPosition={ATTRIBUTION_POSITION}
+      logoPosition={{ bottom: bottomInset + LOGO_MARGIN, left: LOGO_MARGIN }}
+      attributionPosition={{ bottom: bottomInset + LOGO_MARGIN, left: LOGO_MARGIN + LOGO_WIDTH }}
       onDidFinishLoadingMap={onLoad}
       onMapLoadingError={onError}
       onMapIdle={({ properties }) =>

@@ -8,7 +8,8 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: 1000,
   fastestInterval: 1000,
-  // Use GPS alone when the user declines Android's dialog about improved accuracy.
+  // Android would show its accuracy dialog on each watch. These two make it use GPS alone instead.
+  showLocationDialog: false,
   forceRequestLocation: true,
 };
 

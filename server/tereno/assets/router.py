@@ -1,0 +1,16 @@
+from fastapi import APIRouter
+
+from tereno.assets.schemas import AssetTransferRequest
+from tereno.assets.service import transfer_asset
+from tereno.core.dependencies import CurrentUser, DatabaseSession
+from tereno.records.schemas import ChangeResult
+
+router = APIRouter()
+
+
+@router.post("/asset-transfers")
+async def create_asset_transfer(
+    transfer: AssetTransferRequest, session: DatabaseSession, user: CurrentUser
+) -> ChangeResult:
+    """Move an asset. 409 `asset_moved` if `fromLocation` or `fromHolderId` is no longer true."""
+    return await transfer_asset(session, user, transfer)

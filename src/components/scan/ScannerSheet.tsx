@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ScannedCode } from '../../services/fieldServices';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Sheet } from '../ui';
+import { AimingFrame } from './AimingFrame';
+import { useScanner } from './useScanner';
+
+interface ScannerSheetProps {
+  isOpen: boolean;
+  title: string;
+  keepsScreenOn?: boolean;
+  onCode: (code: ScannedCode) => void;
+  onClose: () => void;
+  /** Shown under the camera. */
+  children: ReactNode;
+}
+
+export function ScannerSheet({
+  keepsScreenOn,
+  onCode,
+  children,
+  ...sheetProps
+}: ScannerSheetProps): ReactElement {
+  const styles = useStyles();
+  const { camera, torchButton, fallback } = useScanner({
+    keepsScreenOn,
+    // The camera still delivers frames while the sheet slides away.
+    onCode: code => sheetProps.isOpen && onCode(code),
+  });
+  return (
+    <Sheet {...sheetProps}>
+      {fallback || (
+        <>
+          <View style={styles.viewport}>
+            {camera}
+            <AimingFrame />
+            <View style={styles.torch}>{torchButton}</View>
+          </View>
+          {children}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewport: {
+    height: 300,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.cameraBackground,
+  },
+  torch: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime, useServices } from '../../context/RuntimeContext';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { usePermission } from '../../hooks/usePermission';
+import type { ScannedCode } from '../../services/fieldServices';
+import { createRepeatFilter } from '../../utils/repeatFilter';
+import { ErrorState, PermissionPrompt, RoundButton } from '../ui';
+
+/** A label is reported again only after it was out of view for this long. */
+const REPEAT_GAP_MS = 1000;
+
+interface ScannerOptions {
+  onCode: (code: ScannedCode) => void;
+  keepsScreenOn?: boolean;
+}
+
+interface ScannerElements {
+  /** Fills its parent. Present only while the screen is visible, so the camera runs only then. */
+  camera: ReactNode;
+  torchButton: ReactNode;
+  /** The permission prompt or the camera's failure. When present, it replaces the others. */
+  fallback: ReactNode;
+}
+
+/** Runs the barcode camera and returns its parts for the caller to lay out. */
+export function useScanner({ onCode, keepsScreenOn }: ScannerOptions): ScannerElements {
+  const { t } = useTranslation('scan');
+  const { BarcodeCamera } = useServices();
+  const { logger } = useRuntime();
+  const { status, requestPermission } = usePermission('camera');
+  const isScreenVisible = useIsScreenVisible();
+  const [isRepeat] = useState(() => createRepeatFilter(REPEAT_GAP_MS));
+  const [hasTorch, setHasTorch] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleScan(code: ScannedCode): void {
+    if (!isRepeat(code.rawCode)) {
+      onCode(code);
+    }
+  }
+
+  function handleError(error: Error): void {
+    logger.error('scanner', 'The barcode camera failed', error);
+    setHasFailed(true);
+  }
+
+  function renderFallback(): ReactNode {
+    if (status === 'requestable' || status === 'blocked') {
+      return (
+        <PermissionPrompt
+          icon="barcode-outline"
+          title={t('permission.title')}
+          message={t('permission.message')}
+          isBlocked={status === 'blocked'}
+          requestLabel={t('permission.request')}
+          onRequest={() => void requestPermission()}
+        />
+      );
+    }
+    return (
+      hasFailed && (
+        <ErrorState
+          title={t('cameraFailure.title')}
+          message={t('cameraFailure.message')}
+          onRetry={() => setHasFailed(false)}
+        />
+      )
+    );
+  }
+
+  return {
+    fallback: renderFallback(),
+    camera: status === 'granted' && isScreenVisible && (
+      <BarcodeCamera
+        isTorchOn={isTorchOn}
+        keepsScreenOn={keepsScreenOn}
+        onReady={capabilities => setHasTorch(capabilities.hasTorch)}
+        onScan={handleScan}
+        onError={handleError}
+      />
+    ),
+    torchButton: hasTorch && (
+      <RoundButton
+        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+        label={t(isTorchOn ? 'torchOff' : 'torchOn')}
+        isActive={isTorchOn}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+      />
+    ),
+  };
+}

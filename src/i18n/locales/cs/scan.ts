@@ -1,0 +1,37 @@
+export const scan = {
+  scan: 'Skenovat',
+  scanCode: 'Naskenovat kód',
+  scanIntoField: 'Skenovat do pole {{label}}',
+  hint: 'Namiřte fotoaparát na čárový nebo QR kód',
+  torchOn: 'Zapnout svítilnu',
+  torchOff: 'Vypnout svítilnu',
+  rescan: 'Skenovat znovu',
+  searching: 'Hledáme tento kód…',
+  matches_one: 'Tento kód má {{count, number}} záznam',
+  matches_few: 'Tento kód mají {{count, number}} záznamy',
+  matches_many: 'Tento kód má {{count, number}} záznamu',
+  matches_other: 'Tento kód má {{count, number}} záznamů',
+  permission: {
+    title: 'Povolte fotoaparát',
+    message: 'Tereno potřebuje fotoaparát ke čtení čárových a QR kódů. Žádný snímek se neukládá.',
+    request: 'Povolit fotoaparát',
+  },
+  cameraFailure: {
+    title: 'Fotoaparát se nespustil',
+    message: 'Možná ho používá jiná aplikace. Zavřete ji a zkuste to znovu.',
+  },
+  entry: {
+    title: 'Zadat kód',
+    label: 'Čárový kód nebo číslo záznamu',
+    hint: 'U poškozeného štítku opište text pod čarami.',
+    required: 'Zadejte čárový kód nebo číslo záznamu.',
+    submit: 'Najít záznam',
+  },
+  unknown: {
+    title: 'Tento kód nemá žádný záznam',
+    localTitle: 'V telefonu není záznam s tímto kódem',
+    serverUnchecked: 'Server není dostupný, kód proto může patřit novějšímu záznamu.',
+    create: 'Vytvořit záznam s tímto kódem',
+    chooseAgenda: 'Vytvořit záznam v agendě',
+  },
+} as const;

@@ -1,0 +1,27 @@
+export const map = {
+  title: 'Map',
+  openRecord: 'Open record',
+  navigate: 'Navigate',
+  distanceAway: '{{distance}} away',
+  pin: 'Record on the map',
+  selectedPin: 'Selected record',
+  cluster_one: '{{count, number}} record here',
+  cluster_other: '{{count, number}} records here',
+  ownPosition: 'Your position',
+  showOwnPosition: 'Show my position',
+  showAllPins: 'Show all pins',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  sharedPosition: '{{number, number}} of {{total, number}} at this place',
+  previousRecord: 'Previous record',
+  nextRecord: 'Next record',
+  notices: {
+    noTiles: 'The street map is not available. Pins and navigation still work.',
+    offline: 'The street map needs a connection. The pins are still in the right places.',
+    capped: 'Only {{pinCount, number}} records are shown. Filter the list to see the others.',
+  },
+  empty: {
+    title: 'Nothing to show on the map',
+    message: 'No record here has a position. Add one with Capture GPS when you edit a record.',
+  },
+} as const;

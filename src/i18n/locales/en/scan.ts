@@ -1,0 +1,35 @@
+export const scan = {
+  scan: 'Scan',
+  scanCode: 'Scan a code',
+  scanIntoField: 'Scan into {{label}}',
+  hint: 'Point the camera at a barcode or QR code',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  rescan: 'Rescan',
+  searching: 'Looking for this code…',
+  matches_one: '{{count, number}} record has this code',
+  matches_other: '{{count, number}} records have this code',
+  permission: {
+    title: 'Allow the camera',
+    message: 'Tereno needs the camera to read barcodes and QR codes. No picture is saved.',
+    request: 'Enable camera',
+  },
+  cameraFailure: {
+    title: 'The camera did not start',
+    message: 'Another app may be using it. Close that app and try again.',
+  },
+  entry: {
+    title: 'Type a code',
+    label: 'Barcode or record key',
+    hint: 'For a damaged label, type what is printed under the bars.',
+    required: 'Enter a barcode or a record key.',
+    submit: 'Find record',
+  },
+  unknown: {
+    title: 'No record has this code',
+    localTitle: 'No record on this phone has this code',
+    serverUnchecked: 'The server could not be asked, so a newer record may have it.',
+    create: 'Create record with this code',
+    chooseAgenda: 'Create the record in',
+  },
+} as const;

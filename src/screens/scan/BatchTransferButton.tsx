@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, Text, Touchable } from '../../components/ui';
+import { useTransferableAgendas, useUnfinishedTransfer } from '../../hooks/useTransfers';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+
+export function BatchTransferButton(): ReactElement | null {
+  const { t } = useTranslation('transfers');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const agendas = useTransferableAgendas();
+  const unfinishedTransfer = useUnfinishedTransfer();
+  if (agendas.length === 0) {
+    return null;
+  }
+  return (
+    <Touchable
+      style={[styles.button, unfinishedTransfer && styles.unfinished]}
+      onPress={() =>
+        navigation.navigate('AssetTransfer', { recordId: unfinishedTransfer?.recordId })
+      }
+    >
+      <Icon name="swap-horizontal-outline" color="onCamera" />
+      <Text variant="bodyStrong" color="onCamera" style={styles.label}>
+        {unfinishedTransfer ? t('resume', { count: unfinishedTransfer.assetCount }) : t('batch')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xl,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.cameraControl,
+  },
+  unfinished: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

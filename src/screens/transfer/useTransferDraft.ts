@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import type { DraftControls } from '../../hooks/useDraft';
+import type { TransferDraft } from '../../hooks/useTransfers';
+
+interface TransferDraftEditor {
+  draft: TransferDraft;
+  /** False for a new transfer that the user has not changed. */
+  isStored: boolean;
+  updateDraft: (changes: Partial<TransferDraft>) => void;
+  addAsset: (recordId: string) => void;
+  removeAsset: (recordId: string) => void;
+}
+
+/** Holds the form's input and stores each change, so that it survives the app being killed. */
+export function useTransferDraft(
+  { restoredDraft, saveDraft }: DraftControls<TransferDraft>,
+  firstRecordId: string | undefined,
+): TransferDraftEditor {
+  const [initialDraft] = useState<TransferDraft>(
+    restoredDraft?.content ?? {
+      recordIds: firstRecordId ? [firstRecordId] : [],
+      target: {},
+      note: '',
+    },
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const isChanged = draft !== initialDraft;
+
+  useEffect(() => {
+    if (isChanged) {
+      saveDraft(draft);
+    }
+  }, [draft, isChanged, saveDraft]);
+
+  function updateRecordIds(update: (recordIds: string[]) => string[]): void {
+    setDraft(current => ({ ...current, recordIds: update(current.recordIds) }));
+  }
+
+  return {
+    draft,
+    isStored: isChanged || Boolean(restoredDraft),
+    updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    addAsset: recordId => updateRecordIds(recordIds => [...new Set([recordId, ...recordIds])]),
+    removeAsset: recordId => updateRecordIds(recordIds => recordIds.filter(id => id !== recordId)),
+  };
+}
