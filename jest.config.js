@@ -1,7 +1,7 @@
 const commonOptions = {
   roots: ['<rootDir>/tests'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|@formatjs|@bam.tech|@rnmapbox|uuid|supercluster|kdbush))',
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|@formatjs|@bam.tech|@rnmapbox|@sayem314|uuid|supercluster|kdbush))',
   ],
 };
 
