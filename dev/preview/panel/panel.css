@@ -77,7 +77,7 @@
 }
 
 .panel-field select {
-  width: 160px;
+  width: 148px;
 }
 
 .panel-row {
