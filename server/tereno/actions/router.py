@@ -1,0 +1,16 @@
+from fastapi import APIRouter
+
+from tereno.actions.schemas import AgendaActionRequest
+from tereno.actions.service import apply_agenda_action
+from tereno.core.dependencies import CurrentUser, DatabaseSession, PathId
+from tereno.records.schemas import ChangeResult
+
+router = APIRouter()
+
+
+@router.post("/records/{id}/actions")
+async def execute_agenda_action(
+    record_id: PathId, request: AgendaActionRequest, session: DatabaseSession, user: CurrentUser
+) -> ChangeResult:
+    """Set the action's `toStatus`, if it has one, and log an event for the main system."""
+    return await apply_agenda_action(session, user, request, record_id=record_id)
