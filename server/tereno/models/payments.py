@@ -38,7 +38,7 @@ class PaymentRow(Base):
     terminal_id: Mapped[str]
     # The nexo ServiceID of the Payment request, which Abort and TransactionStatus refer to.
     service_id: Mapped[str]
-    state: Mapped[PaymentState] = mapped_column(default="started")
+    state: Mapped[PaymentState] = mapped_column(Text, default="started")
     is_unresolved: Mapped[bool] = mapped_column(default=False)
     failure_reason: Mapped[PaymentFailureReason | None] = mapped_column(Text)
     charged_amount_minor: Mapped[int] = mapped_column(BigInteger, default=0)
