@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkflowTask } from '../../api/generated';
+import { useEntityChanges } from '../../hooks/useChanges';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useUserName } from '../../hooks/useUsers';
+import { sortTaskHistory } from '../../utils/taskDates';
+import type { RecordSlotProps } from '../records/recordSlotProps';
+import { Badge, Card, Section, TimelineRow } from '../ui';
+
+interface WorkflowHistoryProps extends Pick<RecordSlotProps, 'record'> {
+  /** A task that the screen already shows. */
+  excludedTaskId?: string;
+}
+
+function HistoryEntry({
+  task,
+  isUnsynced,
+}: {
+  task: WorkflowTask;
+  isUnsynced: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['workflow', 'common']);
+  const { formatTimeOrDate } = useFormatters();
+  const getUserName = useUserName();
+  const name = getUserName(task.assigneeId) ?? t('common:unknownUser');
+  const targetName =
+    task.targetUserId && (getUserName(task.targetUserId) ?? t('common:unknownUser'));
+  const isDecided = task.state !== 'open' && task.state !== 'withdrawn';
+
+  return (
+    <TimelineRow
+      title={t(`history.${task.state}`, { name })}
+      subtitle={[
+        isDecided ? task.step : `${task.step} · ${name}`,
+        targetName ? t('history.forwardedTo', { name: targetName }) : '',
+        task.comment ? t('quotedComment', { comment: task.comment }) : '',
+      ]}
+      time={formatTimeOrDate(task.actedAt ?? task.createdAt)}
+      personName={isDecided ? name : undefined}
+      icon={task.state === 'open' ? 'hourglass-outline' : 'arrow-undo-outline'}
+      tone={isDecided ? undefined : 'gray'}
+      badge={isUnsynced && <Badge icon="cloud-upload-outline" label={t('waitingToSync')} />}
+    />
+  );
+}
+
+export function WorkflowHistory({
+  record,
+  excludedTaskId,
+}: WorkflowHistoryProps): ReactElement | null {
+  const { t } = useTranslation('workflow');
+  const { data: changes = [] } = useEntityChanges(record.id);
+  const unsyncedTaskIds = changes.flatMap(change =>
+    change.kind === 'taskAction' && change.state !== 'undone' ? [change.payload.taskId] : [],
+  );
+  const tasks = sortTaskHistory(record.tasks).filter(task => task.id !== excludedTaskId);
+  if (tasks.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('history.title')}>
+      <Card>
+        {tasks.map(task => (
+          <HistoryEntry key={task.id} task={task} isUnsynced={unsyncedTaskIds.includes(task.id)} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

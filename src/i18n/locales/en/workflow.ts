@@ -1,0 +1,116 @@
+export const workflow = {
+  list: {
+    title: 'Tasks',
+    open: 'Open',
+    openWithCount: 'Open {{openCount, number}}',
+    done: 'Done',
+    search: 'Search tasks',
+    returned: 'Returned to you',
+    notRecorded: 'Decision not recorded',
+  },
+  group: {
+    overdue: 'Overdue',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    later: 'Later',
+    noDueDate: 'No due date',
+    yesterday: 'Yesterday',
+    earlier: 'Earlier',
+  },
+  empty: {
+    open: {
+      title: 'All caught up',
+      message: 'New tasks appear here when they are assigned to you.',
+    },
+    done: {
+      title: 'Nothing done yet',
+      message: 'Tasks that you approve, reject or forward appear here.',
+    },
+    downloading: {
+      title: 'Downloading your data',
+      message: 'Your tasks appear here as their records arrive.',
+    },
+  },
+  state: {
+    approved: 'Approved',
+    rejected: 'Rejected',
+    forwarded: 'Forwarded',
+    withdrawn: 'Withdrawn',
+  },
+  late: {
+    minutes: '{{count, number}} min late',
+    hours: '{{count, number}} h late',
+    days_one: '{{count, number}} day late',
+    days_other: '{{count, number}} days late',
+  },
+  dueAt: 'Due at {{time}}',
+  quotedComment: '“{{comment}}”',
+  waitingToSync: 'Waiting to sync',
+  detail: {
+    title: 'Task',
+    due: 'Due {{dateTime}}',
+    approve: 'Approve',
+    reject: 'Reject',
+    forward: 'Forward',
+  },
+  comment: {
+    label: 'Comment',
+    placeholder: 'Required when you reject',
+    required: 'Write why you are rejecting this task.',
+  },
+  forward: {
+    chooseUser: 'Forward to',
+    confirm: 'Forward task',
+    commentPlaceholder: 'Tell them what you need',
+  },
+  changes: {
+    title: 'Changed since you saw it',
+    review: 'Review changes',
+    removed: 'Removed',
+    oldValue: 'Previous value',
+    newValue: 'New value',
+    lastChange: 'Last change: {{name}}, {{time}}',
+  },
+  notice: {
+    noRight:
+      'You can read this task, but your account has no right to act on it. Ask your administrator.',
+    failed: 'Your decision is saved on this phone, but could not be sent.',
+    dismiss: 'Dismiss',
+    notRecorded: {
+      approved: 'Your approval was not recorded',
+      rejected: 'Your rejection was not recorded',
+      forwarded: 'The task was not forwarded',
+    },
+  },
+  refusal: {
+    recordChanged: 'The record changed after you saw it. Check it and decide again.',
+    changesNotPulled:
+      'The record changed after you saw it. Sync to see the changes, then decide again.',
+    withdrawn: 'This task was withdrawn in the main system. There is nothing left to do.',
+    alreadyActed: 'This task was already decided on another device or in the main system.',
+    targetNotEligible: 'The person you chose can no longer take this task. Choose someone else.',
+    other: 'The server refused it. Try again, or ask your administrator.',
+  },
+  unavailable: {
+    title: 'This task is no longer yours',
+    message: 'It was assigned to someone else, or you no longer have access to its record.',
+    action: 'Go back',
+  },
+  history: {
+    title: 'Workflow history',
+    open: 'Waiting for a decision',
+    approved: '{{name}} approved',
+    rejected: '{{name}} rejected',
+    forwarded: '{{name}} forwarded',
+    withdrawn: 'Task withdrawn',
+    forwardedTo: 'To {{name}}',
+  },
+  openTask: { message: 'Waiting for your decision.', action: 'Open task' },
+  action: {
+    confirmStatus: 'The status changes to “{{status}}”.',
+    confirmRequest: 'The main system carries this out after the next sync.',
+    statusChanged: 'Status changed to “{{status}}”',
+    requested: 'Requested: {{label}}',
+    notAvailable: 'The record has just changed, and this action is no longer available.',
+  },
+} as const;

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UserPickerSheet } from '../../components/records/UserPickerSheet';
+import { Avatar, Button, Card, ListRow, Sheet, useDisclosure } from '../../components/ui';
+import { useUserName } from '../../hooks/useUsers';
+import type { AssignedTask } from '../../types/tasks';
+import { canReceiveTask } from '../../utils/taskRules';
+import { CommentField } from './CommentField';
+import type { DecisionControls } from './useTaskDecision';
+
+interface ForwardProps {
+  task: AssignedTask;
+  decision: DecisionControls;
+}
+
+interface ForwardFormProps extends ForwardProps {
+  targetUserId: string;
+  onClose: () => void;
+}
+
+function ForwardForm({ task, decision, targetUserId, onClose }: ForwardFormProps): ReactElement {
+  const { t } = useTranslation(['workflow', 'common']);
+  const name = useUserName()(targetUserId) ?? t('common:unknownUser');
+  // A value that arrives through the sheet's portal is late, and would move the caret.
+  const [comment, setComment] = useState(decision.comment);
+
+  function changeComment(text: string): void {
+    setComment(text);
+    decision.changeComment(text);
+  }
+
+  function forwardTask(): void {
+    onClose();
+    decision.submitDecision('forwarded', targetUserId);
+  }
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={[task.step, task.record.title]}
+        />
+      </Card>
+      <CommentField
+        value={comment}
+        onChangeText={changeComment}
+        placeholder={t('forward.commentPlaceholder')}
+      />
+      <Button icon="arrow-redo-outline" label={t('forward.confirm')} onPress={forwardTask} />
+    </>
+  );
+}
+
+/** Asks for an eligible user, then for a comment and a confirmation. */
+export function ForwardButton({
+  task,
+  decision,
+  disabled,
+}: ForwardProps & { disabled: boolean }): ReactElement {
+  const { t } = useTranslation('workflow');
+  const picker = useDisclosure();
+  const [targetUserId, setTargetUserId] = useState<string | null>(null);
+  const clearTarget = (): void => setTargetUserId(null);
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('detail.forward')}
+        disabled={disabled}
+        onPress={picker.open}
+      />
+      <UserPickerSheet
+        isOpen={picker.isOpen}
+        title={t('forward.chooseUser')}
+        filterUser={user => canReceiveTask(user, task, task.record)}
+        onSelect={setTargetUserId}
+        onClose={picker.close}
+      />
+      <Sheet isOpen={targetUserId !== null} title={t('forward.confirm')} onClose={clearTarget}>
+        {targetUserId && (
+          <ForwardForm
+            task={task}
+            decision={decision}
+            targetUserId={targetUserId}
+            onClose={clearTarget}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Agenda, BusinessRecord, FieldDef } from '../../api/generated';
+import { Card, Column, Section, Text } from '../../components/ui';
+import { useEditorName } from '../../hooks/useEditorName';
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordTitles } from '../../hooks/useRecords';
+import { spacing } from '../../theme';
+import { findRecordDifferences, type RecordDifference } from '../../utils/recordDifferences';
+import {
+  getAmountCurrency,
+  getRecordFields,
+  getStatusLabel,
+  type FieldValues,
+} from '../../utils/recordFields';
+
+interface RecordChangesProps {
+  oldRecord: BusinessRecord;
+  record: BusinessRecord;
+  agenda: Agenda;
+}
+
+interface ChangedFieldProps extends RecordChangesProps {
+  field: FieldDef;
+  difference: RecordDifference;
+}
+
+function ChangedField({
+  field,
+  difference: { before, after },
+  oldRecord,
+  record,
+  agenda,
+}: ChangedFieldProps): ReactElement {
+  const { t } = useTranslation('workflow');
+  const formatField = useFieldFormatter();
+  const referencedIds =
+    field.type === 'reference' ? [before, after].filter(id => typeof id === 'string') : [];
+  const { data: referenceTitles } = useRecordTitles(referencedIds);
+
+  function formatTableRow(row: FieldValues): string {
+    return (field.columns ?? [])
+      .map(column => formatField(column, row[column.key]))
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  function formatValue(value: unknown, { status, values }: BusinessRecord): string {
+    if (field.key === 'status') {
+      return getStatusLabel(agenda, status);
+    }
+    if (field.type === 'table' && Array.isArray(value)) {
+      return value.map(formatTableRow).join('\n');
+    }
+    return formatField(field, value, { referenceTitles, currency: getAmountCurrency(values) });
+  }
+
+  const oldText = formatValue(before, oldRecord);
+  const newText = formatValue(after, record) || t('changes.removed');
+  return (
+    <Column gap="xxs" style={styles.field}>
+      <Text variant="caption" color="textMuted">
+        {field.label}
+      </Text>
+      {oldText ? (
+        <Text color="textMuted" style={styles.oldValue} accessibilityHint={t('changes.oldValue')}>
+          {oldText}
+        </Text>
+      ) : null}
+      <Text variant="bodyStrong" color="amber" accessibilityHint={t('changes.newValue')}>
+        {newText}
+      </Text>
+    </Column>
+  );
+}
+
+/** Shows the old and the new value of each field that differs between two versions of a record. */
+export const RecordChanges = memo(function RecordChanges(
+  props: RecordChangesProps,
+): ReactElement | null {
+  const { oldRecord, record, agenda } = props;
+  const { t } = useTranslation(['workflow', 'records']);
+  const { formatTimeOrDate } = useFormatters();
+  const getEditorName = useEditorName();
+  const differences = findRecordDifferences(oldRecord, record);
+  const rows = getRecordFields(agenda, {
+    title: t('records:title'),
+    status: t('records:status'),
+  }).flatMap(field => {
+    const difference = differences.find(({ key }) => key === field.key);
+    return difference
+      ? [<ChangedField key={field.key} {...props} field={field} difference={difference} />]
+      : [];
+  });
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('changes.title')} color="amber">
+      <Card>
+        {rows}
+        <Text variant="caption" color="textMuted" style={styles.field}>
+          {t('changes.lastChange', {
+            name: getEditorName(record.updatedBy),
+            time: formatTimeOrDate(record.updatedAt),
+          })}
+        </Text>
+      </Card>
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  oldValue: { textDecorationLine: 'line-through' },
+});

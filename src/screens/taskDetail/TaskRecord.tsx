@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+
+import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { AgendaIcon } from '../../components/records/AgendaIcon';
+import { FieldValueRow } from '../../components/records/FieldValueRow';
+import { LineItems } from '../../components/records/LineItems';
+import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import { useOpenRecord } from '../../components/records/useOpenRecord';
+import { Card, ListRow } from '../../components/ui';
+import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
+
+/** What a decision needs from the record: its summary fields, line items and attachments. */
+export const TaskRecord = memo(function TaskRecord({
+  record,
+  agenda,
+}: RecordSlotProps): ReactElement {
+  const openRecord = useOpenRecord();
+  const fields = getFilledFields(agenda, record.values);
+  const summaryFields = fields.filter(field => field.showInSummary && field.type !== 'table');
+  const tableFields = fields.filter(field => field.type === 'table');
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<AgendaIcon agenda={agenda} />}
+          title={record.title}
+          subtitle={`${agenda.name} · ${record.key}`}
+          hasChevron
+          onPress={() => openRecord(record.id)}
+        />
+        {summaryFields.map(field => (
+          <FieldValueRow key={field.key} field={field} record={record} />
+        ))}
+      </Card>
+      {tableFields.map(field => (
+        <LineItems
+          key={field.key}
+          field={field}
+          rows={record.values[field.key]}
+          currency={getAmountCurrency(record.values)}
+        />
+      ))}
+      <AttachmentList record={record} />
+    </>
+  );
+});

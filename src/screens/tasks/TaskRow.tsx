@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Agenda } from '../../api/generated';
+import { AgendaIcon } from '../../components/records/AgendaIcon';
+import { PendingIcon, SyncProblem } from '../../components/records/SyncIndicators';
+import { useRecordSummary } from '../../components/records/useRecordSummary';
+import { ListRow, Text } from '../../components/ui';
+import { TaskBadge } from '../../components/workflow/TaskBadge';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { AssignedTask } from '../../types/tasks';
+import { getTaskGroup } from '../../utils/taskDates';
+
+interface TaskRowProps {
+  task: AssignedTask;
+  agenda: Agenda;
+  now: Date;
+}
+
+function TaskStatus({ task, now }: Pick<TaskRowProps, 'task' | 'now'>): ReactElement {
+  const { formatShortDate, formatTime } = useFormatters();
+  const group = getTaskGroup(task, now);
+  if (task.dueAt && (group === 'tomorrow' || group === 'later')) {
+    return (
+      <Text variant="caption" color="textMuted">
+        {group === 'tomorrow' ? formatTime(task.dueAt) : formatShortDate(task.dueAt)}
+      </Text>
+    );
+  }
+  return <TaskBadge task={task} now={now} />;
+}
+
+export const TaskRow = memo(function TaskRow({ task, agenda, now }: TaskRowProps): ReactElement {
+  const { t } = useTranslation('workflow');
+  const navigation = useNavigation();
+  const { record, change } = task;
+  const summary = useRecordSummary(record, agenda);
+  const isStopped = change !== null && change.state !== 'waiting';
+
+  return (
+    <ListRow
+      leading={<AgendaIcon agenda={agenda} />}
+      title={record.title}
+      subtitle={[task.step, summary.join(' · ')]}
+      trailing={
+        <>
+          {change?.state === 'waiting' && <PendingIcon />}
+          <TaskStatus task={task} now={now} />
+        </>
+      }
+      footer={
+        isStopped && (
+          <SyncProblem
+            message={task.state === 'open' ? t('list.returned') : t('list.notRecorded')}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    />
+  );
+});

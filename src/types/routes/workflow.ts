@@ -1,0 +1,3 @@
+export type WorkflowRoutes = {
+  TaskDetail: { taskId: string };
+};

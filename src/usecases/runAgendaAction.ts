@@ -1,0 +1,45 @@
+import type { AgendaAction, BusinessRecord } from '../api/generated';
+import { getEntityChanges } from '../repositories/pendingChanges';
+import { getRecord } from '../repositories/records';
+import type { Account } from '../sync/account';
+import { enqueue, getChangeTarget, removeChange } from '../sync/queue';
+
+export class ActionNotAvailableError extends Error {
+  constructor(actionId: string, recordId: string) {
+    super(`The status of record ${recordId} does not allow action ${actionId}`);
+  }
+}
+
+interface RunAgendaActionInput {
+  action: AgendaAction;
+  /** The record as the user saw it. The server refuses the action for any other version. */
+  baseRecord: BusinessRecord;
+}
+
+/** Queues an action, which replaces an earlier request for it that the server refused. */
+export function runAgendaAction(
+  account: Account,
+  { action, baseRecord }: RunAgendaActionInput,
+): Promise<void> {
+  return account.database.transaction(async transaction => {
+    const record = await getRecord(transaction, baseRecord.id);
+    if (!record || !action.fromStatuses.includes(record.status)) {
+      throw new ActionNotAvailableError(action.id, baseRecord.id);
+    }
+    for (const change of await getEntityChanges(transaction, [record.id])) {
+      if (
+        change.kind === 'agendaAction' &&
+        change.payload.actionId === action.id &&
+        change.state === 'undone'
+      ) {
+        await removeChange(transaction, change.id);
+      }
+    }
+    await enqueue(transaction, {
+      ...getChangeTarget(baseRecord),
+      kind: 'agendaAction',
+      payload: { actionId: action.id, label: action.label, toStatus: action.toStatus },
+      baseRecord,
+    });
+  });
+}
