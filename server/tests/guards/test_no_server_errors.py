@@ -1,0 +1,103 @@
+"""No request gives a 500. For a longer run, raise API_FUZZ_EXAMPLES or change API_FUZZ_SEED."""
+
+import os
+from dataclasses import replace
+
+import pytest
+import schemathesis
+from hypothesis import HealthCheck, given, seed, strategies
+from hypothesis import settings as hypothesis_settings
+
+from tests.guards.operations import (
+    EXAMPLES,
+    INTEGRATION_EXAMPLES,
+    OPENAPI,
+    Example,
+    send_example,
+)
+
+SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
+OPERATIONS_WITH_INPUT = [name for name, example in EXAMPLES.items() if example != Example()]
+# Values that schema-based generation rarely or never produces.
+EXTREME_VALUES = [
+    None,
+    True,
+    "",
+    "\x00",
+    "\ud800",
+    "ž" * 5000,
+    "0001-01-01T00:00:00+23:59",
+    -1,
+    2**63,
+    10**400,
+    float("nan"),
+    [[]],
+    {"\ud800": "\x00"},
+]
+
+
+@pytest.fixture
+def authorized_client(operation_id, jana, main_system):
+    return main_system.client if operation_id in INTEGRATION_EXAMPLES else jana
+
+
+def generate_mutations(value):
+    """Yield copies of `value` in which one node is an extreme value."""
+    yield from EXTREME_VALUES
+    yield from generate_member_mutations(value)
+
+
+def generate_member_mutations(value):
+    if isinstance(value, dict):
+        for key, member in value.items():
+            yield from (value | {key: mutation} for mutation in generate_mutations(member))
+    elif isinstance(value, list):
+        yield from ([mutation, *value[1:]] for mutation in generate_mutations(value[0]))
+
+
+def mix_values(random, valid, generated):
+    """Keep parts of the valid value, so that generated input also reaches existing rows."""
+    if isinstance(valid, dict) and isinstance(generated, dict):
+        return generated | {
+            key: mix_values(random, member, generated.get(key)) for key, member in valid.items()
+        }
+    if isinstance(valid, list) and isinstance(generated, list):
+        return [mix_values(random, valid[0], member) for member in generated]
+    return valid if random.random() < 0.7 else generated
+
+
+@pytest.mark.parametrize("operation_id", OPERATIONS_WITH_INPUT)
+def test_extreme_value_in_any_input_gives_no_server_error(authorized_client, operation_id):
+    example = EXAMPLES[operation_id]
+    mutations = [
+        *(replace(example, path_id=value) for value in EXTREME_VALUES if example.path_id),
+        *(replace(example, query=query) for query in generate_member_mutations(example.query)),
+        *(replace(example, body=body) for body in generate_mutations(example.body) if example.body),
+    ]
+
+    for mutation in mutations:
+        assert send_example(authorized_client, operation_id, mutation).status_code < 500, mutation
+
+
+@pytest.mark.parametrize("operation_id", OPERATIONS_WITH_INPUT)
+@seed(int(os.environ.get("API_FUZZ_SEED", "1")))
+@hypothesis_settings(
+    max_examples=int(os.environ.get("API_FUZZ_EXAMPLES", "20")),
+    database=None,
+    deadline=None,
+    suppress_health_check=list(HealthCheck),
+)
+@given(data=strategies.data(), random=strategies.randoms(use_true_random=True))
+def test_generated_request_gives_no_server_error(authorized_client, operation_id, data, random):
+    valid = EXAMPLES[operation_id]
+    case = data.draw(SCHEMA.find_operation_by_id(operation_id).as_strategy())
+    generated = {
+        "path_id": case.path_parameters.get("id", ""),
+        "query": case.query,
+        "body": case.body if valid.body else None,
+    }
+    mixed = {name: mix_values(random, getattr(valid, name), generated[name]) for name in generated}
+
+    for fields in (generated, mixed):
+        response = send_example(authorized_client, operation_id, replace(valid, **fields))
+        assert response.status_code < 500
