@@ -39,7 +39,7 @@ function TabButton({ routeName, isSelected, count, onPress }: TabButtonProps): R
       style={styles.tab}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={25} color={color} />
-      <Text variant="tabLabel" color={color} numberOfLines={1}>
+      <Text variant="tabLabel" color={color} numberOfLines={1} style={styles.label}>
         {t(labelKey)}
       </Text>
       {count > 0 && (
@@ -94,6 +94,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  // With large text, the longest label takes some width from its shorter neighbours.
+  label: { width: '125%', maxWidth: '125%', textAlign: 'center' },
   counter: {
     position: 'absolute',
     top: spacing.xs,

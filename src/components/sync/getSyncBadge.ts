@@ -35,7 +35,7 @@ export function getSyncBadge(status: SyncStatus, t: TFunction<'sync'>): BadgePro
     return { tone: 'amber', icon: 'cloud-offline-outline', label: t('badge.unreachable') };
   }
   // Later cycles are short and frequent, and showing each would make the badge flicker.
-  if (status.firstSync) {
+  if (status.lastSyncAt === null) {
     return { tone: 'blue', icon: 'sync-outline', label: t('badge.syncing') };
   }
   return { tone: 'green', icon: 'cloud-done-outline', label: t('badge.synced') };

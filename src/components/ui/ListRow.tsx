@@ -22,6 +22,11 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
+/** A single word, such as an e-mail address, is truncated instead of being split. */
+function getLineLimit(text: string): number {
+  return text.includes(' ') ? 2 : 1;
+}
+
 export function ListRow({
   title,
   subtitle = [],
@@ -37,21 +42,28 @@ export function ListRow({
     <View style={styles.container}>
       <RowFrame {...frameProps} style={[rowStyles.content, action ? styles.besideAction : null]}>
         {leading}
-        <View style={rowStyles.content}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
-            {title}
-          </Text>
-          {[subtitle]
-            .flat()
-            .filter(Boolean)
-            .map((line, index) => (
-              <Text key={index} variant="caption" color="textMuted" numberOfLines={2}>
-                {line}
-              </Text>
-            ))}
-          {footer}
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+              {title}
+            </Text>
+            {[subtitle]
+              .flat()
+              .filter(Boolean)
+              .map((line, index) => (
+                <Text
+                  key={index}
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={getLineLimit(line)}
+                >
+                  {line}
+                </Text>
+              ))}
+            {footer}
+          </View>
+          {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
         </View>
-        {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
         {hasChevron && <Icon name="chevron-forward" size={18} />}
       </RowFrame>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -62,6 +74,16 @@ export function ListRow({
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   besideAction: { paddingRight: spacing.xs },
-  trailing: { maxWidth: '45%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  // When less than the basis is left for the texts, `trailing` moves below them.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 122 },
+  trailing: { maxWidth: '100%' },
   action: { paddingRight: spacing.xs },
 });

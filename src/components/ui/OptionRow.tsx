@@ -38,7 +38,11 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
           </Text>
         ) : null}
       </View>
-      {isSelected && <Icon name="checkmark-circle" size={22} color="link" />}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={22}
+        color={isSelected ? 'link' : 'inputBorder'}
+      />
     </Touchable>
   );
 }

@@ -109,7 +109,10 @@ export function SignInScreen({ session }: SignInScreenProps): ReactElement {
           </Card>
           {!isAddressVisible && (
             <Row style={styles.server}>
-              <Icon name="lock-closed" size={14} />
+              <Icon
+                name={session.serverUrl.startsWith('https:') ? 'lock-closed' : 'server-outline'}
+                size={14}
+              />
               <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.address}>
                 {formatServerAddress(session.serverUrl)}
               </Text>

@@ -45,7 +45,7 @@ export const common = {
   },
   loadFailure: {
     title: 'Obsah nelze zobrazit',
-    message: 'Vaše uložená práce je v telefonu v bezpečí. Zkuste to znovu.',
+    message: 'Vaše uložená práce je v telefonu v bezpečí.',
   },
   errors: {
     noRights: 'K této akci už nemáte oprávnění',

@@ -45,7 +45,7 @@ export const common = {
   },
   loadFailure: {
     title: 'This could not be shown',
-    message: 'Your saved work is safe on this phone. Try again.',
+    message: 'Your saved work is safe on this phone.',
   },
   errors: {
     noRights: 'You no longer have rights for this action',
