@@ -1,0 +1,216 @@
+import fs from 'node:fs/promises';
+import { fetchAgendas, fetchTasks } from '../../src/api/generated';
+import { deleteDraftFiles } from '../../src/repositories/localFiles';
+import { uploadKind } from '../../src/sync/changeKinds/upload';
+import { attachDraftFiles } from '../../src/usecases/addFile';
+import { createRecord } from '../../src/usecases/createRecord';
+import { discardChange } from '../../src/usecases/discardChange';
+import { retryChanges } from '../../src/usecases/retryChanges';
+import { FILE_CONTENT, setUpFileTests } from './setUpFileTests';
+
+const UPLOAD_ROUTE = 'POST /attachments';
+
+const { company, createPhone, downloadFile } = setUpFileTests();
+
+async function createPhoneWithFailedUpload() {
+  const phone = await createPhone();
+  await phone.addPdf();
+  for (let attempt = 1; attempt <= 5; attempt++) {
+    phone.client.device.transport.failNext(UPLOAD_ROUTE, 503);
+    await phone.client.sync();
+  }
+  return phone;
+}
+
+test('a file added offline is listed as pending', async () => {
+  const { client, addPdf, getAttachments } = await createPhone();
+  client.device.setConnection('offline');
+
+  await addPdf();
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([
+    { fileName: 'Protokol.pdf', uploadState: 'pending' },
+  ]);
+});
+
+test('a sync sends the content of a queued file', async () => {
+  const { client, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+
+  await client.sync();
+
+  const [attachment] = await getAttachments();
+  expect(attachment.uploadState).toBe('done');
+  expect(String(await downloadFile(attachment.id))).toBe(FILE_CONTENT);
+});
+
+test('a decomposed name is displayed in NFC before it is sent', async () => {
+  const { addPdf, recordTarget, getAttachments } = await createPhone();
+
+  await addPdf(recordTarget, 'Z\u030ca\u0301dost c\u030c1.pdf');
+
+  expect(await getAttachments()).toMatchObject([{ fileName: 'Žádost č1.pdf' }]);
+});
+
+test('a lost reply leaves one attachment and an empty queue', async () => {
+  const { client, recordId, addPdf } = await createPhone();
+  await addPdf();
+  client.device.transport.failNext(UPLOAD_ROUTE, 'dropResponse');
+
+  await client.sync();
+  await client.sync();
+
+  expect((await company.fetchRecord(recordId)).attachments).toHaveLength(1);
+  expect(await client.getChanges()).toEqual([]);
+});
+
+test('an upload survives a purge of the cache directory', async () => {
+  const { client, media, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+
+  await fs.rm(media.cacheDirectory, { recursive: true });
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('an upload survives a move of the documents directory', async () => {
+  const { client, media, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+
+  await fs.rename(media.documentsDirectory, `${media.documentsDirectory}-updated`);
+  media.documentsDirectory += '-updated';
+  await client.restart();
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('a missing file fails without a request', async () => {
+  const { client, media, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+
+  await fs.rm(media.documentsDirectory, { recursive: true });
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'failed' }]);
+  expect(client.device.transport.countRequests(UPLOAD_ROUTE)).toBe(0);
+});
+
+test('an upload fails after five attempts', async () => {
+  const { getAttachments } = await createPhoneWithFailedUpload();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'failed' }]);
+});
+
+test('a retry sends a failed upload', async () => {
+  const { client, getAttachments } = await createPhoneWithFailedUpload();
+  const [attachment] = await getAttachments();
+
+  await retryChanges(client.account, [attachment.id]);
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('a failed upload does not block an edit of its record', async () => {
+  const { client, recordId } = await createPhoneWithFailedUpload();
+
+  await client.updateRecord(recordId, { title: 'Pump 8' });
+  await client.sync();
+
+  expect((await company.fetchRecord(recordId)).title).toBe('Pump 8');
+});
+
+test('an upload that meets an expired token is repeated after a refresh', async () => {
+  const { client, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+  client.device.transport.failNext(UPLOAD_ROUTE, 401);
+
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+test('an upload shares one token refresh with concurrent API calls', async () => {
+  const { client, addPdf } = await createPhone();
+  await addPdf();
+  await client.expireAccessToken();
+  const { account } = client;
+  const [upload] = (await client.getChanges()).filter(change => change.kind === 'upload');
+
+  await Promise.all([
+    uploadKind.send(upload, {
+      account,
+      signal: new AbortController().signal,
+      reportProgress: jest.fn(),
+    }),
+    fetchAgendas({ client: account.api.client }),
+    fetchTasks({ client: account.api.client }),
+  ]);
+
+  expect(client.device.transport.countRequests('POST /auth/refresh')).toBe(1);
+});
+
+test('a forbidden upload leaves the record, and its file stays on the phone', async () => {
+  const { client, media, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+  await company.updateUser(client.account.userId, { rights: [] });
+
+  await client.sync();
+
+  expect(await getAttachments()).toEqual([]);
+  expect(await media.countFiles()).toBe(1);
+});
+
+test('discarding an upload deletes its file', async () => {
+  const { client, media, getAttachments } = await createPhoneWithFailedUpload();
+  const [attachment] = await getAttachments();
+
+  await discardChange(client.account, attachment.id);
+  await client.sync();
+
+  expect(await media.countFiles()).toBe(0);
+});
+
+describe('a file of an unsaved form', () => {
+  const draftTarget = { type: 'draft', draftId: 'draft-1' } as const;
+
+  test('is neither sent nor deleted by a sync', async () => {
+    const { client, media, addPdf } = await createPhone();
+    await addPdf(draftTarget);
+
+    await client.sync();
+
+    expect(client.device.transport.countRequests(UPLOAD_ROUTE)).toBe(0);
+    expect(await media.countFiles()).toBe(1);
+  });
+
+  test('is sent after the new record', async () => {
+    const { client, agendaId, addPdf } = await createPhone();
+    const record = { id: `${agendaId}-new`, agendaId, title: 'Pump 9', values: {} };
+    await addPdf(draftTarget);
+
+    await createRecord(client.account, record, transaction =>
+      attachDraftFiles(transaction, 'draft-1', record),
+    );
+    await client.sync();
+
+    expect((await company.fetchRecord(record.id)).attachments).toMatchObject([
+      { fileName: 'Protokol.pdf' },
+    ]);
+  });
+
+  test('is deleted with its draft', async () => {
+    const { client, media, addPdf } = await createPhone();
+    await addPdf(draftTarget);
+
+    await client.account.database.transaction(transaction =>
+      deleteDraftFiles(transaction, 'draft-1'),
+    );
+    await client.sync();
+
+    expect(await media.countFiles()).toBe(0);
+  });
+});
