@@ -1,6 +1,16 @@
 import type { AxiosInstance } from 'axios';
 import { addDays, addHours, setHours, startOfHour } from 'date-fns';
 import { upsertItems } from '../stack/integrationClient';
+import { type PdfContent, renderPdf } from './files/renderFiles';
+import { uploadFile } from './files/uploadFile';
+
+const SUPPLIER_QUOTE: PdfContent = {
+  title: 'Quote',
+  subtitle: 'Chlazení Morava s.r.o. Valid for 30 days.',
+  pages: [
+    { Items: { 'Refrigerant R32, 6 pcs': 'CZK 28,500', Delivery: 'CZK 240', Total: 'CZK 28,740' } },
+  ],
+};
 
 interface DemoTask {
   recordId: string;
@@ -89,4 +99,11 @@ export async function seedTasks(integration: AxiosInstance): Promise<void> {
     'tasks',
     tasks.map((task, index) => ({ ...task, id: `task-${index + 1}` })),
   );
+  await uploadFile(integration, {
+    id: 'purchase-1-quote',
+    parentType: 'record',
+    parentId: 'purchase-1',
+    fileName: 'Cenová nabídka.pdf',
+    content: renderPdf(SUPPLIER_QUOTE),
+  });
 }

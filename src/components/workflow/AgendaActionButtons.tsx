@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { AgendaAction, BusinessRecord } from '../../api/generated';
 import { useAccount } from '../../context/AccountContext';
@@ -57,7 +58,6 @@ function AgendaActionButton({ action, record, agenda }: AgendaActionButtonProps)
 
   return (
     <Button
-      grow
       variant="secondary"
       label={action.label}
       icon={isQueued ? 'cloud-upload-outline' : resolveIconName(action.icon)}
@@ -78,8 +78,14 @@ export function AgendaActionButtons({ record, agenda }: RecordSlotProps): ReactE
   return (
     <Row wrap>
       {actions.map(action => (
-        <AgendaActionButton key={action.id} action={action} record={record} agenda={agenda} />
+        <View key={action.id} style={styles.action}>
+          <AgendaActionButton action={action} record={record} agenda={agenda} />
+        </View>
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -28,13 +28,17 @@ function HistoryEntry({
   const targetName =
     task.targetUserId && (getUserName(task.targetUserId) ?? t('common:unknownUser'));
   const isDecided = task.state !== 'open' && task.state !== 'withdrawn';
+  const details = [
+    task.step,
+    !isDecided && name,
+    targetName && t('history.forwardedTo', { name: targetName }),
+  ];
 
   return (
     <TimelineRow
       title={t(`history.${task.state}`, { name })}
       subtitle={[
-        isDecided ? task.step : `${task.step} · ${name}`,
-        targetName ? t('history.forwardedTo', { name: targetName }) : '',
+        details.filter(Boolean).join(' · '),
         task.comment ? t('quotedComment', { comment: task.comment }) : '',
       ]}
       time={formatTimeOrDate(task.actedAt ?? task.createdAt)}

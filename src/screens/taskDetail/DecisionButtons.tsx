@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui';
 import type { AssignedTask } from '../../types/tasks';
@@ -24,20 +25,30 @@ export function DecisionButtons({ task, decision }: DecisionButtonsProps): React
 
   return (
     <>
-      <Button
-        variant="danger"
-        label={t('detail.reject')}
-        disabled={isDisabled}
-        onPress={() => decision.submitDecision('rejected')}
-      />
-      <ForwardButton task={task} decision={decision} disabled={isDisabled} />
-      <Button
-        grow
-        icon="checkmark"
-        label={t('detail.approve')}
-        disabled={isDisabled}
-        onPress={() => decision.submitDecision('approved')}
-      />
+      <View style={styles.secondary}>
+        <Button
+          variant="danger"
+          label={t('detail.reject')}
+          disabled={isDisabled}
+          onPress={() => decision.submitDecision('rejected')}
+        />
+      </View>
+      <View style={styles.secondary}>
+        <ForwardButton task={task} decision={decision} disabled={isDisabled} />
+      </View>
+      <View style={styles.primary}>
+        <Button
+          icon="checkmark"
+          label={t('detail.approve')}
+          disabled={isDisabled}
+          onPress={() => decision.submitDecision('approved')}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 6 },
+});

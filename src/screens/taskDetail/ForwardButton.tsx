@@ -9,17 +9,19 @@ import { canReceiveTask } from '../../utils/taskRules';
 import { CommentField } from './CommentField';
 import type { DecisionControls } from './useTaskDecision';
 
-interface ForwardProps {
+interface ForwardButtonProps {
   task: AssignedTask;
   decision: DecisionControls;
+  disabled: boolean;
 }
 
-interface ForwardFormProps extends ForwardProps {
+interface ForwardFormProps {
+  decision: DecisionControls;
   targetUserId: string;
   onClose: () => void;
 }
 
-function ForwardForm({ task, decision, targetUserId, onClose }: ForwardFormProps): ReactElement {
+function ForwardForm({ decision, targetUserId, onClose }: ForwardFormProps): ReactElement {
   const { t } = useTranslation(['workflow', 'common']);
   const name = useUserName()(targetUserId) ?? t('common:unknownUser');
   // A value that arrives through the sheet's portal is late, and would move the caret.
@@ -38,11 +40,7 @@ function ForwardForm({ task, decision, targetUserId, onClose }: ForwardFormProps
   return (
     <>
       <Card>
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={[task.step, task.record.title]}
-        />
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={t('forward.takesOver')} />
       </Card>
       <CommentField
         value={comment}
@@ -55,11 +53,7 @@ function ForwardForm({ task, decision, targetUserId, onClose }: ForwardFormProps
 }
 
 /** Asks for an eligible user, then for a comment and a confirmation. */
-export function ForwardButton({
-  task,
-  decision,
-  disabled,
-}: ForwardProps & { disabled: boolean }): ReactElement {
+export function ForwardButton({ task, decision, disabled }: ForwardButtonProps): ReactElement {
   const { t } = useTranslation('workflow');
   const picker = useDisclosure();
   const [targetUserId, setTargetUserId] = useState<string | null>(null);
@@ -80,14 +74,14 @@ export function ForwardButton({
         onSelect={setTargetUserId}
         onClose={picker.close}
       />
-      <Sheet isOpen={targetUserId !== null} title={t('forward.confirm')} onClose={clearTarget}>
+      <Sheet
+        isOpen={targetUserId !== null}
+        title={t('forward.confirm')}
+        message={`${task.step} · ${task.record.title}`}
+        onClose={clearTarget}
+      >
         {targetUserId && (
-          <ForwardForm
-            task={task}
-            decision={decision}
-            targetUserId={targetUserId}
-            onClose={clearTarget}
-          />
+          <ForwardForm decision={decision} targetUserId={targetUserId} onClose={clearTarget} />
         )}
       </Sheet>
     </>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Agenda, BusinessRecord, FieldDef } from '../../api/generated';
 import { Card, Column, Section, Text } from '../../components/ui';
@@ -9,6 +9,7 @@ import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordTitles } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
+import { isEmptyValue } from '../../utils/fieldValidation';
 import { findRecordDifferences, type RecordDifference } from '../../utils/recordDifferences';
 import {
   getAmountCurrency,
@@ -43,8 +44,11 @@ function ChangedField({
 
   function formatTableRow(row: FieldValues): string {
     return (field.columns ?? [])
-      .map(column => formatField(column, row[column.key]))
-      .filter(Boolean)
+      .filter(column => !isEmptyValue(row[column.key]))
+      .map((column, index) => {
+        const text = formatField(column, row[column.key]);
+        return index === 0 ? text : `${column.label}\u00a0${text}`;
+      })
       .join(' · ');
   }
 
@@ -102,12 +106,14 @@ export const RecordChanges = memo(function RecordChanges(
     <Section title={t('changes.title')} color="amber">
       <Card>
         {rows}
-        <Text variant="caption" color="textMuted" style={styles.field}>
-          {t('changes.lastChange', {
-            name: getEditorName(record.updatedBy),
-            time: formatTimeOrDate(record.updatedAt),
-          })}
-        </Text>
+        <View style={styles.field}>
+          <Text variant="caption" color="textMuted">
+            {t('changes.lastChange', {
+              name: getEditorName(record.updatedBy),
+              time: formatTimeOrDate(record.updatedAt),
+            })}
+          </Text>
+        </View>
       </Card>
     </Section>
   );

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView, TextInput } from 'react-native';
+import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 
 import type { Agenda } from '../../api/generated';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
@@ -36,6 +36,16 @@ export function TaskDetail({ task, agenda }: TaskDetailProps): ReactElement {
   const needsReview = findRecordDifferences(reviewedRecord, record).length > 0;
   const isOpen = task.state === 'open';
   const canDecide = isOpen && hasRight;
+
+  // The keyboard shrinks the scroll view, which would hide the comment and its error.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (commentRef.current?.isFocused()) {
+        scrollViewRef.current?.scrollToEnd();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
 
   function focusComment(): void {
     commentRef.current?.focus();

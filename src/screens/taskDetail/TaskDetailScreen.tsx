@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
-import { useAgendas } from '../../hooks/useAgendas';
+import { useAgenda } from '../../hooks/useAgendas';
 import { useAssignedTask } from '../../hooks/useTasks';
 import type { RootScreenProps } from '../../types/navigation';
 import { TaskDetail } from './TaskDetail';
@@ -12,16 +12,16 @@ export function TaskDetailScreen({
   navigation,
 }: RootScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation('workflow');
-  const query = useAssignedTask(route.params.taskId);
-  const task = query.data;
-  const agenda = useAgendas().data?.find(({ id }) => id === task?.record.agendaId);
+  const taskQuery = useAssignedTask(route.params.taskId);
+  const task = taskQuery.data;
+  const agendaQuery = useAgenda(task?.record.agendaId ?? null);
 
-  if (task && agenda) {
-    return <TaskDetail key={task.id} task={task} agenda={agenda} />;
+  if (task && agendaQuery.data) {
+    return <TaskDetail key={task.id} task={task} agenda={agendaQuery.data} />;
   }
   return (
     <Screen header={<ScreenHeader title={t('detail.title')} />}>
-      <QueryState query={query} skeleton={<SkeletonDetail />}>
+      <QueryState<unknown> query={task ? agendaQuery : taskQuery} skeleton={<SkeletonDetail />}>
         {() => (
           <EmptyState
             icon="eye-off-outline"

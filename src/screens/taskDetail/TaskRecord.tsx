@@ -25,7 +25,7 @@ export const TaskRecord = memo(function TaskRecord({
         <ListRow
           leading={<AgendaIcon agenda={agenda} />}
           title={record.title}
-          subtitle={`${agenda.name} · ${record.key}`}
+          subtitle={`${record.key} · ${agenda.name}`}
           hasChevron
           onPress={() => openRecord(record.id)}
         />

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Agenda } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { PendingIcon, SyncProblem } from '../../components/records/SyncIndicators';
 import { useRecordSummary } from '../../components/records/useRecordSummary';
-import { ListRow, Text } from '../../components/ui';
+import { ListRow, Row, Text } from '../../components/ui';
 import { TaskBadge } from '../../components/workflow/TaskBadge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
 import type { AssignedTask } from '../../types/tasks';
 import { getTaskGroup } from '../../utils/taskDates';
 
@@ -42,21 +44,34 @@ export const TaskRow = memo(function TaskRow({ task, agenda, now }: TaskRowProps
     <ListRow
       leading={<AgendaIcon agenda={agenda} />}
       title={record.title}
-      subtitle={[task.step, summary.join(' · ')]}
-      trailing={
-        <>
-          {change?.state === 'waiting' && <PendingIcon />}
-          <TaskStatus task={task} now={now} />
-        </>
-      }
+      // The status shares only the step's line, so that the title and the summary keep the full width.
       footer={
-        isStopped && (
-          <SyncProblem
-            message={task.state === 'open' ? t('list.returned') : t('list.notRecorded')}
-          />
-        )
+        <>
+          <Row style={styles.stepLine}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.step}>
+              {task.step}
+            </Text>
+            {change?.state === 'waiting' && <PendingIcon />}
+            <TaskStatus task={task} now={now} />
+          </Row>
+          {summary.length > 0 && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {summary.join(' · ')}
+            </Text>
+          )}
+          {isStopped && (
+            <SyncProblem
+              message={t(task.state === 'open' ? 'list.returned' : 'list.notRecorded')}
+            />
+          )}
+        </>
       }
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  stepLine: { minHeight: spacing.xl },
+  step: { flex: 1, minWidth: '35%' },
 });

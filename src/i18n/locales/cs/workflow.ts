@@ -63,6 +63,7 @@ export const workflow = {
   forward: {
     chooseUser: 'Komu předat',
     confirm: 'Předat úkol',
+    takesOver: 'Převezme tento úkol',
     commentPlaceholder: 'Napište, co potřebujete',
   },
   changes: {
@@ -87,8 +88,8 @@ export const workflow = {
     recordChanged: 'Záznam se mezitím změnil. Zkontrolujte ho a rozhodněte znovu.',
     changesNotPulled:
       'Záznam se mezitím změnil. Změny uvidíte po synchronizaci, pak rozhodněte znovu.',
-    withdrawn: 'Úkol byl v hlavním systému zrušen. Nemusíte už nic dělat.',
-    alreadyActed: 'Úkol už byl vyřízen na jiném zařízení nebo v hlavním systému.',
+    withdrawn: 'Úkol byl ve firemním systému zrušen. Nemusíte už nic dělat.',
+    alreadyActed: 'Úkol už byl vyřízen na jiném zařízení nebo ve firemním systému.',
     targetNotEligible: 'Vybraná osoba už úkol převzít nemůže. Vyberte někoho jiného.',
     other: 'Server požadavek odmítl. Zkuste to znovu, nebo se obraťte na správce.',
   },
@@ -104,12 +105,12 @@ export const workflow = {
     rejected: '{{name}} zamítl(a)',
     forwarded: '{{name}} předal(a)',
     withdrawn: 'Úkol zrušen',
-    forwardedTo: 'Převzal(a) {{name}}',
+    forwardedTo: 'přebírá {{name}}',
   },
   openTask: { message: 'Čeká na vaše rozhodnutí.', action: 'Otevřít úkol' },
   action: {
     confirmStatus: 'Stav se změní na „{{status}}“.',
-    confirmRequest: 'Hlavní systém akci provede po příští synchronizaci.',
+    confirmRequest: 'Firemní systém akci provede po příští synchronizaci.',
     statusChanged: 'Stav změněn na „{{status}}“',
     requested: 'Zadáno: {{label}}',
     notAvailable: 'Záznam se právě změnil a tato akce už není dostupná.',

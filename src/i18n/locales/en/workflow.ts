@@ -61,6 +61,7 @@ export const workflow = {
   forward: {
     chooseUser: 'Forward to',
     confirm: 'Forward task',
+    takesOver: 'Takes over this task',
     commentPlaceholder: 'Tell them what you need',
   },
   changes: {
@@ -86,8 +87,8 @@ export const workflow = {
     recordChanged: 'The record changed after you saw it. Check it and decide again.',
     changesNotPulled:
       'The record changed after you saw it. Sync to see the changes, then decide again.',
-    withdrawn: 'This task was withdrawn in the main system. There is nothing left to do.',
-    alreadyActed: 'This task was already decided on another device or in the main system.',
+    withdrawn: 'This task was withdrawn in your company’s system. There is nothing left to do.',
+    alreadyActed: 'This task was already decided on another device or in your company’s system.',
     targetNotEligible: 'The person you chose can no longer take this task. Choose someone else.',
     other: 'The server refused it. Try again, or ask your administrator.',
   },
@@ -103,12 +104,12 @@ export const workflow = {
     rejected: '{{name}} rejected',
     forwarded: '{{name}} forwarded',
     withdrawn: 'Task withdrawn',
-    forwardedTo: 'To {{name}}',
+    forwardedTo: 'to {{name}}',
   },
   openTask: { message: 'Waiting for your decision.', action: 'Open task' },
   action: {
     confirmStatus: 'The status changes to “{{status}}”.',
-    confirmRequest: 'The main system carries this out after the next sync.',
+    confirmRequest: 'Your company’s system carries this out after the next sync.',
     statusChanged: 'Status changed to “{{status}}”',
     requested: 'Requested: {{label}}',
     notAvailable: 'The record has just changed, and this action is no longer available.',

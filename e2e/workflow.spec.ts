@@ -1,0 +1,178 @@
+import { expect, test } from './support/fixtures';
+import { createApprovers, expectServerTasks, openTask } from './support/workflow';
+
+test('acceptance check 10: Reject without comment', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+
+  await phone.getButton('Reject').click();
+
+  await expect(phone.getText('Write why you are rejecting this task.')).toBeVisible();
+  await expectServerTasks(mainSystem, task.recordId, [{ state: 'open' }]);
+
+  await phone.getField('Comment').fill('Too expensive');
+  await phone.getButton('Reject').click();
+
+  await expectServerTasks(mainSystem, task.recordId, [
+    { state: 'rejected', comment: 'Too expensive' },
+  ]);
+  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await expect(phone.getText(/^Rejected$/)).toBeVisible();
+});
+
+test('a forwarded task reaches the other user in the app and by mail', async ({
+  phone,
+  openSecondPhone,
+  mainSystem,
+}) => {
+  const { jana, petr, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+
+  await phone.getButton('Forward').click();
+  await expect(phone.app.getByRole('radio')).toHaveText([/Petr Dvořák/]);
+  await phone.app.getByRole('radio').click();
+  await phone.app
+    .getByRole('dialog', { name: 'Forward task' })
+    .getByLabel('Comment')
+    .fill('Above my limit');
+  await phone.getButton('Forward task').click();
+
+  const secondPhone = await openSecondPhone();
+  await secondPhone.signIn(petr.id);
+  await openTask(secondPhone, task);
+  await expect(secondPhone.getText('Jana Nováková forwarded')).toBeVisible();
+  await expect(secondPhone.getText('“Above my limit”')).toBeVisible();
+  await secondPhone.getButton('Approve').click();
+  await expectServerTasks(mainSystem, task.recordId, [
+    { state: 'forwarded' },
+    { state: 'approved', assigneeId: petr.id },
+  ]);
+  await expect(phone.panel.getByRole('listitem').filter({ hasText: petr.email })).toContainText(
+    'Forwarded task: Approve purchase',
+  );
+});
+
+test('offline decisions open the next task and sync on reconnect', async ({
+  phone,
+  mainSystem,
+}) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const firstTask = await createTask('purchase-1', { dueAt: '2020-01-01T12:00:00Z' });
+  const secondTask = await createTask('purchase-2');
+  await phone.signIn(jana.id);
+  await phone.setConnection('offline');
+  await expect(phone.app.getByRole('tab', { name: 'Tasks' })).toContainText('2');
+  await openTask(phone, firstTask);
+
+  await phone.getButton('Approve').click();
+  await expect(phone.getText(secondTask.record.key)).toBeVisible();
+  await phone.getButton('Approve').click();
+  await expect(phone.getText('All caught up')).toBeVisible();
+  await phone.setConnection('wifi');
+
+  await expectServerTasks(mainSystem, firstTask.recordId, [{ state: 'approved' }]);
+  await expectServerTasks(mainSystem, secondTask.recordId, [{ state: 'approved' }]);
+});
+
+test('a double tap does not decide the next task', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask('purchase-1');
+  const nextTask = await createTask('purchase-2');
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+
+  await phone.getButton('Approve').dblclick({ delay: 75 });
+
+  await expectServerTasks(mainSystem, task.recordId, [{ state: 'approved' }]);
+  await expect(phone.getText(nextTask.record.key)).toBeVisible();
+  await expect(phone.getButton('Approve')).toBeEnabled();
+});
+
+test('a task returns with what changed and keeps the comment', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await phone.setConnection('offline');
+  await openTask(phone, task);
+  await phone.getField('Comment').fill('Within budget');
+  await phone.getButton('Approve').click();
+
+  await mainSystem.updateRecord(task.recordId, { values: { amount: 99_000 } });
+  await phone.setConnection('wifi');
+  await phone.getText('Returned to you').click();
+
+  await expect(phone.getText('Changed since you saw it')).toBeVisible();
+  await expect(phone.getText(/28,740/)).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(phone.getField('Comment')).toHaveValue('Within budget');
+  await expectServerTasks(mainSystem, task.recordId, [{ state: 'open' }]);
+});
+
+test('a change that arrives while the task is on screen must be reviewed first', async ({
+  phone,
+  mainSystem,
+}) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+  await expect(phone.getButton('Approve')).toBeVisible();
+
+  await mainSystem.updateRecord(task.recordId, { values: { amount: 99_000 } });
+
+  await expect(phone.getButton('Approve')).toBeHidden();
+  await phone.getButton('Review changes').click();
+  await phone.getButton('Approve').click();
+  await expectServerTasks(mainSystem, task.recordId, [{ state: 'approved' }]);
+});
+
+test('a comment survives leaving the task', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+  await phone.getField('Comment').fill('Ask about delivery');
+
+  await phone.getButton('Back').click();
+  await openTask(phone, task);
+
+  await expect(phone.getField('Comment')).toHaveValue('Ask about delivery');
+});
+
+test('a user without the right sees no decision buttons', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await mainSystem.upsert('users', { id: jana.id, rights: [] });
+  await phone.signIn(jana.id);
+
+  await openTask(phone, task);
+
+  await expect(phone.getText('no right to act on it')).toBeVisible();
+  await expect(phone.getButton(/^(Approve|Reject|Forward)$/)).toHaveCount(0);
+});
+
+test('an agenda action changes the status offline and syncs on reconnect', async ({
+  phone,
+  mainSystem,
+}) => {
+  const agenda = await mainSystem.createAgenda('purchase-requests');
+  const user = await mainSystem.createUser({ agendaIds: [agenda.id], rights: agenda.rights });
+  const record = await mainSystem.createRecord('purchase-1', {
+    agendaId: agenda.id,
+    status: 'draft',
+  });
+  await phone.signIn(user.id);
+  await phone.setConnection('offline');
+  await phone.openRecord(record);
+
+  await phone.getButton('Submit').click();
+  await phone.app.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
+
+  await expect(phone.getText(/^In approval$/)).toBeVisible();
+  await expect(phone.getButton('Submit')).toBeHidden();
+  await phone.setConnection('wifi');
+  await expect.poll(() => mainSystem.fetchRecord(record.id)).toMatchObject({ status: 'submitted' });
+});
