@@ -8,6 +8,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { useAccount } from '../context/AccountContext';
 import type { Database } from '../database/database';
 import type { Page } from '../types/pages';
@@ -60,7 +61,11 @@ function shareItemsById(previous: unknown, next: unknown): unknown {
     return next;
   }
   const previousItems = new Map(previous.map((item: { id?: unknown }) => [item.id, item]));
-  return next.map((item: { id?: unknown }) => replaceEqualDeep(previousItems.get(item.id), item));
+  const items = next.map((item: { id?: unknown }) =>
+    replaceEqualDeep(previousItems.get(item.id), item),
+  );
+  // TanStack Query shares placeholder data on every render, so a new array each time would loop.
+  return shallow(previous, items) ? previous : items;
 }
 
 /** `data` holds the items of all loaded pages. */
