@@ -106,6 +106,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.alert,
+    backgroundColor: colors.counter,
   },
 }));

@@ -4,7 +4,13 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 
 export const radii = { input: 8, card: 12, sheet: 20, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, input: 48, button: 50, floatingButton: 56 } as const;
+export const sizes = {
+  touchTarget: 44,
+  input: 48,
+  button: 50,
+  header: 52,
+  floatingButton: 56,
+} as const;
 
 /** In milliseconds. */
 export const durations = { short: 150, medium: 240, pulse: 800 } as const;

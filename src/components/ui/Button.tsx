@@ -69,12 +69,12 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: 6,
     maxWidth: '100%',
   },
   filled: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.xxs,
     borderRadius: radii.card,
   },
@@ -87,6 +87,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingHorizontal: spacing.xs,
   },
   // The basis is the width below which a wrapping row moves the button to its own line.
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 112, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

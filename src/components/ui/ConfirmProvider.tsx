@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -35,6 +36,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     confirmation => new Promise(resolve => setPending({ ...confirmation, resolve })),
     [],
   );
+
+  // A confirmation that is replaced or unmounted without an answer counts as cancelled.
+  useEffect(() => () => pending?.resolve(false), [pending]);
 
   function resolveConfirmation(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -47,7 +47,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </FadeIn>
   );
@@ -86,5 +90,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  action: { minWidth: 160, maxWidth: '100%' },
   texts: { width: '100%', maxWidth: 340 },
 });

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -103,7 +103,7 @@ export function ObjectHeader({ title, badge, caption }: ObjectHeaderProps): Reac
 const styles = StyleSheet.create({
   tabHeader: { minHeight: 64, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   tabTitle: { flexGrow: 1, flexShrink: 0 },
-  screenHeader: { minHeight: 52, paddingLeft: spacing.xxs, paddingRight: spacing.sm },
+  screenHeader: { minHeight: sizes.header, paddingLeft: spacing.xxs, paddingRight: spacing.sm },
   screenTitle: { flex: 1 },
   objectHeader: { paddingHorizontal: spacing.xs },
   objectDetails: { rowGap: spacing.xs },

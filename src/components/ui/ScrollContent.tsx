@@ -1,6 +1,16 @@
-import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { spacing } from '../../theme';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
+import { createThemedStyles, spacing } from '../../theme';
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   ref?: Ref<ScrollView>;
@@ -9,21 +19,70 @@ interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
 }
 
+interface Viewport {
+  offset: number;
+  height: number;
+}
+
 const IsInScrollContentContext = createContext(false);
 
+/** iOS can leave the focused input behind the action bar when the keyboard shrinks the viewport. */
+function scrollToFocusedInput(scrollView: ScrollView | null, viewport: Viewport): void {
+  const container = scrollView?.getNativeScrollRef();
+  if (!scrollView || !container) {
+    return;
+  }
+  // The callback is not called for an input outside `container`.
+  TextInput.State.currentlyFocusedInput()?.measureLayout(
+    container,
+    (_left, top, _width, height) => {
+      const requiredOffset = top + height + spacing.xxl - viewport.height;
+      if (requiredOffset > viewport.offset) {
+        scrollView.scrollTo({ y: requiredOffset });
+      }
+    },
+  );
+}
+
 export function ScrollContent({
+  ref,
+  refreshControl,
   isCentered,
   children,
-  ...scrollViewProps
 }: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewportRef = useRef<Viewport>({ offset: 0, height: 0 });
+  const [isScrolled, setIsScrolled] = useState(false);
+  useImperativeHandle(ref, () => scrollViewRef.current!);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToFocusedInput(scrollViewRef.current, viewportRef.current),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <ScrollView
-      {...scrollViewProps}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isCentered && styles.centered]}
-    >
-      <IsInScrollContentContext value>{children}</IsInScrollContentContext>
-    </ScrollView>
+    <>
+      {isScrolled && <View style={styles.divider} />}
+      <ScrollView
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => {
+          viewportRef.current.height = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          viewportRef.current.offset = nativeEvent.contentOffset.y;
+          setIsScrolled(nativeEvent.contentOffset.y > 0);
+        }}
+        contentContainerStyle={[styles.content, isCentered && styles.centered]}
+      >
+        <IsInScrollContentContext value>{children}</IsInScrollContentContext>
+      </ScrollView>
+    </>
   );
 }
 
@@ -32,7 +91,8 @@ export function useScreenPadding(): number {
   return useContext(IsInScrollContentContext) ? 0 : spacing.lg;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { zIndex: 1, height: 1, marginBottom: -1, backgroundColor: colors.border },
   content: {
     flexGrow: 1,
     gap: spacing.md,
@@ -40,4 +100,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   centered: { justifyContent: 'center' },
-});
+}));

@@ -16,7 +16,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useMotionDuration, useTheme } from '../../theme';
+import { sizes, useMotionDuration, useTheme } from '../../theme';
 import { SheetHandle, useSheetStyles } from './SheetHandle';
 import { useModalBehavior } from './SheetProvider';
 
@@ -94,7 +94,7 @@ function SheetDialog({
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         enableDynamicSizing={!isFullHeight}
         enablePanDownToClose
-        topInset={top + spacing.xl}
+        topInset={top + sizes.header}
         keyboardBlurBehavior="restore"
         animationConfigs={animationConfigs}
         backdropComponent={SheetBackdrop}

@@ -15,9 +15,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_KINDS = {
-  success: { icon: 'checkmark-circle', durationMs: 3000 },
-  info: { icon: 'information-circle', durationMs: 5000 },
-  error: { icon: 'alert-circle', durationMs: 7000 },
+  success: { icon: 'checkmark-circle', color: 'successOnToast', durationMs: 3000 },
+  info: { icon: 'information-circle', color: 'onPrimary', durationMs: 5000 },
+  error: { icon: 'alert-circle', color: 'errorOnToast', durationMs: 7000 },
 } as const;
 
 const ACTION_BAR_CLEARANCE = sizes.button + 3 * spacing.md;
@@ -40,9 +40,9 @@ function Toast({ message, kind }: ToastContent): ReactElement {
     (Keyboard.isVisible() ? Keyboard.metrics()!.height : insets.bottom) + ACTION_BAR_CLEARANCE;
   return (
     <FadeIn style={[styles.container, { bottom }]}>
-      <View role="alert" style={[styles.toast, kind === 'error' && styles.errorToast]}>
-        <Icon name={TOAST_KINDS[kind].icon} color="onPrimary" />
-        <Text variant="note" color="onPrimary" style={styles.message}>
+      <View role="alert" style={styles.toast}>
+        <Icon name={TOAST_KINDS[kind].icon} size={22} color={TOAST_KINDS[kind].color} />
+        <Text variant="note" color="onPrimary" numberOfLines={5} style={styles.message}>
           {message}
         </Text>
       </View>
@@ -98,6 +98,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
     ...shadows.floating,
   },
-  errorToast: { backgroundColor: colors.alert },
   message: { flexShrink: 1 },
 }));

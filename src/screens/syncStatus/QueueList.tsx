@@ -52,7 +52,7 @@ function QueueListItem({ item }: { item: QueueItem }): ReactElement {
     case 'waiting':
       return (
         <CardItem isFirst={item.isFirst} isLast={item.isLast}>
-          <WaitingChangeRow change={item.change} />
+          <WaitingChangeRow change={item.change} isBlocked={item.isBlocked} />
         </CardItem>
       );
   }

@@ -9,7 +9,12 @@ import { spacing } from '../../theme';
 import type { PendingChange } from '../../types/changes';
 import { describeChange } from './describeChange';
 
-export function WaitingChangeRow({ change }: { change: PendingChange }): ReactElement {
+interface WaitingChangeRowProps {
+  change: PendingChange;
+  isBlocked: boolean;
+}
+
+export function WaitingChangeRow({ change, isBlocked }: WaitingChangeRowProps): ReactElement {
   const { t } = useTranslation('sync');
   const { formatFileSize, formatRelativeTime, formatTimePhrase } = useFormatters();
   const sentBytes = useUploadProgress(change.id);
@@ -44,7 +49,10 @@ export function WaitingChangeRow({ change }: { change: PendingChange }): ReactEl
   return (
     <ListRow
       title={name}
-      subtitle={`${summary} · ${formatRelativeTime(change.createdAt)}`}
+      subtitle={[
+        `${summary} · ${formatRelativeTime(change.createdAt)}`,
+        isBlocked ? t('blocked') : '',
+      ]}
       leading={leading}
       footer={retryNote}
     />

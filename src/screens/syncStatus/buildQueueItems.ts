@@ -1,4 +1,5 @@
 import type { Rejection } from '../../api/generated';
+import { selectUnblockedChanges } from '../../sync/pushPlan';
 import type { PendingChange } from '../../types/changes';
 
 export type QueueItem = { key: string } & (
@@ -6,7 +7,13 @@ export type QueueItem = { key: string } & (
   | { type: 'stopped'; change: PendingChange }
   | { type: 'rejection'; rejection: Rejection }
   | { type: 'waitingHeader' }
-  | { type: 'waiting'; change: PendingChange; isFirst: boolean; isLast: boolean }
+  | {
+      type: 'waiting';
+      change: PendingChange;
+      isBlocked: boolean;
+      isFirst: boolean;
+      isLast: boolean;
+    }
 );
 
 function buildAttentionItems(changes: PendingChange[], rejections: Rejection[]): QueueItem[] {
@@ -36,12 +43,14 @@ function buildAttentionItems(changes: PendingChange[], rejections: Rejection[]):
 }
 
 function buildWaitingItems(changes: PendingChange[]): QueueItem[] {
+  const unblockedChanges = new Set(selectUnblockedChanges(changes));
   const items = changes
     .filter(({ state }) => state === 'waiting')
     .map((change, index, { length }): QueueItem => ({
       type: 'waiting',
       key: change.id,
       change,
+      isBlocked: !unblockedChanges.has(change),
       isFirst: index === 0,
       isLast: index === length - 1,
     }));

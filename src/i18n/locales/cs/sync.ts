@@ -53,6 +53,7 @@ export const sync = {
     message: 'Změny provedené bez signálu tu počkají, než dorazí na server.',
   },
   uploading: 'Nahrává se · {{sent}} z {{total}}',
+  blocked: 'Čeká na předchozí změnu.',
   nextAttempt: 'Nedoručeno. Další pokus {{time}}.',
   titles: {
     createRecord: 'Nový záznam: {{name}}',

@@ -45,6 +45,7 @@ export const sync = {
     message: 'Changes you make without a signal wait here until they reach the server.',
   },
   uploading: 'Uploading · {{sent}} of {{total}}',
+  blocked: 'Waits for an earlier change.',
   nextAttempt: 'Not delivered. Next try {{time}}.',
   titles: {
     createRecord: 'New record {{name}}',
