@@ -7,8 +7,8 @@ import { uploadFile } from './files/uploadFile';
 
 interface DemoVersion {
   content: Blob;
-  createdBy: string;
-  ageInDays: number;
+  createdBy?: string;
+  ageInDays?: number;
   comment?: string;
 }
 
@@ -141,7 +141,7 @@ export async function importDocument(
   integration: AxiosInstance,
   { versions, ...document }: DemoDocument,
 ): Promise<void> {
-  for (const [baseVersion, { content, ageInDays, ...version }] of versions.entries()) {
+  for (const [baseVersion, { content, ageInDays = 0, ...version }] of versions.entries()) {
     const attachmentId = `${document.id}-file-${baseVersion + 1}`;
     const createdAt = subDays(new Date(), ageInDays);
     await uploadFile(integration, {

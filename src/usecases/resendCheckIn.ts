@@ -1,6 +1,7 @@
 import type { Account } from '../sync/account';
 import { replaceChanges } from '../sync/queue';
 import type { PendingChange } from '../types/changes';
+import { retryChanges } from './retryChanges';
 import { setDocumentCheckOut } from './setDocumentCheckOut';
 
 /** Takes the check-out again, and queues the refused file on `baseVersion`, which the user saw. */
@@ -20,4 +21,5 @@ export async function resendCheckIn(
       payload: { ...payload, baseVersion },
     }),
   );
+  await retryChanges(account, [payload.attachment.id]);
 }

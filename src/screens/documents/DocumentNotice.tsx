@@ -35,9 +35,11 @@ export function SyncNotice({ document }: NoticeProps): ReactElement | null {
   if (document.syncState === 'pending') {
     return <Banner icon="cloud-upload-outline" message={t('detail.pending')} />;
   }
-  const refusedCheckIn = changes
-    .filter(change => change.kind === 'checkIn')
-    .find(change => change.error?.status === 409);
+  // Either the check-in or the upload of its file is refused once the check-out has ended.
+  const isCheckOutLost = changes.some(change => change.error?.status === 409);
+  const refusedCheckIn =
+    isCheckOutLost &&
+    changes.filter(change => change.state !== 'undone').find(change => change.kind === 'checkIn');
   const action = refusedCheckIn
     ? { label: t('detail.sendAgain'), onPress: () => resend.mutate(refusedCheckIn) }
     : { label: t('detail.showProblem'), onPress: () => navigation.navigate('SyncStatus') };

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildTextFile,
+  chooseFiles,
+  createDocument,
+  openDocument,
+  takePhoto,
+} from './support/files';
+import { expect, test } from './support/fixtures';
+
+test('a document passes from one user to another by check-out and check-in', async ({
+  phone,
+  openSecondPhone,
+  mainSystem,
+}) => {
+  const document = await createDocument(mainSystem);
+  const colleaguePhone = await openSecondPhone();
+  await phone.signIn('pdvorak');
+  await colleaguePhone.signIn('emala');
+  await openDocument(phone, document.name);
+  await openDocument(colleaguePhone, document.name);
+
+  await phone.getButton('Check out').click();
+
+  await expect(colleaguePhone.getText('Checked out by Petr Dvořák')).toBeVisible();
+  await expect(colleaguePhone.getButton('Check out')).toBeHidden();
+
+  await phone.getButton('Check in').click();
+  await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
+  await phone.getField('What changed?').fill('Nové chybové kódy');
+  await phone.app
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Check in', exact: true })
+    .click();
+
+  await expect(
+    colleaguePhone.getButton(/^Version 2.*Petr Dvořák.*Nové chybové kódy/),
+  ).toBeVisible();
+  await expect(colleaguePhone.getButton('Check out')).toBeEnabled();
+  await expect(phone.getButton('Check out')).toBeEnabled();
+});
+
+test('a photo is checked in offline and sent on reconnect', async ({ phone, mainSystem }) => {
+  const document = await createDocument(mainSystem);
+  await phone.signIn('tkral');
+  await openDocument(phone, document.name);
+  await phone.getButton('Check out').click();
+  await phone.getButton('Check in').click();
+  await phone.setConnection('offline');
+  await phone.getButton('Take photo').click();
+  await takePhoto(phone, 'Podepsaný návod');
+  await phone.getButton('Check in').click();
+  await expect(phone.getButton(/^Version 2.*Waiting/)).toBeVisible();
+
+  await phone.setConnection('wifi');
+
+  await expect
+    .poll(async () => (await mainSystem.integration.get(`/documents/${document.id}`)).data)
+    .toMatchObject({ currentVersion: 2, checkedOutBy: null });
+});
+
+test('a file becomes a new document in the open folder', async ({ phone, mainSystem }) => {
+  const folderId = randomUUID();
+  await mainSystem.upsert('folders', { id: folderId, parentId: 'site-photos', name: folderId });
+  await phone.signIn('tkral');
+  await phone.openTab('Documents');
+  await phone.getButton(/^Site photos/).click();
+  await phone.getText(folderId).click();
+
+  await phone.getButton('Add document').click();
+  await chooseFiles(phone, 'Choose from files', buildTextFile('Zápis z porady.txt'));
+
+  await expect(phone.getButton(/^Zápis z porady\.txt Version 1.*Available offline/)).toBeVisible();
+});
+
+test('the breadcrumbs lead back up the folder tree', async ({ phone }) => {
+  await phone.signIn('mhorak');
+  await phone.openTab('Documents');
+  await phone.getButton(/^Contracts/).click();
+  await phone.getButton(/^Suppliers/).click();
+
+  await phone.getButton('Contracts').click();
+
+  await expect(phone.getText('Rámcová smlouva.pdf')).toBeVisible();
+});
+
+test('an opened PDF stays readable offline after a restart', async ({ phone }) => {
+  await phone.signIn('mhorak');
+  await openDocument(phone, 'Rámcová smlouva.pdf');
+  await phone.getButton('Open').click();
+  await expect(phone.getText('Page 1 of 2')).toBeVisible();
+
+  await phone.setConnection('offline');
+  await phone.restart();
+  await openDocument(phone, 'Rámcová smlouva.pdf');
+  await phone.getButton('Open').click();
+
+  await expect(phone.getText('Page 1 of 2')).toBeVisible();
+});
+
+test('the share sheet gets the name with its accents', async ({ phone }) => {
+  await phone.signIn('mhorak');
+  await openDocument(phone, 'Ceník 2027.pdf');
+
+  await phone.getButton('Share').click();
+
+  await expect(phone.deviceLog).toContainText('Share sheet: Ceník 2027.pdf');
+});
+
+test('a file without a preview opens in another app', async ({ phone }) => {
+  await phone.signIn('mhorak');
+  await openDocument(phone, 'Náhradní díly.csv');
+
+  await phone.getButton('Open').click();
+  await phone.getButton('Open in another app').click();
+
+  await expect(phone.deviceLog).toContainText('Opened in another app: Náhradní díly.csv');
+});
+
+test('a user who may only read is offered no check-out', async ({ phone }) => {
+  await phone.signIn('mhorak');
+
+  await openDocument(phone, 'Ceník 2027.pdf');
+
+  await expect(phone.getButton('Open')).toBeVisible();
+  await expect(phone.getButton('Check out')).toBeHidden();
+});
