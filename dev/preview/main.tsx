@@ -1,6 +1,7 @@
 import '@fontsource-variable/inter';
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { runBackgroundSync } from '../../src/session/runBackgroundSync';
 import { createFakeServices } from '../fakes';
@@ -9,6 +10,9 @@ import './preview.css';
 
 // The bottom sheet's text input calls this on blur, and react-native-web has only its older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField as never;
+
+// On by default only on a phone. Without it, inactive tabs stay displayed behind the active one.
+enableScreens();
 
 const root = createRoot(document.getElementById('root')!);
 

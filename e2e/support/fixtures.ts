@@ -14,7 +14,11 @@ interface Fixtures {
   screenshotDirectory: string | undefined;
 }
 
+const SAFE_AREA_INSETS = { top: 32, bottom: 16 };
+
 async function openPhone(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(process.env.TERENO_E2E_PREVIEW_URL!);
   return new Phone(page);
 }

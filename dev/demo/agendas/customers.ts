@@ -116,7 +116,7 @@ function getCustomerStatus(index: number): string {
 function buildCustomer(index: number): DemoRecord {
   const business = pickCyclic(BUSINESSES, index);
   const town = pickCyclic(TOWNS, index);
-  const domain = `zakaznik${index + 1}.example.com`;
+  const domain = `firma${index + 1}.example.com`;
   return {
     id: `customer-${index + 1}`,
     agendaId: CUSTOMER_AGENDA.id,
