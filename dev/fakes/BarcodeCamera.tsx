@@ -33,7 +33,7 @@ export function BarcodeCamera(props: BarcodeCameraProps): ReactElement {
     <div
       aria-hidden
       data-testid="barcode-camera"
-      style={{ ...SCENE_STYLE, background: `radial-gradient(${centerColor}, #1c2029)` }}
+      style={{ ...SCENE_STYLE, background: `radial-gradient(${centerColor}, #343b49)` }}
     >
       {label && <Label text={label.rawCode.replace(/[^ -~]/g, '?')} />}
     </div>
@@ -46,7 +46,9 @@ function Label({ text }: { text: string }): ReactElement {
       JsBarcode(element, text, { background: '#f3f3ec', height: 70, margin: 14 });
     }
   }
-  return <svg ref={drawBars} style={{ width: 180, height: 'auto', borderRadius: 6 }} />;
+  return (
+    <svg ref={drawBars} style={{ width: '50%', maxWidth: 200, height: 'auto', borderRadius: 6 }} />
+  );
 }
 
 const SCENE_STYLE: CSSProperties = {

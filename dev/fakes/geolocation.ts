@@ -3,7 +3,7 @@ import { fieldStore } from './fieldStore';
 
 const FIX_INTERVAL_MS = 500;
 const STALE_FIX_AGE_MS = 3 * 60 * 60 * 1000;
-const BRNO_CENTER = { lat: 49.19522, lng: 16.60796 };
+const POSITION_IN_BRNO = { lat: 49.18561, lng: 16.59548 };
 
 export const geolocation: GeolocationService = {
   watchPosition(listener) {
@@ -19,7 +19,7 @@ function reportPosition(listener: PositionListener): void {
     return;
   }
   listener.onFix({
-    ...BRNO_CENTER,
+    ...POSITION_IN_BRNO,
     accuracyM: gpsSignal === 'inaccurate' ? 240 : 8,
     timestamp: Date.now() - (gpsSignal === 'stale' ? STALE_FIX_AGE_MS : 0),
   });

@@ -28,6 +28,16 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
 }
 
+/** Returns the location nearest to `origin`, or several when they are equally near. */
+export function listNearest<Location extends Coordinates>(
+  locations: Location[],
+  origin: Coordinates,
+): Location[] {
+  const distances = locations.map(location => getDistanceM(origin, location));
+  const minDistance = distances.reduce((min, distance) => Math.min(min, distance), Infinity);
+  return locations.filter((_, index) => distances[index] === minDistance);
+}
+
 /** Rounds for display: whole metres, tenths of a kilometre under 10 km, then whole kilometres. */
 export function roundDistance(distanceM: number): { value: number; unit: 'm' | 'km' } {
   const metres = Math.round(distanceM);

@@ -1,10 +1,21 @@
-import { buildNavigationUrl, getDistanceM, roundDistance } from '../../src/utils/geography';
+import {
+  buildNavigationUrl,
+  getDistanceM,
+  listNearest,
+  roundDistance,
+} from '../../src/utils/geography';
 
 const BRNO = { lat: 49.19522, lng: 16.60796 };
 const PRAGUE = { lat: 50.08804, lng: 14.42076 };
 
 test('Brno is 186 km from Prague', () => {
   expect(getDistanceM(BRNO, PRAGUE) / 1000).toBeCloseTo(186, 0);
+});
+
+test('all locations at the nearest position are listed', () => {
+  const [pump, boiler] = ['pump', 'boiler'].map(id => ({ id, ...BRNO }));
+
+  expect(listNearest([pump, PRAGUE, boiler], { lat: 49, lng: 16 })).toEqual([pump, boiler]);
 });
 
 test.each([

@@ -2,9 +2,12 @@ import {
   fitCamera,
   getScaleBar,
   getVisibleBounds,
+  getWorldSize,
+  panCamera,
   projectCoordinates,
   STREET_ZOOM,
   unprojectPoint,
+  zoomCamera,
 } from '../../src/utils/mapProjection';
 
 const VIEWPORT = { width: 390, height: 600 };
@@ -40,4 +43,17 @@ test('the scale bar is the longest round distance that fits', () => {
   const scaleBar = getScaleBar({ center: { lat: 0, lng: 0 }, zoom: 15 }, 100);
 
   expect(scaleBar).toEqual({ distanceM: 200, width: expect.closeTo(83.8, 1) });
+});
+
+test('panning stops at the edge of the world', () => {
+  expect(panCamera({ x: 0.5, y: 0.5, zoom: 0 }, 128, -5000)).toEqual({ x: 0.25, y: 1, zoom: 0 });
+});
+
+test('a pinch keeps the point between the fingers in place', () => {
+  const before = { x: 0.5, y: 0.3, zoom: 10 };
+
+  const after = zoomCamera(before, 2, 100, 0);
+
+  expect(after.zoom).toBe(11);
+  expect(after.x + 100 / getWorldSize(11)).toBeCloseTo(before.x + 100 / getWorldSize(10), 12);
 });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PositionFix } from '../../services/fieldServices';
-import { sizes, spacing } from '../../theme';
 import type { LocationValue } from '../../utils/fieldValidation';
 import type { FieldInputProps } from '../records/fieldInputProps';
-import { Banner, Button, Column, FieldFrame, IconButton, Row, Spinner, Text } from '../ui';
+import { Banner, Column, FieldFrame } from '../ui';
 import { CaptureFailure } from './CaptureFailure';
+import { LocationControls } from './LocationControls';
 import { useDistanceFormatter } from './useDistanceFormatter';
 import { usePositionCapture } from './usePositionCapture';
 
@@ -18,8 +17,7 @@ export function LocationInput({
   isRequired,
   error,
 }: FieldInputProps<LocationValue>): ReactElement {
-  const { t } = useTranslation(['gps', 'common']);
-  const { formatCoordinates } = useFormatters();
+  const { t } = useTranslation('gps');
   const formatDistance = useDistanceFormatter();
   const stampHint = useStampHint(value);
   const capture = usePositionCapture(result => {
@@ -44,42 +42,12 @@ export function LocationInput({
         hint={isCapturing ? t('capturingHint') : stampHint}
         isFocused={isCapturing}
       >
-        {isCapturing ? (
-          <View style={styles.content}>
-            <Row style={styles.value}>
-              <Spinner />
-              <Text color="textMuted">{t('capturing')}</Text>
-            </Row>
-            <Button
-              variant="link"
-              label={t('common:cancel')}
-              accessibilityLabel={t('cancelCapture')}
-              onPress={capture.resetCapture}
-            />
-          </View>
-        ) : (
-          <View style={styles.content}>
-            <View style={styles.value}>
-              <Text color={value ? 'text' : 'textMuted'} style={styles.text}>
-                {value ? formatCoordinates(value) : t('empty')}
-              </Text>
-              {value && (
-                <IconButton
-                  icon="close-circle-outline"
-                  color="textMuted"
-                  label={t('common:clearField', { label })}
-                  onPress={() => onChange(null)}
-                />
-              )}
-            </View>
-            <Button
-              variant="link"
-              icon="locate-outline"
-              label={t('capture')}
-              onPress={capture.startCapture}
-            />
-          </View>
-        )}
+        <LocationControls
+          label={label}
+          value={value}
+          capture={capture}
+          onClear={() => onChange(null)}
+        />
       </FieldFrame>
       {inaccurateFix && (
         <Banner
@@ -112,21 +80,3 @@ function useStampHint(stamp: LocationValue | null): string | undefined {
     ? t('accuracyAndTime', { distance, time: formatTimePhrase(stamp.takenAt) })
     : t('accuracy', { distance });
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.sm,
-  },
-  value: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.xs,
-  },
-  text: { flexShrink: 1 },
-});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii } from '../../theme';
 
+/** Its parent has to clip it. */
 export function AimingFrame(): ReactElement {
   return <View style={useStyles().frame} />;
 }
@@ -14,8 +15,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.onCamera,
     borderRadius: radii.sheet,
-    // Keeps the white frame visible in front of a white label.
-    boxShadow: `0 0 0 1px ${colors.scrim}`,
+    // Dims the rest of the picture, which keeps white text readable in a bright scene.
+    boxShadow: `0 0 0 800px ${colors.scrim}`,
     pointerEvents: 'none',
   },
 }));

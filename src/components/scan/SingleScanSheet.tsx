@@ -22,7 +22,9 @@ export function SingleScanSheet({ onScan, ...sheetProps }: SingleScanSheetProps)
   const hasScanned = useRef(false);
 
   useEffect(() => {
-    hasScanned.current = false;
+    if (sheetProps.isOpen) {
+      hasScanned.current = false;
+    }
   }, [sheetProps.isOpen]);
 
   function handleCode({ rawCode }: ScannedCode): void {

@@ -17,7 +17,7 @@ import { useAnimatedCamera } from './useAnimatedCamera';
 const GRID_CELL_SIZE = 96;
 const GRID_SUBDIVISION_COUNT = 4;
 /** A square that holds any marker. */
-const MARKER_BOX_SIZE = 80;
+const MARKER_BOX_SIZE = 160;
 
 interface BlankMapProps extends MapProps {
   viewport: ViewportSize;

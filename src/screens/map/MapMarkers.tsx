@@ -5,25 +5,43 @@ import { Icon, type IconName, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
+const LABEL_HEIGHT = 22;
+const LABEL_MAX_WIDTH = 150;
+
 interface PinMarkerProps {
   icon: IconName;
+  /** Undefined while it loads. */
+  title: string | undefined;
+  hasLabel: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function PinMarker({ icon, isSelected, onPress }: PinMarkerProps): ReactElement {
+export function PinMarker({
+  icon,
+  title,
+  hasLabel,
+  isSelected,
+  onPress,
+}: PinMarkerProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const showsLabel = hasLabel && title !== undefined;
   return (
-    <Touchable
-      aria-label={t(isSelected ? 'selectedPin' : 'pin')}
-      onPress={onPress}
-      style={styles.touchTarget}
-    >
-      <View style={[styles.disc, isSelected ? styles.selectedPin : styles.pin]}>
-        <Icon name={icon} size={isSelected ? 26 : 17} color="onPrimary" />
-      </View>
-    </Touchable>
+    <View style={[styles.marker, showsLabel && styles.labelledMarker]}>
+      <Touchable aria-label={title ?? t('pin')} onPress={onPress} style={styles.touchTarget}>
+        <View style={[styles.disc, isSelected ? styles.selectedPin : styles.pin]}>
+          <Icon name={icon} size={isSelected ? 26 : 17} color="onPrimary" />
+        </View>
+      </Touchable>
+      {showsLabel && (
+        <View aria-hidden style={styles.label}>
+          <Text variant="badge" numberOfLines={1} allowFontScaling={false}>
+            {title}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -63,6 +81,20 @@ export function OwnPositionMarker(): ReactElement {
 const useStyles = createThemedStyles(({ colors, tones, shadows }) => {
   const centered = { alignItems: 'center', justifyContent: 'center' } as const;
   return {
+    marker: { alignItems: 'center', pointerEvents: 'box-none' },
+    // Balances the label, so that the disc stays centred on the coordinates.
+    labelledMarker: { paddingTop: LABEL_HEIGHT },
+    label: {
+      ...centered,
+      height: LABEL_HEIGHT,
+      maxWidth: LABEL_MAX_WIDTH,
+      paddingHorizontal: spacing.sm,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.pill,
+      backgroundColor: colors.surface,
+      pointerEvents: 'none',
+    },
     touchTarget: { ...centered, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
     disc: {
       ...centered,
@@ -73,7 +105,7 @@ const useStyles = createThemedStyles(({ colors, tones, shadows }) => {
       backgroundColor: colors.primary,
     },
     pin: { width: 36, height: 36 },
-    selectedPin: { width: 56, height: 56 },
+    selectedPin: { width: 56, height: 56, margin: spacing.xs },
     cluster: {
       minWidth: sizes.touchTarget,
       height: sizes.touchTarget,

@@ -51,9 +51,12 @@ export function MapSurface({
         </>
       )}
       <View style={styles.notices}>
-        {!isConnected && <Banner icon="cloud-offline-outline" message={t('notices.offline')} />}
+        {!isConnected && (
+          <Banner tone="blue" icon="cloud-offline-outline" message={t('notices.offline')} />
+        )}
         {isConnected && !tiles.showsTiles && (
           <Banner
+            tone="blue"
             icon="map-outline"
             message={t('notices.noTiles')}
             action={

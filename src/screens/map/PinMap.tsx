@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,14 @@ import { Banner, resolveIconName } from '../../components/ui';
 import type { PinSet } from '../../repositories/recordPins';
 import type { MapHandle } from '../../services/fieldServices';
 import { useMotionDuration } from '../../theme';
-import type { Coordinates } from '../../utils/geography';
+import { type Coordinates, listNearest } from '../../utils/geography';
 import {
   clampValue,
   fitCamera,
   type MapCamera,
   MAX_ZOOM,
   MIN_ZOOM,
+  STREET_ZOOM,
   type ViewportSize,
 } from '../../utils/mapProjection';
 import type { Pin } from '../../utils/pinClusters';
@@ -23,6 +24,7 @@ import { MapControls } from './MapControls';
 import { OwnPositionMarker } from './MapMarkers';
 import { MapSurface } from './MapSurface';
 import { PinCard, type PinSelection } from './PinCard';
+import { PinSummary } from './PinSummary';
 import { useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';
 
@@ -52,17 +54,15 @@ export function PinMap({
   const [cardHeight, setCardHeight] = useState(0);
   const bottomInset = Math.max(useSafeAreaInsets().bottom, cardHeight);
 
-  const moveCamera = useCallback(
-    (target: MapCamera) => mapRef.current?.moveCamera(target, durationMs),
-    [durationMs],
-  );
-  const selectPins = useCallback(
-    (selectedPins: Pin[]) => {
-      setSelection({ pins: selectedPins, index: 0 });
-      moveCamera({ center: selectedPins[0], zoom: camera.zoom });
-    },
-    [camera.zoom, moveCamera],
-  );
+  function moveCamera(target: MapCamera): void {
+    mapRef.current?.moveCamera(target, durationMs);
+  }
+
+  function selectPins(selectedPins: Pin[], zoom = camera.zoom): void {
+    setSelection({ pins: selectedPins, index: 0 });
+    moveCamera({ center: selectedPins[0], zoom });
+  }
+
   const pinMarkers = usePinMarkers({
     pins,
     icon: resolveIconName(agenda.icon),
@@ -115,13 +115,23 @@ export function PinMap({
         onShowOwnPosition={ownPosition ? () => showPosition(ownPosition) : capture.startCapture}
       />
       <View style={styles.card} onLayout={event => setCardHeight(event.nativeEvent.layout.height)}>
-        {selection && (
+        {selection ? (
           <PinCard
             selection={selection}
             agenda={agenda}
             ownPosition={ownPosition}
             onSelect={setSelection}
             onOpenRecord={onOpenRecord}
+          />
+        ) : (
+          <PinSummary
+            agenda={agenda}
+            pinCount={pins.length}
+            onShowNearest={
+              ownPosition
+                ? () => selectPins(listNearest(pins, ownPosition), STREET_ZOOM)
+                : undefined
+            }
           />
         )}
       </View>

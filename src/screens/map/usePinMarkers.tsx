@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { IconName } from '../../components/ui';
+import { useRecordTitles } from '../../hooks/useRecords';
 import type { MapMarker } from '../../services/fieldServices';
 import type { MapCamera, ViewportSize } from '../../utils/mapProjection';
 import {
@@ -10,6 +11,9 @@ import {
   type Pin,
 } from '../../utils/pinClusters';
 import { ClusterMarker, PinMarker } from './MapMarkers';
+
+/** With more pins in view, their labels would cover one another. */
+const MAX_LABELLED_PIN_COUNT = 10;
 
 interface PinMarkerOptions {
   pins: Pin[];
@@ -33,39 +37,43 @@ export function usePinMarkers({
   onZoomIn,
 }: PinMarkerOptions): MapMarker[] {
   const index = useMemo(() => buildPinIndex(pins), [pins]);
+  const items = listVisibleItems(index, camera, viewport);
+  const clusters = items.filter(item => 'clusterId' in item);
+  const visiblePins = items
+    .filter(item => 'recordId' in item)
+    .filter(pin => pin.recordId !== selectedPin?.recordId)
+    .concat(selectedPin ?? []);
+  const { data: titles } = useRecordTitles(visiblePins.map(pin => pin.recordId));
 
-  return useMemo(() => {
-    function buildPinMarker(pin: Pin): MapMarker {
-      const isSelected = pin === selectedPin;
-      const element = (
-        <PinMarker
-          icon={icon}
-          isSelected={isSelected}
-          onPress={() => !isSelected && onSelect([pin])}
-        />
-      );
-      return { key: `pin:${pin.recordId}`, coordinates: pin, element };
+  function buildPinMarker(pin: Pin): MapMarker {
+    const isSelected = pin === selectedPin;
+    const element = (
+      <PinMarker
+        icon={icon}
+        title={titles?.[pin.recordId]}
+        hasLabel={isSelected || visiblePins.length <= MAX_LABELLED_PIN_COUNT}
+        isSelected={isSelected}
+        onPress={() => !isSelected && onSelect([pin])}
+      />
+    );
+    return { key: `pin:${pin.recordId}`, coordinates: pin, element };
+  }
+
+  function openCluster(cluster: Cluster): void {
+    const expansion = expandCluster(index, cluster);
+    if ('camera' in expansion) {
+      onZoomIn(expansion.camera);
+    } else {
+      onSelect(expansion.pins);
     }
+  }
 
-    function openCluster(cluster: Cluster): void {
-      const expansion = expandCluster(index, cluster);
-      if ('camera' in expansion) {
-        onZoomIn(expansion.camera);
-      } else {
-        onSelect(expansion.pins);
-      }
-    }
+  function buildClusterMarker(cluster: Cluster): MapMarker {
+    const element = (
+      <ClusterMarker pinCount={cluster.pinCount} onPress={() => openCluster(cluster)} />
+    );
+    return { key: `cluster:${cluster.clusterId}`, coordinates: cluster, element };
+  }
 
-    function buildClusterMarker(cluster: Cluster): MapMarker {
-      const element = (
-        <ClusterMarker pinCount={cluster.pinCount} onPress={() => openCluster(cluster)} />
-      );
-      return { key: `cluster:${cluster.clusterId}`, coordinates: cluster, element };
-    }
-
-    const markers = listVisibleItems(index, camera, viewport)
-      .filter(item => 'clusterId' in item || item.recordId !== selectedPin?.recordId)
-      .map(item => ('clusterId' in item ? buildClusterMarker(item) : buildPinMarker(item)));
-    return selectedPin ? [...markers, buildPinMarker(selectedPin)] : markers;
-  }, [index, icon, selectedPin, camera, viewport, onSelect, onZoomIn]);
+  return [...clusters.map(buildClusterMarker), ...visiblePins.map(buildPinMarker)];
 }

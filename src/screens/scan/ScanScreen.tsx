@@ -73,7 +73,7 @@ export function ScanScreen(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
   onCamera: { backgroundColor: colors.cameraBackground },
-  viewport: { position: 'absolute', inset: 0, alignItems: 'center' },
+  viewport: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
   // Equal margins keep the frame at the camera's centre, whatever the height of the hint.
   margin: { flex: 1, padding: spacing.xl, pointerEvents: 'none' },
   hint: {

@@ -78,6 +78,21 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
     }
   }
 
+  // A transfer of one record starts with that asset, and a batch starts with its target.
+  const isListFirst = recordId !== undefined && draft.recordIds.length === 1;
+  const assetList = (
+    <QueryState query={assetsQuery} skeleton={<SkeletonList rowCount={1} />}>
+      {() => (
+        <AssetList
+          items={items}
+          error={isListError ? errorText : undefined}
+          onAdd={addAsset}
+          onRemove={removeAsset}
+        />
+      )}
+    </QueryState>
+  );
+
   return (
     <Screen
       header={
@@ -97,7 +112,6 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
           />
           <Button
             grow
-            icon="swap-horizontal-outline"
             label={items.length > 1 ? t('submit', { count: readyCount }) : t('transfer')}
             isBusy={isBusy}
             onPress={submitForm}
@@ -110,22 +124,14 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
         {draftControls.hasSaveFailed && (
           <Banner tone="red" icon="alert-circle-outline" message={t('common:errors.saveFailed')} />
         )}
+        {isListFirst && assetList}
         <TransferDetailsCard
           details={details}
           agendas={items.length > 0 ? items.map(item => item.agenda) : transferableAgendas}
           targetError={isListError ? undefined : errorText}
           onChange={updateDraft}
         />
-        <QueryState query={assetsQuery} skeleton={<SkeletonList rowCount={1} />}>
-          {() => (
-            <AssetList
-              items={items}
-              error={isListError ? errorText : undefined}
-              onAdd={addAsset}
-              onRemove={removeAsset}
-            />
-          )}
-        </QueryState>
+        {!isListFirst && assetList}
       </ScrollContent>
       <BatchScanSheet
         isOpen={scanSheet.isOpen}

@@ -1,10 +1,9 @@
 export const map = {
   title: 'Mapa',
-  openRecord: 'Otevřít záznam',
+  openRecord: 'Otevřít',
   navigate: 'Navigovat',
   distanceAway: '{{distance}} od vás',
   pin: 'Záznam na mapě',
-  selectedPin: 'Vybraný záznam',
   cluster_one: '{{count, number}} záznam v okolí',
   cluster_few: '{{count, number}} záznamy v okolí',
   cluster_many: '{{count, number}} záznamu v okolí',
@@ -17,6 +16,14 @@ export const map = {
   sharedPosition: '{{number, number}}/{{total, number}} na tomto místě',
   previousRecord: 'Předchozí záznam',
   nextRecord: 'Další záznam',
+  summary: {
+    title_one: '{{count, number}} záznam',
+    title_few: '{{count, number}} záznamy',
+    title_many: '{{count, number}} záznamu',
+    title_other: '{{count, number}} záznamů',
+    hint: 'Klepněte na značku',
+    nearest: 'Nejbližší',
+  },
   notices: {
     noTiles: 'Mapový podklad není dostupný. Značky a navigace fungují dál.',
     offline: 'Mapový podklad potřebuje připojení. Značky jsou i tak na správných místech.',

@@ -28,10 +28,10 @@ export const scan = {
     submit: 'Najít záznam',
   },
   unknown: {
-    title: 'Tento kód nemá žádný záznam',
+    title: 'Žádný záznam s tímto kódem',
     localTitle: 'V telefonu není záznam s tímto kódem',
     serverUnchecked: 'Server není dostupný, kód proto může patřit novějšímu záznamu.',
-    create: 'Vytvořit záznam s tímto kódem',
+    create: 'Nový záznam s tímto kódem',
     chooseAgenda: 'Vytvořit záznam v agendě',
   },
 } as const;

@@ -9,7 +9,7 @@ export const gps = {
   distance: { m: '{{value, number}}\u00a0m', km: '{{value, number}}\u00a0km' },
   inaccurate: {
     title: 'Use anyway?',
-    message: 'This position is accurate only to {{distance}}. It is usually better outdoors.',
+    message: 'This position is accurate only to {{distance}}. Outdoors is better.',
     accept: 'Use anyway',
   },
   timeout: {

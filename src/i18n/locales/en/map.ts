@@ -4,7 +4,6 @@ export const map = {
   navigate: 'Navigate',
   distanceAway: '{{distance}} away',
   pin: 'Record on the map',
-  selectedPin: 'Selected record',
   cluster_one: '{{count, number}} record here',
   cluster_other: '{{count, number}} records here',
   ownPosition: 'Your position',
@@ -15,6 +14,12 @@ export const map = {
   sharedPosition: '{{number, number}} of {{total, number}} at this place',
   previousRecord: 'Previous record',
   nextRecord: 'Next record',
+  summary: {
+    title_one: '{{count, number}} record',
+    title_other: '{{count, number}} records',
+    hint: 'Tap a pin for details',
+    nearest: 'Nearest',
+  },
   notices: {
     noTiles: 'The street map is not available. Pins and navigation still work.',
     offline: 'The street map needs a connection. The pins are still in the right places.',
