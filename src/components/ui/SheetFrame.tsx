@@ -1,5 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -14,9 +13,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, useMotionDuration, useTheme } from '../../theme';
+import { sizes, useMotionDuration } from '../../theme';
 import { SheetHandle, useSheetStyles } from './SheetHandle';
 import { useModalBehavior } from './SheetProvider';
 
@@ -37,18 +37,14 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 // By default the library groups a sheet into one element with an English label, hiding its controls.
 const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
-function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      {...NOT_ACCESSIBLE}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, { backgroundColor: colors.scrim }]}
-    />
+function SheetBackdrop({ style, animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  const { scrim } = useSheetStyles();
+  // The index runs from -1 (closed) to 0 (open).
+  const opacityStyle = useAnimatedStyle(
+    () => ({ opacity: animatedIndex.value + 1 }),
+    [animatedIndex],
   );
+  return <Animated.View style={[style, scrim, opacityStyle]} />;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -88,6 +84,12 @@ function SheetDialog({
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
       <BottomSheet
         {...NOT_ACCESSIBLE}
         ref={sheetRef}

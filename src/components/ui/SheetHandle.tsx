@@ -18,6 +18,7 @@ export const useSheetStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  scrim: { backgroundColor: colors.scrim, pointerEvents: 'none' },
   handle: { alignItems: 'center', paddingTop: spacing.sm },
   indicator: {
     width: 36,

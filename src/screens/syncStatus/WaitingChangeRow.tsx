@@ -25,12 +25,13 @@ export function WaitingChangeRow({ change, isBlocked }: WaitingChangeRowProps): 
 
   if (change.kind === 'upload' && sentBytes !== null) {
     const { sizeBytes } = change.payload;
-    // `sentBytes` includes the multipart headers.
-    const sent = formatFileSize(Math.min(sentBytes, sizeBytes));
     return (
       <ListRow
         title={name}
-        subtitle={t('uploading', { sent, total: formatFileSize(sizeBytes) })}
+        subtitle={t('uploading', {
+          sent: formatFileSize(sentBytes),
+          total: formatFileSize(sizeBytes),
+        })}
         leading={leading}
         footer={
           <View style={styles.progress}>

@@ -1,0 +1,39 @@
+import { DEMO_PASSWORD } from '../../dev/demo/users';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in scenes', async ({ phone, mainSystem, captureScene }) => {
+  const user = await mainSystem.createUser();
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  await captureScene('sign-in');
+
+  await phone.submitCredentials(user.systemLogin, 'wrong password');
+  await expect(phone.app.getByRole('alert')).toBeVisible();
+  await captureScene('sign-in-wrong-password');
+
+  await phone.getButton('Change server address').click();
+  await phone.setConnection('offline');
+  await phone.submitCredentials(user.systemLogin, DEMO_PASSWORD);
+  await expect(phone.getText('Cannot reach the server')).toBeVisible();
+  await captureScene('sign-in-unreachable');
+
+  await phone.setConnection('wifi');
+  await phone.signIn(user.systemLogin);
+  await mainSystem.upsert('users', { id: user.id, password: 'a new password' });
+  await expect(phone.getText('Your session has ended')).toBeVisible();
+  await captureScene('sign-in-expired');
+});
+
+test('launch failure scene', async ({ phone, captureScene }) => {
+  await phone.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('app.')) {
+        throw new Error(`Reading ${key} failed`);
+      }
+      return getItem.call(this, key);
+    };
+  });
+  await phone.restart();
+  await expect(phone.getText('Tereno could not open your data')).toBeVisible();
+  await captureScene('launch-failure');
+});

@@ -1,0 +1,104 @@
+import type { Route } from '@playwright/test';
+import { buildTextFile, chooseFiles, openNewRecordAttachments, UPLOAD_URL } from '../support/files';
+import { expect, test } from '../support/fixtures';
+import {
+  createFailedEdit,
+  createInvalidEdit,
+  findAndEditRecord,
+  openSyncStatus,
+  rejectRecordEvent,
+  signInWithOrder,
+} from '../support/syncStatus';
+
+test('connection scenes', async ({ phone, captureScene }) => {
+  await phone.signIn('jnovakova');
+  await phone.openTab('More');
+  await phone.app.getByRole('switch').click();
+  await openSyncStatus(phone);
+  await expect(phone.getText('Everything is sent')).toBeVisible();
+  await captureScene('sync-status-empty');
+
+  await phone.setConnection('cellular');
+  await expect(phone.getText('Paused until you are on Wi-Fi')).toBeVisible();
+  await captureScene('sync-status-paused');
+
+  await phone.page.route('**/api/**', route => route.abort());
+  await phone.setConnection('wifi');
+  await expect(phone.getText(/^Cannot reach the server$/)).toBeVisible();
+  await captureScene('sync-status-unreachable');
+});
+
+test('failed change scenes', async ({ phone, mainSystem, captureScene }) => {
+  const secondOrder = await mainSystem.createRecord('order-1');
+  const { order } = await signInWithOrder(phone, mainSystem);
+  await createFailedEdit(phone, order, 'Boiler pressure drop, hall B');
+  await phone.getButton('Back').click();
+  await phone.setConnection('offline');
+  await findAndEditRecord(phone, secondOrder, { Hours: '2.5', 'Work done': 'Filters cleaned.' });
+  await openSyncStatus(phone);
+  await expect(phone.app.getByRole('alert')).toBeHidden();
+  await captureScene('sync-status-failed');
+
+  await phone.getButton('Discard').click();
+  await captureScene('sync-status-discard');
+  await phone.getButton('Cancel').click();
+
+  await phone.getButton('Back').click();
+  await phone.openTab('More');
+  await captureScene('more-failed');
+  await phone.getButton('Sign out').click();
+  await captureScene('more-sign-out-warning');
+});
+
+test('invalid change scene', async ({ phone, mainSystem, captureScene }) => {
+  await createInvalidEdit(phone, mainSystem);
+  await expect(phone.getText('Use at most 45 characters.')).toBeVisible();
+  await captureScene('sync-status-invalid');
+});
+
+test('undone change scene', async ({ phone, mainSystem, captureScene }) => {
+  const { user, order } = await signInWithOrder(phone, mainSystem);
+  await phone.setConnection('offline');
+  await findAndEditRecord(phone, order, { Hours: '3', 'Work done': 'Expansion vessel replaced.' });
+  await mainSystem.upsert('users', { id: user.id, rights: [] });
+  await openSyncStatus(phone);
+  await phone.setConnection('wifi');
+  await expect(phone.getText('What you entered')).toBeVisible();
+  await captureScene('sync-status-undone');
+});
+
+test('conflict and rejection scene', async ({ phone, mainSystem, captureScene }) => {
+  const secondOrder = await mainSystem.createRecord('order-2');
+  const { order } = await signInWithOrder(phone, mainSystem);
+  await findAndEditRecord(phone, order, { Hours: '14' });
+  await rejectRecordEvent(mainSystem, order.id, 'More than 12 hours need a manager’s approval.');
+  await phone.setConnection('offline');
+  await findAndEditRecord(phone, secondOrder, { Hours: '2' });
+  await mainSystem.updateRecord(secondOrder.id, { values: { hours: 4 } });
+  await openSyncStatus(phone);
+  await phone.setConnection('wifi');
+  await expect(phone.getButton('Resolve conflict')).toBeVisible();
+  await expect(phone.getButton('Dismiss')).toBeVisible();
+  await captureScene('sync-status-conflict-and-rejection');
+});
+
+test('upload scenes', async ({ phone, mainSystem, captureScene }) => {
+  await openNewRecordAttachments(phone, mainSystem);
+  const pendingRoutes: Route[] = [];
+  await phone.page.route(UPLOAD_URL, route => void pendingRoutes.push(route));
+  await chooseFiles(phone, 'Add file', buildTextFile('Žádost č1.txt', 'x'.repeat(412_000)));
+  await expect(phone.getText('Žádost č1.txt').first()).toBeVisible();
+  await phone.getButton('Back').click();
+  await openSyncStatus(phone);
+  await expect(
+    phone.app.getByRole('progressbar', { name: 'Upload of Žádost č1.txt' }),
+  ).toBeVisible();
+  await captureScene('sync-status-uploading');
+
+  await pendingRoutes[0].fulfill({
+    status: 413,
+    json: { code: 'too_large', message: 'Too large.' },
+  });
+  await expect(phone.getButton('View file')).toBeVisible();
+  await captureScene('sync-status-upload-refused');
+});
