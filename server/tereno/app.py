@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory tereno.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -51,11 +52,18 @@ ROUTERS = (
 )
 
 
+def tune_garbage_collector() -> None:
+    """With the defaults, rescanning the imported modules takes half the time of a feed page."""
+    gc.freeze()
+    gc.set_threshold(50_000)
+
+
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     database = app.state.database = Database(settings)
     hub = app.state.notification_hub = NotificationHub()
+    tune_garbage_collector()
     async with hub.listen(settings.database_url):
         yield
     await database.engine.dispose()

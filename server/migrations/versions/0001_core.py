@@ -120,6 +120,12 @@ def create_record_indexes() -> None:
         ["agenda_id", "updated_at", "id"],
         postgresql_where=sa.text("NOT deleted"),
     )
+    op.create_index(
+        "ix_records_global_list",
+        "records",
+        ["updated_at", "id"],
+        postgresql_where=sa.text("NOT deleted"),
+    )
     op.create_index("ix_records_barcode", "records", ["barcode"], postgresql_using="hash")
     op.create_index(
         "ix_records_search_text",

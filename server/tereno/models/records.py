@@ -14,6 +14,7 @@ class RecordRow(Base):
         Index(
             "ix_records_list", "agenda_id", "updated_at", "id", postgresql_where=text("NOT deleted")
         ),
+        Index("ix_records_global_list", "updated_at", "id", postgresql_where=text("NOT deleted")),
         # A QR code can exceed the maximum size of a B-tree entry.
         Index("ix_records_barcode", "barcode", postgresql_using="hash"),
         Index(

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, func, literal_column, select
+from sqlalchemy import ColumnElement, Row, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,15 +30,12 @@ RECORD_LIST_ADAPTER = TypeAdapter(list[BusinessRecord])
 
 
 def aggregate_children(model: type[Base]) -> ColumnElement[Any]:
+    """Select the record's rows in `model` as a JSON array, or NULL if it has none."""
     table = Base.metadata.tables[model.__tablename__]
     children = func.json_agg(
         aggregate_order_by(table.table_valued(), table.c.created_at, table.c.id)
     )
-    return (
-        select(func.coalesce(children, literal_column("'[]'")))
-        .where(table.c.record_id == RecordRow.id)
-        .scalar_subquery()
-    )
+    return select(children).where(table.c.record_id == RecordRow.id).scalar_subquery()
 
 
 # A single statement reads a record and its children in one snapshot and one round trip.
@@ -51,9 +48,12 @@ SELECT_RECORDS = select(
 def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]:
     """Convert rows of `SELECT_RECORDS`. Columns added after its own are ignored."""
     names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
-    return RECORD_LIST_ADAPTER.validate_python(
-        [dict(zip(names, row, strict=False)) for row in rows]
-    )
+    # A NULL column takes the field's default: None, or an empty list of children.
+    fields = [
+        {name: value for name, value in zip(names, row, strict=False) if value is not None}
+        for row in rows
+    ]
+    return RECORD_LIST_ADAPTER.validate_python(fields)
 
 
 async def find_records(
