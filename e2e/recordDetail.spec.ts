@@ -7,6 +7,7 @@ import {
   openAgenda,
   openNewCustomer,
 } from './support/records';
+import { createFailedEdit, signInWithOrder } from './support/syncStatus';
 
 test('acceptance check 11: Call from a record', async ({ phone, mainSystem }) => {
   await openNewCustomer(phone, mainSystem, { values: { phone: '+420 000 111-222' } });
@@ -32,7 +33,7 @@ test('Compose opens the mail app with the title as the subject', async ({ phone,
 test('a URL field opens in the browser', async ({ phone, mainSystem }) => {
   await openNewCustomer(phone, mainSystem, { values: { website: 'https://example.test/contact' } });
 
-  await phone.getText('https://example.test/contact').click();
+  await phone.getText('example.test/contact').click();
 
   await expect(phone.deviceLog).toContainText('Opened https://example.test/contact');
 });
@@ -109,4 +110,15 @@ test('an open record that is deleted elsewhere says so', async ({ phone, mainSys
   await mainSystem.updateRecord(record.id, { deleted: true });
 
   await expect(phone.getText('Record not available')).toBeVisible();
+});
+
+test('Retry on the record sends an edit that had failed', async ({ phone, mainSystem }) => {
+  const { order } = await signInWithOrder(phone, mainSystem);
+  await createFailedEdit(phone, order, 'Boiler replaced');
+  await phone.getButton('Back').click();
+
+  await phone.getText('Not sent. Tap to review.').click();
+  await phone.getButton('Retry').click();
+
+  await expectServerRecord(mainSystem, order.id, { title: 'Boiler replaced' });
 });

@@ -8,6 +8,7 @@ import {
   openAgenda,
   openNewCustomer,
 } from '../support/records';
+import { createFailedEdit, signInWithOrder } from '../support/syncStatus';
 
 test('agenda scenes', async ({ phone, captureScene }) => {
   await phone.page.route('**/changes?*since=*', route => route.abort());
@@ -17,6 +18,8 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await phone.page.unrouteAll();
   await phone.pullToRefresh();
 
+  await phone.getField('Search all records').fill('pekarna xyz');
+  await captureScene('agendas-no-results');
   await phone.getField('Search all records').fill('pekarna');
   await captureScene('agendas-search');
   await phone.getText(/^Invoices · FV-\d{4}-0084$/).click();
@@ -47,6 +50,9 @@ test('record list scenes', async ({ phone, captureScene }) => {
   await phone.signIn('jnovakova');
   await openAgenda(phone, 'Service orders');
   await captureScene('record-list');
+  await phone.getButton('Sort').click();
+  await captureScene('record-list-sort');
+  await phone.getButton('Close').click();
   await phone.getButton('Owner').click();
   await captureScene('record-list-owner-filter');
   await phone.app.getByRole('radio', { name: /You$/ }).click();
@@ -164,4 +170,15 @@ test('refused edit scenes', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('record-detail-refused');
   await phone.getButton('Fix').click();
   await captureScene('record-form-refused');
+});
+
+test('failed edit scenes', async ({ phone, mainSystem, captureScene }) => {
+  const { order } = await signInWithOrder(phone, mainSystem);
+  await createFailedEdit(phone, order, 'Boiler replaced');
+  await phone.restart();
+
+  await openAgenda(phone, 'Service orders');
+  await captureScene('record-list-failed');
+  await phone.getText(order.key).click();
+  await captureScene('record-detail-failed');
 });

@@ -21,13 +21,14 @@ export function ChoiceInput({
   isRequired,
   error,
 }: ChoiceInputProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'records']);
   const { colors } = useTheme();
   const sheet = useDisclosure();
   const [isFocused, setIsFocused] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedOption = options.find(option => option.value === value);
   const selectedLabel = selectedOption?.label ?? value;
+  const placeholder = t('records:picker.chooseOption');
   const frameProps = { label, error, required: isRequired };
 
   // Picker shows its first item for a value that no item has, so `value` always gets an item.
@@ -56,7 +57,12 @@ export function ChoiceInput({
   if (isWheel) {
     return (
       <>
-        <SelectField {...frameProps} value={selectedLabel} onPress={sheet.open} />
+        <SelectField
+          {...frameProps}
+          value={selectedLabel}
+          placeholder={placeholder}
+          onPress={sheet.open}
+        />
         <Sheet isOpen={sheet.isOpen} title={label} onClose={sheet.close}>
           {/* Keeps the sheet's pan gesture from cancelling a turn of the wheel. */}
           <NativeViewGestureHandler disallowInterruption>{picker}</NativeViewGestureHandler>
@@ -69,7 +75,7 @@ export function ChoiceInput({
     <FieldFrame {...frameProps} isFocused={isFocused}>
       <View aria-hidden style={styles.control}>
         <Text color={selectedLabel ? 'text' : 'textMuted'} style={styles.value}>
-          {selectedLabel || t('choose')}
+          {selectedLabel || placeholder}
         </Text>
         <Icon name="chevron-down" />
       </View>
@@ -88,5 +94,6 @@ const styles = StyleSheet.create({
   },
   value: { flex: 1 },
   // Android's spinner cannot take the theme's text style, so it only receives the touches.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack would skip it at opacity 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

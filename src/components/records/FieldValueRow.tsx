@@ -38,7 +38,7 @@ export function FieldValueRow({ field, record }: FieldValueRowProps): ReactEleme
     return (
       <ValueRow
         label={field.label}
-        value={text}
+        value={text.replace(/^https:\/\//, '')}
         icon={action.icon}
         accessibilityLabel={`${field.label}, ${text}, ${action.label}`}
         onPress={action.onPress}

@@ -25,14 +25,19 @@ interface LineItemProps {
   currency?: string;
 }
 
-/** A table does not fit a phone: the first column is the title, and a numeric last one the total. */
+/** Returns the last column if it is numeric and not the only one. */
+function getTotalColumn(columns: TableColumn[]): TableColumn | undefined {
+  return columns.length > 1 && columns.at(-1)?.type === 'number' ? columns.at(-1) : undefined;
+}
+
+/** A table does not fit a phone, so a row shows its first column and total above the other cells. */
 function LineItem({ columns, row, currency }: LineItemProps): ReactElement {
   const formatValue = useFieldFormatter();
   const [titleCell, ...cells] = columns.map(column => ({
     ...column,
     text: formatValue(column, row[column.key], { currency, hasShortDates: true }),
   }));
-  const totalCell = cells.at(-1)?.type === 'number' ? cells.at(-1) : undefined;
+  const totalCell = getTotalColumn(columns) && cells.at(-1);
   const details = cells
     .filter(cell => cell !== totalCell && cell.text)
     .map(cell => `${cell.label}\u00a0${cell.text}`);
@@ -47,16 +52,7 @@ function LineItem({ columns, row, currency }: LineItemProps): ReactElement {
           </Text>
         )}
       </Column>
-      {totalCell?.text ? (
-        <Column gap="xxs">
-          <Text variant="bodyStrong" align="right">
-            {totalCell.text}
-          </Text>
-          <Text variant="caption" color="textMuted" align="right">
-            {totalCell.label}
-          </Text>
-        </Column>
-      ) : null}
+      {totalCell && <Text variant="bodyStrong">{totalCell.text}</Text>}
     </Row>
   );
 }
@@ -66,14 +62,25 @@ export function LineItems({ field, rows, currency }: LineItemsProps): ReactEleme
   const { t } = useTranslation('records');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const items = rowsSchema.parse(rows);
+  const columns = field.columns ?? [];
+  const totalColumn = getTotalColumn(columns);
   if (items.length === 0) {
     return null;
   }
   return (
-    <Section title={field.label}>
+    <Section
+      title={field.label}
+      right={
+        totalColumn && (
+          <Text variant="caption" color="textMuted" style={styles.totalLabel}>
+            {totalColumn.label}
+          </Text>
+        )
+      }
+    >
       <Card>
         {items.slice(0, visibleCount).map((row, index) => (
-          <LineItem key={index} columns={field.columns ?? []} row={row} currency={currency} />
+          <LineItem key={index} columns={columns} row={row} currency={currency} />
         ))}
       </Card>
       {items.length > visibleCount && (
@@ -90,4 +97,5 @@ export function LineItems({ field, rows, currency }: LineItemsProps): ReactEleme
 const styles = StyleSheet.create({
   item: { alignItems: 'flex-start', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   description: { flex: 1 },
+  totalLabel: { paddingRight: spacing.lg },
 });

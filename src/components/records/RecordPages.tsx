@@ -1,21 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAgendas } from '../../hooks/useAgendas';
-import { useRecordCount } from '../../hooks/useRecords';
-import type { RecordFilter, RecordWithTitles } from '../../types/records';
-import { CardItem, listContentStyle, SectionHeader } from '../ui';
+import { useRecordCount, useRecordList } from '../../hooks/useRecords';
+import type { RecordFilter, RecordSort, RecordWithTitles } from '../../types/records';
+import { CardItem, Column, listContentStyle, QueryState, SectionHeader } from '../ui';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { RecordRow } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
 interface RecordPagesProps {
-  query: UseInfiniteQueryResult<RecordWithTitles[]>;
-  /** The filter that `query` applies. */
   filter: RecordFilter;
-  header?: ReactElement | false;
+  sort?: RecordSort;
+  header?: ReactNode;
+  /** Replaces the list when no record matches `filter`. */
+  emptyState: ReactElement;
 }
 
 function RecordCount({ filter }: { filter: RecordFilter }): ReactElement {
@@ -28,11 +29,18 @@ function RecordCount({ filter }: { filter: RecordFilter }): ReactElement {
 }
 
 /** A virtualized list of records that loads the next page as the user scrolls. */
-export function RecordPages({ query, filter, header }: RecordPagesProps): ReactElement {
+export function RecordPages({ filter, sort, header, emptyState }: RecordPagesProps): ReactElement {
+  const query = useRecordList(filter, sort);
   const { data: agendas } = useAgendas();
   const refreshControl = useSyncRefreshControl();
   const openRecord = useOpenRecord();
   const records = query.data ?? [];
+  const listRef = useRef<FlashListRef<RecordWithTitles>>(null);
+  const filterHash = hashKey([filter]);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filterHash]);
 
   function renderRecord({
     item,
@@ -54,16 +62,20 @@ export function RecordPages({ query, filter, header }: RecordPagesProps): ReactE
     ) : null;
   }
 
+  if (records.length === 0) {
+    return <QueryState query={query}>{() => emptyState}</QueryState>;
+  }
   return (
     <FlashList
+      ref={listRef}
       data={records}
       keyExtractor={record => record.id}
       renderItem={renderRecord}
       ListHeaderComponent={
-        <>
+        <Column>
           {header}
           <RecordCount filter={filter} />
-        </>
+        </Column>
       }
       contentContainerStyle={listContentStyle}
       refreshControl={refreshControl}

@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAgenda } from '../../hooks/useAgendas';
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useRecordList } from '../../hooks/useRecords';
+import type { RecordWithTitles } from '../../types/records';
 import { OptionSheet } from '../ui';
+import { formatRecordSummary } from './useRecordSummary';
 
 interface RecordPickerSheetProps {
   isOpen: boolean;
@@ -20,12 +24,19 @@ export function RecordPickerSheet({
   ...sheetProps
 }: RecordPickerSheetProps): ReactElement {
   const { t } = useTranslation('records');
+  const { data: agenda } = useAgenda(agendaId);
+  const formatValue = useFieldFormatter();
   const [search, setSearch] = useState('');
   const {
     data: records = [],
     hasNextPage,
     fetchNextPage,
   } = useRecordList({ agendaId, search }, 'title');
+
+  function describeRecord(record: RecordWithTitles): string {
+    const summary = agenda ? formatRecordSummary(formatValue, record, agenda) : [];
+    return [record.key || t('newRecord'), ...summary].join(' · ');
+  }
 
   return (
     <OptionSheet
@@ -34,7 +45,7 @@ export function RecordPickerSheet({
       options={records.map(record => ({
         value: record.id,
         label: record.title,
-        description: record.key || t('newRecord'),
+        description: describeRecord(record),
       }))}
       selectedValue={selectedId ?? undefined}
       emptyMessage={t('picker.noRecords')}

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { ListRow } from '../ui';
 import type { RecordSlotProps } from './recordSlotProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
 import { PendingIcon, SyncProblem } from './SyncIndicators';
-import { useRecordSummary } from './useRecordSummary';
+import { formatRecordSummary } from './useRecordSummary';
 
 interface RecordRowProps extends RecordSlotProps {
   /** `withAgenda` names the agenda in place of the summary, for lists that mix agendas. */
@@ -20,8 +21,9 @@ export const RecordRow = memo(function RecordRow({
   onPress,
 }: RecordRowProps): ReactElement {
   const { t } = useTranslation('records');
-  const dates = useRecordSummary(record, agenda, field => field.type === 'date');
-  const details = useRecordSummary(record, agenda, field => field.type !== 'date');
+  const formatValue = useFieldFormatter();
+  const dates = formatRecordSummary(formatValue, record, agenda, field => field.type === 'date');
+  const details = formatRecordSummary(formatValue, record, agenda, field => field.type !== 'date');
   const { syncState } = record;
   const key = record.key || t('newRecord');
   const lines = variant === 'summary' ? [[key, ...dates], details] : [[agenda.name, key]];

@@ -1,15 +1,15 @@
 import type { Agenda, FieldDef } from '../../api/generated';
-import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import { useFieldFormatter, type FieldFormatter } from '../../hooks/useFieldFormatter';
 import type { RecordWithTitles } from '../../types/records';
 import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
 
 /** Returns the texts of the record's `showInSummary` values. A true boolean appears as its label. */
-export function useRecordSummary(
+export function formatRecordSummary(
+  formatValue: FieldFormatter,
   { values, referenceTitles }: RecordWithTitles,
   agenda: Agenda,
   includeField: (field: FieldDef) => boolean = () => true,
 ): string[] {
-  const formatValue = useFieldFormatter();
   const options = { referenceTitles, currency: getAmountCurrency(values), hasShortDates: true };
   return getFilledFields(agenda, values)
     .filter(field => field.showInSummary && field.type !== 'table' && values[field.key] !== false)
@@ -17,4 +17,8 @@ export function useRecordSummary(
     .map(field =>
       field.type === 'boolean' ? field.label : formatValue(field, values[field.key], options),
     );
+}
+
+export function useRecordSummary(record: RecordWithTitles, agenda: Agenda): string[] {
+  return formatRecordSummary(useFieldFormatter(), record, agenda);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Agenda } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { Badge, ListRow } from '../../components/ui';
+import { useIsFirstSyncIncomplete } from '../../hooks/useSyncStatus';
 import type { AgendasScreenProps } from '../../types/navigation';
 
 interface AgendaRowProps {
@@ -20,11 +21,16 @@ export function AgendaRow({
 }: AgendaRowProps): ReactElement {
   const { t } = useTranslation('records');
   const navigation = useNavigation<AgendasScreenProps<'Agendas'>['navigation']>();
+  const isDownloading = useIsFirstSyncIncomplete();
   return (
     <ListRow
       leading={<AgendaIcon agenda={agenda} />}
       title={agenda.name}
-      subtitle={t('recordCount', { count: recordCount })}
+      subtitle={
+        recordCount === 0 && isDownloading
+          ? t('firstSync.notStarted')
+          : t('recordCount', { count: recordCount })
+      }
       trailing={
         unsyncedCount > 0 && (
           <Badge

@@ -1,13 +1,20 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordPages } from '../../components/records/RecordPages';
 import { SearchScanButton } from '../../components/scan/SearchScanButton';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncPill } from '../../components/sync/SyncPill';
-import { QueryState, Screen, SearchField, TabHeader, Toolbar } from '../../components/ui';
+import {
+  NoResults,
+  QueryState,
+  Screen,
+  SearchField,
+  TabHeader,
+  Toolbar,
+} from '../../components/ui';
 import { useAgendas } from '../../hooks/useAgendas';
 import { AgendaOverview } from './AgendaOverview';
-import { SearchResults } from './SearchResults';
 
 export function AgendasScreen(): ReactElement {
   const { t } = useTranslation('records');
@@ -31,7 +38,7 @@ export function AgendasScreen(): ReactElement {
       <QueryState query={agendasQuery}>
         {agendas =>
           search && agendas.length > 0 ? (
-            <SearchResults search={search} />
+            <RecordPages filter={{ search }} emptyState={<NoResults searchText={search} />} />
           ) : (
             <AgendaOverview agendas={agendas} />
           )

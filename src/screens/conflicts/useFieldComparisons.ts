@@ -14,7 +14,7 @@ export interface FieldComparison extends ConflictField {
   base: string;
   mine: string;
   theirs: string;
-  /** Who last changed the field on the server, and when. */
+  /** Who last changed the field on the server and when, if the record has had several edits. */
   theirEdit?: string;
 }
 
@@ -52,7 +52,10 @@ export function useFieldComparisons(conflict: Conflict, agenda: Agenda): FieldCo
       base: toText(field.base),
       mine: toText(field.mine),
       theirs: toText(field.theirs),
-      theirEdit: edit && `${getEditorName(edit.userId)}, ${formatTimeOrDate(edit.editedAt)}`,
+      theirEdit:
+        edit && conflict.edits.length > 1
+          ? `${getEditorName(edit.userId)}, ${formatTimeOrDate(edit.editedAt)}`
+          : undefined,
     };
   });
 }

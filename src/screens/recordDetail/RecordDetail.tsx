@@ -18,7 +18,6 @@ import { RecordHeader } from './RecordHeader';
 import { RecordMenu } from './RecordMenu';
 import { StoppedChangeNotice } from './StoppedChangeNotice';
 import { useFooterButtons } from './useFooterButtons';
-import { useOpenResolverOnConflict } from './useOpenResolverOnConflict';
 
 const TAB_COMPONENTS = { details: DetailsTab, attachments: RecordAttachments, history: HistoryTab };
 
@@ -32,7 +31,6 @@ export function RecordDetail({
   const refreshControl = useSyncRefreshControl();
   const footerButtons = useFooterButtons({ record, agenda });
   useMarkRecordOpened(record.id);
-  useOpenResolverOnConflict(record);
   const TabContent = TAB_COMPONENTS[tab];
   const attachmentCount = record.attachments.length;
 

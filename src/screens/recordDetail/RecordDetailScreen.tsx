@@ -7,11 +7,13 @@ import { useAgenda } from '../../hooks/useAgendas';
 import { useRecord } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../types/navigation';
 import { RecordDetail } from './RecordDetail';
+import { useOpenResolverOnConflict } from './useOpenResolverOnConflict';
 
 export function RecordDetailScreen({ route }: RootScreenProps<'RecordDetail'>): ReactElement {
   const { t } = useTranslation('records');
   const recordQuery = useRecord(route.params.recordId);
   const agendaQuery = useAgenda(recordQuery.data?.agendaId ?? null);
+  useOpenResolverOnConflict(recordQuery.data);
 
   if (recordQuery.data && agendaQuery.data) {
     return (

@@ -8,6 +8,9 @@ import { spacing } from '../../theme';
 import { groupFieldsBySection } from '../../utils/recordFields';
 import { FormField, type FormControl } from './FormField';
 
+/** Leaves room for the section title above a field that is scrolled into view. */
+const SCROLL_MARGIN = 56;
+
 interface FormContentProps {
   control: FormControl;
   fields: FieldDef[];
@@ -32,7 +35,7 @@ export function FormContent({
     (view: View) => {
       if (contentRef.current) {
         view.measureLayout(contentRef.current, (_left, top) =>
-          scrollViewRef.current?.scrollTo({ y: top - spacing.xxl, animated: !isMotionReduced }),
+          scrollViewRef.current?.scrollTo({ y: top - SCROLL_MARGIN, animated: !isMotionReduced }),
         );
       }
     },
@@ -45,7 +48,7 @@ export function FormContent({
         {header}
         {groupFieldsBySection(fields).map(section => (
           <View key={section.title ?? ''}>
-            {section.title ? <SectionHeader title={section.title} /> : null}
+            <SectionHeader title={section.title ?? agenda.name} />
             <Card isPadded>
               {section.fields.map(field => (
                 <FormField

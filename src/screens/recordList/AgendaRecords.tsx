@@ -7,8 +7,8 @@ import { DraftSection } from '../../components/records/DraftSection';
 import { RecordPages } from '../../components/records/RecordPages';
 import { SearchScanButton } from '../../components/scan/SearchScanButton';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { FloatingButton, QueryState, Screen, SearchField, Toolbar } from '../../components/ui';
-import { useRecordCount, useRecordList } from '../../hooks/useRecords';
+import { FloatingButton, Screen, SearchField, Toolbar } from '../../components/ui';
+import { useRecordCount } from '../../hooks/useRecords';
 import type { RecordSort } from '../../types/records';
 import { EmptyAgenda, NoMatches } from './EmptyList';
 import { FilterChips } from './FilterChips';
@@ -23,7 +23,6 @@ export function AgendaRecords({ agenda }: { agenda: Agenda }): ReactElement {
   const [sort, setSort] = useState<RecordSort>('newest');
   const search = useDeferredValue(searchText.trim());
   const filter = { agendaId: agenda.id, search, ...toRecordFilter(filters) };
-  const query = useRecordList(filter, sort);
   const isAgendaEmpty = useRecordCount({ agendaId: agenda.id }).data?.count === 0;
 
   function openCreateForm(): void {
@@ -52,25 +51,19 @@ export function AgendaRecords({ agenda }: { agenda: Agenda }): ReactElement {
         />
         <FilterChips agenda={agenda} filters={filters} onChange={setFilters} />
       </Toolbar>
-      <QueryState query={query}>
-        {records =>
-          records.length > 0 ? (
-            <RecordPages
-              key={sort}
-              query={query}
-              filter={filter}
-              header={!search && <DraftSection agendaId={agenda.id} />}
-            />
-          ) : (
-            <NoMatches
-              search={search}
-              onClearFilters={
-                hasActiveFilter(filters) ? () => setFilters(EMPTY_FILTERS) : undefined
-              }
-            />
-          )
+      <RecordPages
+        // A new list starts at the top, with its views in the order that a screen reader should follow.
+        key={sort}
+        filter={filter}
+        sort={sort}
+        header={!search && <DraftSection agendaId={agenda.id} />}
+        emptyState={
+          <NoMatches
+            search={search}
+            onClearFilters={hasActiveFilter(filters) ? () => setFilters(EMPTY_FILTERS) : undefined}
+          />
         }
-      </QueryState>
+      />
     </Screen>
   );
 }

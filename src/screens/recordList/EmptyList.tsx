@@ -13,7 +13,7 @@ import {
   ScreenHeader,
   ScrollContent,
 } from '../../components/ui';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useIsFirstSyncIncomplete } from '../../hooks/useSyncStatus';
 
 interface EmptyAgendaProps {
   agenda: Agenda;
@@ -24,7 +24,7 @@ interface EmptyAgendaProps {
 export function EmptyAgenda({ agenda, onCreate }: EmptyAgendaProps): ReactElement {
   const { t } = useTranslation('records');
   const refreshControl = useSyncRefreshControl();
-  const { firstSync } = useSyncStatus();
+  const isDownloading = useIsFirstSyncIncomplete();
   const emptyMessage = agenda.canCreate ? t('list.emptyMessage') : t('list.emptyReadOnlyMessage');
 
   return (
@@ -33,9 +33,9 @@ export function EmptyAgenda({ agenda, onCreate }: EmptyAgendaProps): ReactElemen
         <OfflineBanner />
         <DraftSection agendaId={agenda.id} />
         <EmptyState
-          icon={firstSync ? 'cloud-download-outline' : resolveIconName(agenda.icon)}
-          title={firstSync ? t('firstSync.title') : t('list.emptyTitle')}
-          message={firstSync ? t('list.downloadingMessage') : emptyMessage}
+          icon={isDownloading ? 'cloud-download-outline' : resolveIconName(agenda.icon)}
+          title={isDownloading ? t('firstSync.title') : t('list.emptyTitle')}
+          message={isDownloading ? t('list.downloadingMessage') : emptyMessage}
           action={
             agenda.canCreate ? { label: t('newRecord'), icon: 'add', onPress: onCreate } : undefined
           }

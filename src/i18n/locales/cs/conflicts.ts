@@ -14,7 +14,7 @@ export const conflicts = {
   emptyValue: 'Nevyplněno',
   removedField: 'Odebrané pole',
   originalValue: 'Původně: {{value}}',
-  theirEdit: 'Jejich: {{edit}}',
+  theirEdit: 'Jejich změna: {{edit}}',
   identicalValues: 'Obě strany zadaly stejné hodnoty, takže není z čeho vybírat.',
   undecidedCount_one: 'Zbývá {{count, number}} volba',
   undecidedCount_few: 'Zbývají {{count, number}} volby',

@@ -30,6 +30,7 @@ export const records = {
     unsyncedCount_other: '{{count, number}} neodeslaných změn',
   },
   firstSync: {
+    notStarted: 'Čeká na stažení',
     title: 'Stahují se vaše záznamy',
     progress: '{{receivedCount, number}} z {{totalCount, number}}',
     running: 'Pracovat můžete už teď',
@@ -111,6 +112,7 @@ export const records = {
     message: 'Byl smazán, nebo k němu už nemáte přístup.',
   },
   picker: {
+    chooseOption: 'Vyberte možnost',
     chooseUser: 'Vyberte osobu',
     chooseRecord: 'Vyberte záznam',
     noUsers: 'Není koho vybrat.',

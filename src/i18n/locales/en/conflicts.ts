@@ -14,7 +14,7 @@ export const conflicts = {
   emptyValue: 'Not filled in',
   removedField: 'Removed field',
   originalValue: 'Before: {{value}}',
-  theirEdit: 'Theirs: {{edit}}',
+  theirEdit: 'Their change: {{edit}}',
   identicalValues: 'Both of you entered the same values, so there is nothing to choose.',
   undecidedCount_one: '{{count, number}} choice left',
   undecidedCount_other: '{{count, number}} choices left',

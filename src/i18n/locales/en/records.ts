@@ -24,6 +24,7 @@ export const records = {
     unsyncedCount_other: '{{count, number}} unsynced changes',
   },
   firstSync: {
+    notStarted: 'Waiting for download',
     title: 'Downloading your records',
     progress: '{{receivedCount, number}} of {{totalCount, number}}',
     running: 'You can start working now',
@@ -105,6 +106,7 @@ export const records = {
     message: 'It was deleted, or you no longer have access to it.',
   },
   picker: {
+    chooseOption: 'Choose an option',
     chooseUser: 'Choose a person',
     chooseRecord: 'Choose a record',
     noUsers: 'There is nobody to choose.',
