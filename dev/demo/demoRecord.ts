@@ -15,22 +15,22 @@ export interface LineItem {
   item: string;
   quantity: number;
   unitPrice: number;
-  total: number;
+  amount: number;
 }
 
 export const LINE_ITEM_COLUMNS = [
   { key: 'item', label: 'Item', type: 'text' },
   { key: 'quantity', label: 'Quantity', type: 'number' },
   { key: 'unitPrice', label: 'Unit price', type: 'number' },
-  { key: 'total', label: 'Total', type: 'number' },
+  { key: 'amount', label: 'Total', type: 'number' },
 ];
 
 export function buildLineItem(item: string, quantity: number, unitPrice: number): LineItem {
-  return { item, quantity, unitPrice, total: quantity * unitPrice };
+  return { item, quantity, unitPrice, amount: quantity * unitPrice };
 }
 
 export function sumLineItems(lineItems: LineItem[]): number {
-  return lineItems.reduce((sum, { total }) => sum + total, 0);
+  return lineItems.reduce((sum, { amount }) => sum + amount, 0);
 }
 
 /** Returns the element at `index`, wrapping around, so that the data is varied and repeatable. */
