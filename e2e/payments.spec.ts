@@ -133,6 +133,43 @@ test('the periodic job finds an approval whose response was lost', async ({ phon
   expect(await terminal.fetchCharges()).toEqual([INVOICE_CHARGE]);
 });
 
+test('an earlier decline offers no new attempt while a later outcome is unknown', async ({
+  phone,
+  terminal,
+}) => {
+  await terminal.setNextResult({ state: 'declined' });
+  await chargeCard(phone);
+  await phone.getButton('Try again').click();
+  await phone.page.route(/\/payments/, route => route.abort());
+  await phone.getButton('Charge card').click();
+  await expectStage(phone, 'Checking the payment');
+  await closePayment(phone);
+
+  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getButton(/Payment declined/).click();
+
+  await expectStage(phone, 'Payment declined');
+  await expect(phone.getButton('Try again')).toBeHidden();
+  await closePayment(phone);
+  await expect(phone.getButton('Check payment')).toBeVisible();
+});
+
+test('the device panel sets the next result', async ({ phone, cashier }) => {
+  // The panel addresses every terminal, and parallel tests share the fake one.
+  await phone.page.route('**/next-payment-result', route =>
+    route.request().method() === 'PUT'
+      ? route.continue({
+          postData: { ...route.request().postDataJSON(), terminalId: cashier.terminalId },
+        })
+      : route.continue(),
+  );
+  await phone.panel.getByLabel('Next payment result').selectOption('Terminal error');
+
+  await chargeCard(phone);
+
+  await expectStage(phone, 'Payment failed');
+});
+
 test('a changed amount is shown before it is charged', async ({
   phone,
   terminal,

@@ -6,6 +6,8 @@ from sqlalchemy import update
 from tereno.core.jobs import run_job
 from tereno.models.payments import PaymentRow
 from tereno.payments.jobs import reconcile_payments
+from tereno.payments.outcome import UNRESOLVED, PaymentOutcome
+from tereno.payments.transitions import store_terminal_outcome
 from tests.payments.support import get_error, is_invoice_paid, post_payment, sign_in_cashier
 from tests.payments.terminal_stub import build_approval, build_failure
 
@@ -71,6 +73,19 @@ def test_job_marks_an_overdue_payment_unresolved(cashier, terminal, settings, da
     run_job(reconcile_payments, settings)
 
     assert cashier.get("/payments/payment-1").json()["isUnresolved"]
+
+
+@pytest.mark.parametrize("late_outcome", [UNRESOLVED, PaymentOutcome("cancelled")])
+def test_late_outcome_does_not_overwrite_an_approval(cashier, terminal, settings, late_outcome):
+    async def store_late_outcome(session, _settings):
+        await store_terminal_outcome(session, late_outcome, payment_id="payment-1")
+
+    terminal.repeat_in_status(build_approval(124.8))
+    run_job(reconcile_payments, settings)
+
+    run_job(store_late_outcome, settings)
+
+    assert cashier.get("/payments/payment-1").json()["state"] == "approved"
 
 
 def test_cancel_stores_the_aborted_payment(cashier, terminal, database):

@@ -5,7 +5,7 @@ import { getRecordPaymentState } from '../../utils/payments';
 import type { RecordSlotProps } from '../records/recordSlotProps';
 import { Badge } from '../ui';
 
-const TONES = { paid: 'green', pending: 'blue', unpaid: 'amber' } as const;
+const TONES = { paid: 'green', pending: 'cyan', unpaid: 'amber' } as const;
 
 export function PaidBadge({ record, agenda }: RecordSlotProps): ReactElement | null {
   const { t } = useTranslation('payments');

@@ -69,7 +69,7 @@ function PrimaryAction({ flow }: PaymentActionProps): ReactElement | null {
     case 'declined':
     case 'cancelled':
     case 'error':
-      return canTakePayment(flow.record, flow.agenda, flow.user) ? (
+      return flow.isUnpaid && canTakePayment(flow.record, flow.agenda, flow.user) ? (
         <Button grow label={t('common:tryAgain')} onPress={submission.restartPayment} />
       ) : null;
     case 'unsentChanges':

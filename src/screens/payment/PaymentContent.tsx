@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PaidBadge } from '../../components/payments/PaidBadge';
 import { PaymentNotice } from '../../components/payments/PaymentNotice';
+import { STAGE_APPEARANCE } from '../../components/payments/stageAppearance';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import {
   Banner,
@@ -16,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { spacing } from '../../theme';
+import type { Money } from '../../utils/money';
 import { isConfirmStage } from '../../utils/paymentStage';
 import { StageIcon } from './StageIcon';
 import { useOutcomeFeedback } from './useOutcomeFeedback';
@@ -23,41 +25,66 @@ import { usePaymentDetails } from './usePaymentDetails';
 import type { PaymentFlow } from './usePaymentFlow';
 import { usePaymentMessage } from './usePaymentMessage';
 
+const MAX_TITLE_AMOUNT_LENGTH = 15;
+
+/** Stays on one line, because a wrapped amount reads as two numbers. */
+function AmountText({ amount }: { amount: Money }): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const text = formatMoney(amount);
+  const variant = text.length > MAX_TITLE_AMOUNT_LENGTH ? 'heading' : 'title';
+  return (
+    <Text variant={variant} align="center" numberOfLines={1} adjustsFontSizeToFit>
+      {text}
+    </Text>
+  );
+}
+
+function PaymentBanner({ flow }: { flow: PaymentFlow }): ReactElement | null {
+  const { t } = useTranslation('payments');
+  const { stage, payment, record, agenda } = flow;
+  if (payment?.isUnresolved) {
+    return <Banner tone="amber" message={t('unresolvedHint')} />;
+  }
+  if (payment?.failureReason && stage !== 'refunded') {
+    return (
+      <Banner
+        tone={STAGE_APPEARANCE[stage].tone}
+        message={t(`failureReasons.${payment.failureReason}`)}
+      />
+    );
+  }
+  return isConfirmStage(stage) ? <PaymentNotice record={record} agenda={agenda} /> : null;
+}
+
 export function PaymentContent({ flow }: { flow: PaymentFlow }): ReactElement {
   const { t } = useTranslation('payments');
-  const { stage, amount, payment, record, agenda } = flow;
-  const formatMoney = useMoneyFormatter();
+  const { stage, amount, record, agenda } = flow;
   const title = t(`titles.${stage}`);
   const message = usePaymentMessage(flow);
   const details = usePaymentDetails(flow);
   useOutcomeFeedback(stage, title);
 
   return (
-    <ScrollContent>
-      {isConfirmStage(stage) && <PaymentNotice record={record} agenda={agenda} />}
+    <ScrollContent isCentered>
       <FadeIn key={stage} style={styles.summary}>
         <StageIcon stage={stage} />
         <Column gap="sm" style={styles.texts}>
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>
-          {amount && (
-            <Text variant="title" align="center">
-              {formatMoney(amount)}
-            </Text>
-          )}
+          {amount && <AmountText amount={amount} />}
           <Text color="textMuted" align="center">
             {message}
           </Text>
         </Column>
       </FadeIn>
-      {payment?.isUnresolved && <Banner tone="amber" message={t('unresolvedHint')} />}
+      <PaymentBanner flow={flow} />
       <Card>
         <ListRow
           title={record.title}
           subtitle={record.key}
           leading={<AgendaIcon agenda={agenda} />}
-          trailing={<PaidBadge record={record} agenda={agenda} />}
+          trailing={stage !== 'notStarted' && <PaidBadge record={record} agenda={agenda} />}
         />
         {details.map(detail => (
           <ValueRow key={detail.label} {...detail} />
@@ -71,7 +98,7 @@ const styles = StyleSheet.create({
   summary: {
     alignItems: 'center',
     gap: spacing.xl,
-    paddingTop: spacing.xxl,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },
   texts: { width: '100%', maxWidth: 340 },

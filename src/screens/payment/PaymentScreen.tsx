@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordUnavailable } from '../../components/records/RecordUnavailable';
 import { ErrorState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
@@ -32,7 +32,13 @@ export function PaymentScreen({ route }: RootScreenProps<'Payment'>): ReactEleme
   const user = useCurrentUser();
   const attempt = usePaymentAttempt(recordId);
 
-  if (record.data && agenda.data && user.data && attempt.data !== undefined) {
+  // Right after an edit the record is still being read again, and its old amount must not be offered.
+  const [isRecordRead, setIsRecordRead] = useState(false);
+  if (!isRecordRead && !record.isFetching) {
+    setIsRecordRead(true);
+  }
+
+  if (isRecordRead && record.data && agenda.data && user.data && attempt.data !== undefined) {
     return (
       <LoadedPaymentScreen
         record={record.data}

@@ -8,14 +8,14 @@ import type { PaymentStage } from '../../types/payments';
 import { isPendingStage } from '../../utils/paymentStage';
 
 const RINGS = [
-  { opacity: 0.3, transform: [{ scale: 1.22 }] },
-  { opacity: 0.12, transform: [{ scale: 1.44 }] },
+  { opacity: 0.3, transform: [{ scale: 1.17 }] },
+  { opacity: 0.12, transform: [{ scale: 1.34 }] },
 ];
 
 const RIPPLE = {
   animationName: {
     from: { opacity: 0.5, transform: [{ scale: 1 }] },
-    to: { opacity: 0, transform: [{ scale: 1.55 }] },
+    to: { opacity: 0, transform: [{ scale: 1.5 }] },
   },
   animationDuration: 2400,
   animationIterationCount: 'infinite' as const,

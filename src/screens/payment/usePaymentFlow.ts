@@ -9,6 +9,7 @@ import {
   canTakePayment,
   findCurrentPayment,
   getPaymentAmount,
+  getRecordPaymentState,
   isAttemptPending,
 } from '../../utils/payments';
 import {
@@ -30,19 +31,18 @@ export interface PaymentFlow extends PaymentFlowInput {
   amount: Money | null;
   payment: Payment | null;
   isConnected: boolean;
+  /** The record is neither paid nor waiting for the outcome of any payment. */
+  isUnpaid: boolean;
   submission: PaymentSubmission;
 }
 
 /** An attempt outlives the screen only while nothing else on the phone knows of its payment. */
-function useDismissOnClose({
-  record,
-  attempt,
-  stage,
-  submission: { dismissAttempt },
-}: PaymentFlow): void {
+function useDismissOnClose({ record, attempt, payment, stage, submission }: PaymentFlow): void {
+  const { dismissAttempt } = submission;
   const navigation = useNavigation();
   const isInHistory = record.payments.some(({ id }) => id === attempt?.request.id);
-  const isDismissible = attempt !== null && (isInHistory || !isPendingStage(stage));
+  const isShown = attempt !== null && (payment === null || payment.id === attempt.request.id);
+  const isDismissible = isShown && (isInHistory || !isPendingStage(stage));
   useEffect(() => {
     return isDismissible
       ? navigation.addListener('beforeRemove', () => dismissAttempt())
@@ -71,7 +71,16 @@ export function usePaymentFlow(input: PaymentFlowInput): PaymentFlow {
       });
   const amount = payment ? getPaymentAmount(payment) : (current?.request ?? recordAmount);
 
-  const flow = { ...input, stage, amount, payment, submission, isConnected: polling.isConnected };
+  const isUnpaid = getRecordPaymentState(record, attempt) === 'unpaid';
+  const flow = {
+    ...input,
+    stage,
+    amount,
+    payment,
+    submission,
+    isUnpaid,
+    isConnected: polling.isConnected,
+  };
   useDismissOnClose(flow);
   return flow;
 }

@@ -17,12 +17,8 @@ function getWaitingMessageKey({
 export function usePaymentMessage(flow: PaymentFlow): string {
   const { t } = useTranslation(['payments', 'common']);
   const formatMoney = useMoneyFormatter();
-  const {
-    stage,
-    payment,
-    record,
-    submission: { quotedAmount },
-  } = flow;
+  const { stage } = flow;
+  const { quotedAmount } = flow.submission;
   switch (stage) {
     case 'amountChanged':
       return t('messages.amountChanged', {
@@ -35,15 +31,7 @@ export function usePaymentMessage(flow: PaymentFlow): string {
     case 'declined':
     case 'cancelled':
     case 'error':
-      return [
-        payment?.failureReason && t(`failureReasons.${payment.failureReason}`),
-        t('messages.notCharged'),
-        !record.paid && t('messages.staysUnpaid'),
-      ]
-        .filter(Boolean)
-        .join('\n');
-    case 'partial':
-      return t('failureReasons.partial_approval');
+      return t(flow.isUnpaid ? 'messages.notChargedAndUnpaid' : 'messages.notCharged');
     case 'noRights':
       return t('common:errors.noRights');
     default:

@@ -1,6 +1,6 @@
 export const payments = {
   title: 'Platba kartou',
-  takePayment: 'Přijmout platbu',
+  takePayment: 'Platba kartou',
   checkPayment: 'Ověřit platbu',
   chargeCard: 'Zahájit platbu',
   shareReceipt: 'Sdílet doklad',
@@ -43,19 +43,20 @@ export const payments = {
   messages: {
     confirm: 'Potvrďte si částku se zákazníkem a odešlete ji do terminálu.',
     amountChanged: 'Původně {{previousAmount}}. Potvrďte si novou částku se zákazníkem.',
-    waiting: 'Požádejte zákazníka, aby přiložil nebo vložil kartu.',
+    waiting: 'Požádejte zákazníka, aby přiložil nebo vložil platební kartu.',
     waitingForColleague: 'Tuto platbu právě přijímá někdo z kolegů.',
     cancelling: 'Žádáme terminál o zrušení. Pokud už kartu přijal, platba se dokončí.',
     checking: 'Částka už mohla být stržena. Platbu neopakujte, výsledek se zobrazí zde.',
     checkingOffline:
       'Spojení se přerušilo a částka už mohla být stržena. Výsledek se zobrazí po připojení.',
-    approved: 'Částka byla stržena z karty a záznam je označen jako zaplacený.',
+    approved: 'Částka byla stržena z karty.\nZáznam je označen jako zaplacený.',
+    partial: 'Z karty byla stržena jen tato část.\nZáznam zůstává nezaplacený.',
     refunded: 'Částka byla vrácena zákazníkovi.',
     notCharged: 'Z karty nebylo nic strženo.',
-    staysUnpaid: 'Záznam zůstává nezaplacený.',
+    notChargedAndUnpaid: 'Z karty nebylo nic strženo.\nZáznam zůstává nezaplacený.',
     alreadyPaid: 'Tento záznam je uhrazen. Další platba není potřeba.',
     invalidAmount:
-      'Záznam musí mít kód měny, například CZK, a částku větší než nula a menší než 100 milionů, nejvýše s tolika desetinnými místy, kolik jich měna má.',
+      'Opravte záznam: musí mít kód měny, například CZK, a zaokrouhlenou kladnou částku do 100 milionů.',
     noTerminal: 'Požádejte správce, aby k vašemu účtu přiřadil platební terminál.',
     unsentChanges:
       'Před platbou se musí vaše změny tohoto záznamu odeslat na server. V telefonu jsou bezpečně uloženy.',
@@ -64,11 +65,11 @@ export const payments = {
   unresolvedHint: 'Nechte terminál zapnutý. Pokud neodpoví, může platbu uzavřít vaše kancelář.',
   failureReasons: {
     partial_approval:
-      'Z karty byla stržena jen tato část, záznam proto zůstává nezaplacený. Před novou platbou požádejte kancelář o její vrácení.',
+      'Požádejte kancelář o vrácení této části. Potom můžete přijmout novou platbu.',
     wrong_pin: 'Byl zadán nesprávný PIN.',
     invalid_card: 'Terminál tuto kartu nepřijímá.',
     terminal_busy: 'Terminál je zaneprázdněn. Dokončete akci na jeho displeji.',
-    terminal_unreachable: 'Zkontrolujte, zda je terminál zapnutý a připojený.',
+    terminal_unreachable: 'Terminál není dostupný. Zkontrolujte, zda je zapnutý a připojený.',
     acquirer_unreachable: 'Terminál se nespojil s bankou.',
   },
 } as const;

@@ -6,7 +6,7 @@ export const payments = {
   shareReceipt: 'Share receipt',
   openSyncStatus: 'Sync status',
   waiting: 'Waiting',
-  recordStates: { paid: 'Paid', pending: 'Pending', unpaid: 'Unpaid' },
+  recordStates: { paid: 'Paid', pending: 'Payment pending', unpaid: 'Unpaid' },
   history: 'Payments',
   offline: 'You are offline. Card payments need a connection.',
   cancelFailed: 'The request to cancel did not get through. Cancel the payment on the terminal.',
@@ -51,13 +51,14 @@ export const payments = {
       'The card may have been charged. Do not take the payment again. The result will appear here.',
     checkingOffline:
       'The connection was lost and the card may have been charged. The result will appear once you reconnect.',
-    approved: 'The card was charged and the record is marked as paid.',
+    approved: 'The card was charged.\nThe record is marked as paid.',
+    partial: 'Only this part was charged.\nThe record stays unpaid.',
     refunded: 'The amount was returned to the customer.',
     notCharged: 'The card was not charged.',
-    staysUnpaid: 'The record stays unpaid.',
+    notChargedAndUnpaid: 'The card was not charged.\nThe record stays unpaid.',
     alreadyPaid: 'This record has been paid. There is nothing more to charge.',
     invalidAmount:
-      'The record needs a currency code such as EUR, and an amount above zero and below 100 million, with no more decimal places than that currency has.',
+      'Correct the record: it needs a currency code such as EUR, and a rounded amount above zero and below 100 million.',
     noTerminal: 'Ask your administrator to assign a card terminal to your account.',
     unsentChanges:
       'Your changes to this record must reach the server before it can be paid. They are safe on this phone.',
@@ -66,12 +67,12 @@ export const payments = {
   unresolvedHint:
     'Keep the terminal switched on. If it never answers, your office can settle the payment.',
   failureReasons: {
-    partial_approval:
-      'The card was charged this part only, so the record stays unpaid. Ask your office to refund it before a new payment.',
+    partial_approval: 'Ask your office to refund this part. Then you can take a new payment.',
     wrong_pin: 'The PIN was not correct.',
     invalid_card: 'The terminal does not accept this card.',
     terminal_busy: 'The terminal is busy. Finish what is on its display.',
-    terminal_unreachable: 'Check that the terminal is on and connected.',
+    terminal_unreachable:
+      'The terminal could not be reached. Check that it is switched on and connected.',
     acquirer_unreachable: 'The terminal could not reach the bank.',
   },
 } as const;
