@@ -15,6 +15,8 @@ JOBS_BY_NAME = {
     job.function.__name__: job
     for job in (*AUTH_JOBS, *ATTACHMENT_JOBS, *MAIL_JOBS, *PAYMENT_JOBS, *TASK_JOBS)
 }
+# Runs that piled up while no worker was running are dropped. The next run does their work.
+JOB_OPTIONS = {"expires": 600}
 
 settings = Settings()
 configure_logging(settings.log_level)
@@ -24,7 +26,12 @@ app.conf.update(
     broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
     worker_redirect_stdouts=False,
     beat_schedule={
-        name: {"task": "run_periodic_job", "args": [name], "schedule": job.schedule}
+        name: {
+            "task": "run_periodic_job",
+            "args": [name],
+            "schedule": job.schedule,
+            "options": JOB_OPTIONS,
+        }
         for name, job in JOBS_BY_NAME.items()
     },
 )

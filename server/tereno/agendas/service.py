@@ -4,17 +4,19 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda
-from tereno.core.bulk import is_any_of
+from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
 from tereno.core.rights import format_agenda_right
 from tereno.models.agendas import AgendaRow
 
+SELECT_AGENDAS = (
+    select(AgendaRow.__table__).where(AgendaRow.id == ANY_OF_IDS).order_by(AgendaRow.position)
+)
+
 
 async def load_agendas(session: AsyncSession, agenda_ids: Iterable[str]) -> dict[str, Agenda]:
     """Return the agendas by id, in display order, as the main system defined them."""
-    rows = await session.scalars(
-        select(AgendaRow).where(is_any_of(AgendaRow.id, agenda_ids)).order_by(AgendaRow.position)
-    )
+    rows = await session.execute(SELECT_AGENDAS, {"ids": list(agenda_ids)})
     return {row.id: Agenda.model_validate(row) for row in rows}
 
 

@@ -23,6 +23,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tereno.core.schemas import JsonObject
 from tereno.models.base import Base
 
+# For a statement that is built once and takes the list parameter `ids`.
+ANY_OF_IDS = any_(bindparam("ids", type_=ARRAY(Text)))
+
 
 def is_any_of(text_column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
     """Like `IN`, with one array parameter in place of a parameter a value."""

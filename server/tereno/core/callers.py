@@ -1,6 +1,7 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Executable, RowMapping, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from structlog.contextvars import bind_contextvars
 
@@ -42,10 +43,18 @@ SELECT_CALLER = (
 )
 
 
+async def read_caller_columns(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> RowMapping:
+    """Execute `SELECT_CALLER`, or a statement derived from it, and refuse an ended session."""
+    connection = await session.connection()
+    columns = (await connection.execute(statement, parameters)).mappings().first()
+    if columns is None:
+        raise UnauthorizedError("The session has ended.")
+    bind_contextvars(user_id=columns["id"])
+    return columns
+
+
 async def load_caller(session: AsyncSession, *, session_id: str) -> Caller:
     """Read the user anew for each request, so that revoked access takes effect at once."""
-    row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).first()
-    if row is None:
-        raise UnauthorizedError("The session has ended.")
-    bind_contextvars(user_id=row.id)
-    return Caller(**row._asdict())
+    return Caller(**await read_caller_columns(session, SELECT_CALLER, {"session_id": session_id}))

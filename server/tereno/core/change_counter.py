@@ -9,15 +9,14 @@ from collections.abc import Iterable
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.notifications import BROADCAST_TOPIC, notify_topics
+from tereno.core.notifications import BROADCAST_TOPIC, NOTIFY_TOPICS, notify_topics
 from tereno.models.sync import ChangeCounterRow
 
 LOCK_COUNTER = select(ChangeCounterRow.epoch).with_for_update()
 INCREMENT_SEQUENCE = (
     update(ChangeCounterRow)
     .values(change_sequence=ChangeCounterRow.change_sequence + 1)
-    .returning(ChangeCounterRow.change_sequence)
-    .execution_options(synchronize_session=False)
+    .returning(ChangeCounterRow.change_sequence, NOTIFY_TOPICS.scalar_subquery())
 )
 
 
@@ -30,8 +29,10 @@ async def take_change_sequence(
     session: AsyncSession, topics: Iterable[str] = (BROADCAST_TOPIC,)
 ) -> int:
     """Return the next sequence number, and notify the subscribers of `topics` on commit."""
-    await notify_topics(session, topics)
-    return (await session.execute(INCREMENT_SEQUENCE)).scalar_one()
+    connection = await session.connection()
+    result = await connection.execute(INCREMENT_SEQUENCE, {"topics": list(topics)})
+    change_sequence, _ = result.one()
+    return change_sequence
 
 
 async def raise_metadata_version(session: AsyncSession) -> None:

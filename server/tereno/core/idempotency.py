@@ -3,10 +3,10 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import insert_rows, is_any_of
+from tereno.core.bulk import ANY_OF_IDS, insert_rows
 from tereno.core.callers import Caller
 from tereno.core.errors import ConflictError
 from tereno.models.sync import AppliedChangeRow
@@ -27,17 +27,19 @@ class AppliedChange:
             )
 
 
+SELECT_APPLIED_CHANGES = select(
+    AppliedChangeRow.id,
+    AppliedChangeRow.entity_id,
+    AppliedChangeRow.previous_version,
+    AppliedChangeRow.version,
+).where(AppliedChangeRow.user_id == bindparam("user_id"), AppliedChangeRow.id == ANY_OF_IDS)
+
+
 async def find_applied_changes(
     session: AsyncSession, user: Caller, change_ids: Iterable[str]
 ) -> dict[str, AppliedChange]:
-    rows = await session.execute(
-        select(
-            AppliedChangeRow.id,
-            AppliedChangeRow.entity_id,
-            AppliedChangeRow.previous_version,
-            AppliedChangeRow.version,
-        ).where(AppliedChangeRow.user_id == user.id, is_any_of(AppliedChangeRow.id, change_ids))
-    )
+    parameters = {"user_id": user.id, "ids": list(change_ids)}
+    rows = await session.execute(SELECT_APPLIED_CHANGES, parameters)
     return {row.id: AppliedChange(*row) for row in rows}
 
 

@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 CHANNEL = "tereno_changes"
 BROADCAST_TOPIC = "broadcast"
 
-NOTIFY_TOPICS = select(func.pg_notify(CHANNEL, func.unnest(bindparam("topics", type_=ARRAY(Text)))))
+TOPIC = func.unnest(bindparam("topics", type_=ARRAY(Text))).column_valued()
+NOTIFY_TOPICS = select(func.count(func.pg_notify(CHANNEL, TOPIC)))
 
 
 def format_agenda_topic(agenda_id: str) -> str:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from functools import cache
+from functools import lru_cache
 from typing import Literal
 from uuid import uuid4
 
@@ -24,7 +24,6 @@ class TokenClaims:
     expires_at: datetime
 
 
-@cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
@@ -41,10 +40,23 @@ def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims)
 
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
+    claims = verify_signature(settings.jwt_secret, token_type, token)
+    if claims.expires_at <= datetime.now(UTC):
+        raise UnauthorizedError(f"The {token_type} token has expired.")
+    return claims
+
+
+# A live client sends the same token about once a second.
+@lru_cache(maxsize=4096)
+def verify_signature(secret: SecretStr, token_type: TokenType, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
-            token, load_signing_key(settings.jwt_secret), [ALGORITHM], audience=token_type
+            token,
+            load_signing_key(secret),
+            [ALGORITHM],
+            audience=token_type,
+            options={"verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorizedError(f"The {token_type} token is invalid or expired.") from error
+        raise UnauthorizedError(f"The {token_type} token is invalid.") from error
     return TokenClaims(payload["sid"], payload["gen"], datetime.fromtimestamp(payload["exp"], UTC))

@@ -18,7 +18,7 @@ from tereno.core.visibility import get_visible_record
 from tereno.models.agendas import AgendaRow
 from tereno.models.records import RecordRow
 from tereno.records.patches import RecordPatch
-from tereno.records.queries import find_visible_record
+from tereno.records.queries import find_readable_records
 from tereno.records.schemas import BusinessRecord, ChangeResult
 from tereno.records.writer import RecordWriter
 
@@ -53,7 +53,8 @@ async def apply_record_change(
             await touch_records(session, [record_id])
         change = AppliedChange(change_id, record_id, previous_version, record.version)
         await store_applied_changes(session, user, [change])
-    return build_success(change, await find_visible_record(session, user, record_id=record_id))
+    records = await find_readable_records(session, user, [record_id])
+    return build_success(change, records.get(record_id))
 
 
 def build_success(change: AppliedChange, record: BusinessRecord | None) -> ChangeResult:

@@ -8,9 +8,14 @@ from sqlalchemy import ColumnElement, Row, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import is_any_of
+from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
-from tereno.core.visibility import get_visible_record, is_record_visible
+from tereno.core.visibility import (
+    READER_PARAMETERS,
+    bind_reader,
+    get_visible_record,
+    is_record_readable,
+)
 from tereno.models.assets import AssetTransferRow
 from tereno.models.attachments import AttachmentRow
 from tereno.models.base import Base
@@ -43,33 +48,36 @@ SELECT_RECORDS = select(
     *RecordRow.__table__.c[*RECORD_COLUMN_NAMES],
     *(aggregate_children(model).label(name) for name, model in CHILD_MODELS.items()),
 )
+SELECT_BY_IDS = SELECT_RECORDS.where(RecordRow.id == ANY_OF_IDS)
+SELECT_READABLE_BY_IDS = SELECT_BY_IDS.where(is_record_readable(READER_PARAMETERS))
 
 
 def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]:
-    """Convert rows of `SELECT_RECORDS`. Columns added after its own are ignored."""
+    """Convert rows of `SELECT_RECORDS`."""
     names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
     # A NULL column takes the field's default: None, or an empty list of children.
     fields = [
-        {name: value for name, value in zip(names, row, strict=False) if value is not None}
+        {name: value for name, value in zip(names, row, strict=True) if value is not None}
         for row in rows
     ]
     return RECORD_LIST_ADAPTER.validate_python(fields)
 
 
 async def find_records(
-    session: AsyncSession, record_ids: Iterable[str], *conditions: ColumnElement[bool]
+    session: AsyncSession, record_ids: Iterable[str]
 ) -> dict[str, BusinessRecord]:
-    """Return the records by id. A read for a user passes a visibility predicate in `conditions`."""
-    result = await session.execute(
-        SELECT_RECORDS.where(is_any_of(RecordRow.id, record_ids), *conditions)
-    )
+    """Return the records by id, without any check of rights."""
+    result = await session.execute(SELECT_BY_IDS, {"ids": list(record_ids)})
     return {record.id: record for record in parse_records(result.all())}
 
 
-async def find_visible_record(
-    session: AsyncSession, user: Caller, *, record_id: str
-) -> BusinessRecord | None:
-    return (await find_records(session, [record_id], is_record_visible(user))).get(record_id)
+async def find_readable_records(
+    session: AsyncSession, user: Caller, record_ids: Iterable[str]
+) -> dict[str, BusinessRecord]:
+    """Return by id the records that `user` may read, deleted ones included."""
+    parameters = {"ids": list(record_ids), **bind_reader(user)}
+    result = await session.execute(SELECT_READABLE_BY_IDS, parameters)
+    return {record.id: record for record in parse_records(result.all())}
 
 
 async def load_record(session: AsyncSession, user: Caller, *, record_id: str) -> BusinessRecord:

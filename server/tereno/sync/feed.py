@@ -1,24 +1,36 @@
 """Builds one page of the change feed."""
 
-from sqlalchemy import func, select
+from collections.abc import Sequence
+from typing import TypeVar
+
+from sqlalchemy import RowMapping, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.callers import Caller
+from tereno.core.bulk import is_any_of
+from tereno.core.callers import SELECT_CALLER, read_caller_columns
 from tereno.core.cursors import Cursor
 from tereno.core.events import Rejection
+from tereno.core.schemas import ApiModel
 from tereno.core.visibility import is_record_visible
-from tereno.documents.queries import load_documents
-from tereno.documents.schemas import Folder
+from tereno.documents.schemas import Document, Folder
+from tereno.models.documents import DocumentRow, FolderRow
+from tereno.models.events import RejectionRow
 from tereno.models.records import RecordRow
 from tereno.models.sync import ChangeCounterRow
-from tereno.records.queries import parse_records
-from tereno.sync.feed_sources import FEED_SOURCES, FeedPosition
+from tereno.models.users import UserRow
+from tereno.sync.feed_sources import FEED_SOURCES, FeedPosition, FeedSlice
+from tereno.sync.record_cache import RecordCache
 from tereno.sync.schemas import ChangePage
 
-SELECT_FEED_HEAD = select(
+SchemaT = TypeVar("SchemaT", bound=ApiModel)
+
+# Every live client pulls after every commit, so one statement authenticates and finds the page.
+SELECT_PAGE_KEYS = SELECT_CALLER.join(ChangeCounterRow, true()).with_only_columns(
+    UserRow.id,
+    UserRow.access_version,
     ChangeCounterRow.epoch,
     ChangeCounterRow.metadata_version,
-    *(source.last_sequence.label(source.name) for source in FEED_SOURCES),
+    *(column for source in FEED_SOURCES for column in source.build_columns()),
 )
 
 
@@ -29,53 +41,63 @@ class FeedCursor(Cursor):
 
 
 async def read_change_page(
-    session: AsyncSession, user: Caller, *, since: str | None, limit: int
+    session: AsyncSession, cache: RecordCache, *, session_id: str, since: str | None, limit: int
 ) -> ChangePage:
-    """`session` must be a snapshot session, and `user` must have been read in it."""
-    head = (await session.execute(SELECT_FEED_HEAD)).mappings().one()
-    positions = get_start_positions(since, epoch=head["epoch"], user=user)
-    slices = {
-        source.name: await source.read_slice(
-            session,
-            user,
-            positions.get(source.name, FeedPosition()),
-            last_sequence=head[source.name],
-            limit=limit,
+    """`session` must be a feed session, so that rights, rows and cursor share one snapshot."""
+    cursor = FeedCursor.decode(since) if since else None
+    columns = await read_page_keys(session, cursor, session_id=session_id, limit=limit)
+    epoch, access_version = columns["epoch"], columns["access_version"]
+    if cursor and (cursor.epoch, cursor.access_version) != (epoch, access_version):
+        return await read_change_page(
+            session, cache, session_id=session_id, since=None, limit=limit
         )
-        for source in FEED_SOURCES
-    }
-    cursor = FeedCursor(
-        epoch=head["epoch"],
-        access_version=user.access_version,
-        positions={name: feed_slice.position for name, feed_slice in slices.items()},
-    )
-    records, folders, documents, rejections = slices.values()
-    document_ids = [row.id for row in documents.rows]
+    slices = {source.name: source.parse_slice(columns, limit) for source in FEED_SOURCES}
+    positions = {name: feed_slice.position for name, feed_slice in slices.items()}
     return ChangePage(
-        records=parse_records(records.rows),
-        removed_record_ids=records.removed_ids,
-        folders=[Folder.model_validate(row) for row in folders.rows],
-        removed_folder_ids=folders.removed_ids,
-        documents=await load_documents(session, document_ids) if document_ids else [],
-        removed_document_ids=documents.removed_ids,
-        rejections=[Rejection.model_validate(row) for row in rejections.rows],
-        cursor=cursor.encode(),
+        records=await cache.load_records(session, epoch, slices["records"].sequences_by_id),
+        removed_record_ids=slices["records"].removed_ids,
+        folders=await load_slice(session, slices["folders"], FolderRow, Folder),
+        removed_folder_ids=slices["folders"].removed_ids,
+        documents=await load_slice(session, slices["documents"], DocumentRow, Document),
+        removed_document_ids=slices["documents"].removed_ids,
+        rejections=await load_slice(session, slices["rejections"], RejectionRow, Rejection),
+        cursor=FeedCursor(epoch=epoch, access_version=access_version, positions=positions).encode(),
         has_more=any(feed_slice.has_more for feed_slice in slices.values()),
-        is_full_resync=not positions,
-        total_record_count=None if positions else await count_visible_records(session, user),
-        metadata_version=f"{head['epoch']}:{head['metadata_version']}",
+        is_full_resync=cursor is None,
+        total_record_count=None if cursor else await count_records(session, user_id=columns["id"]),
+        metadata_version=f"{epoch}:{columns['metadata_version']}",
     )
 
 
-def get_start_positions(since: str | None, *, epoch: str, user: Caller) -> dict[str, FeedPosition]:
-    """Return the positions in `since`, or none if the feed must start from the beginning."""
-    if not since:
-        return {}
-    cursor = FeedCursor.decode(since)
-    is_current = cursor.epoch == epoch and cursor.access_version == user.access_version
-    return cursor.positions if is_current else {}
+async def read_page_keys(
+    session: AsyncSession, cursor: FeedCursor | None, *, session_id: str, limit: int
+) -> RowMapping:
+    positions = cursor.positions if cursor else {}
+    parameters: dict[str, object] = {"session_id": session_id, "limit": limit + 1}
+    for source in FEED_SOURCES:
+        parameters |= source.bind_position(positions.get(source.name, FeedPosition()))
+    return await read_caller_columns(session, SELECT_PAGE_KEYS, parameters)
 
 
-async def count_visible_records(session: AsyncSession, user: Caller) -> int:
-    statement = select(func.count()).select_from(RecordRow).where(is_record_visible(user))
+async def load_slice(
+    session: AsyncSession,
+    feed_slice: FeedSlice,
+    model: type[FolderRow | DocumentRow | RejectionRow],
+    schema: type[SchemaT],
+) -> Sequence[SchemaT]:
+    if not feed_slice.sequences_by_id:
+        return []
+    rows = await session.execute(
+        select(model.id, model).where(is_any_of(model.id, feed_slice.sequences_by_id))
+    )
+    items = {row_id: schema.model_validate(row) for row_id, row in rows}
+    return [items[row_id] for row_id in feed_slice.sequences_by_id]
+
+
+async def count_records(session: AsyncSession, *, user_id: str) -> int:
+    statement = (
+        select(func.count())
+        .join_from(UserRow, RecordRow, is_record_visible(UserRow))
+        .where(UserRow.id == user_id)
+    )
     return (await session.execute(statement)).scalar_one()

@@ -1,31 +1,32 @@
 """The tables that the change feed pages through, each by `(change_sequence, id)`."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, false, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    RowMapping,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    false,
+    func,
+    select,
+    tuple_,
+)
 
-from tereno.core.callers import Caller
 from tereno.core.rights import DOCUMENTS_READ
 from tereno.core.schemas import SequenceNumber
-from tereno.core.visibility import (
-    READER_PARAMETERS,
-    bind_reader,
-    is_record_visible,
-    was_record_visible,
-)
+from tereno.core.visibility import is_record_visible, was_record_visible
 from tereno.models.documents import DocumentRow, FolderRow
 from tereno.models.events import RejectionRow
 from tereno.models.records import RecordRow
-from tereno.records.queries import SELECT_RECORDS
+from tereno.models.users import UserRow
 
 # A full sync would otherwise bring back every rejection that the user ever dismissed.
 REJECTION_RETENTION = timedelta(days=30)
-
-FeedModel = type[RecordRow | FolderRow | DocumentRow | RejectionRow]
 
 
 class FeedPosition(NamedTuple):
@@ -37,84 +38,76 @@ class FeedPosition(NamedTuple):
 
 @dataclass(frozen=True)
 class FeedSlice:
-    position: FeedPosition
-    rows: Sequence[Row[*tuple[Any, ...]]]
+    """One table's part of a page."""
+
+    # The rows to deliver, in feed order.
+    sequences_by_id: dict[str, int]
     removed_ids: list[str]
+    position: FeedPosition
     has_more: bool
 
 
+@dataclass(frozen=True)
 class FeedSource:
-    def __init__(
-        self,
-        model: FeedModel,
-        statement: Select[*tuple[Any, ...]],
-        is_removed: ColumnElement[bool],
-        required_right: str | None = None,
-    ) -> None:
-        self.name = model.__tablename__
-        self.required_right = required_right
-        self.last_sequence = select(func.coalesce(func.max(model.change_sequence), -1))
+    """The conditions may refer to `UserRow`, which the enclosing statement limits to the caller."""
+
+    model: type[RecordRow | FolderRow | DocumentRow | RejectionRow]
+    is_relevant: ColumnElement[bool]
+    is_removed: SQLColumnExpression[bool]
+
+    @property
+    def name(self) -> str:
+        return self.model.__tablename__
+
+    def build_columns(self) -> list[ColumnElement[Any]]:
+        """Select the keys of the rows after the bound position, and the table's last sequence."""
+        key = (self.model.change_sequence, self.model.id)
         position = tuple_(
-            bindparam("change_sequence", type_=model.change_sequence.type), bindparam("id")
+            bindparam(f"{self.name}_sequence", type_=BigInteger),
+            bindparam(f"{self.name}_id", type_=Text),
         )
-        # Built once: constructing the statement costs more than running it for a live update.
-        self.statement = (
-            statement.add_columns(is_removed.label("is_removed"))
-            .where(tuple_(model.change_sequence, model.id) > position)
-            .order_by(model.change_sequence, model.id)
+        entries = (
+            select(func.json_build_array(*key, self.is_removed))
+            .where(tuple_(*key) > position, self.is_relevant)
+            .order_by(*key)
             .limit(bindparam("limit"))
+            .correlate(UserRow)
         )
+        last_sequence = select(func.coalesce(func.max(self.model.change_sequence), 0))
+        return [
+            func.array_to_json(func.array(entries.scalar_subquery())).label(self.name),
+            last_sequence.label(f"{self.name}_last_sequence"),
+        ]
 
-    async def read_slice(
-        self,
-        session: AsyncSession,
-        user: Caller,
-        position: FeedPosition,
-        *,
-        last_sequence: int,
-        limit: int,
-    ) -> FeedSlice:
-        """Read up to `limit` rows after `position`. `last_sequence` is the table's highest."""
-        end_position = max(position, FeedPosition(last_sequence + 1))
-        is_permitted = self.required_right is None or self.required_right in user.rights
-        if position == end_position or not is_permitted:
-            return FeedSlice(end_position, rows=[], removed_ids=[], has_more=False)
-        parameters = {**bind_reader(user), **position._asdict(), "limit": limit + 1}
-        all_rows = (await session.execute(self.statement, parameters)).all()
-        rows, has_more = all_rows[:limit], len(all_rows) > limit
+    def bind_position(self, position: FeedPosition) -> dict[str, object]:
+        return {f"{self.name}_sequence": position.change_sequence, f"{self.name}_id": position.id}
+
+    def parse_slice(self, columns: RowMapping, limit: int) -> FeedSlice:
+        """Read the values of `build_columns`, selected with a limit of `limit + 1`."""
+        entries = columns[self.name][:limit]
+        has_more = len(columns[self.name]) > limit
+        end_position = FeedPosition(columns[f"{self.name}_last_sequence"] + 1)
         return FeedSlice(
-            FeedPosition(rows[-1].change_sequence, rows[-1].id) if has_more else end_position,
-            rows=[row for row in rows if not row.is_removed],
-            removed_ids=[row.id for row in rows if row.is_removed],
-            has_more=has_more,
+            {row_id: sequence for sequence, row_id, is_removed in entries if not is_removed},
+            [row_id for _, row_id, is_removed in entries if is_removed],
+            FeedPosition(*entries[-1][:2]) if has_more else end_position,
+            has_more,
         )
 
 
-RECORD_SOURCE = FeedSource(
-    RecordRow,
-    SELECT_RECORDS.where(
-        is_record_visible(READER_PARAMETERS) | was_record_visible(READER_PARAMETERS)
+CAN_READ_DOCUMENTS = UserRow.rights.contains([DOCUMENTS_READ])
+FEED_SOURCES = (
+    FeedSource(
+        RecordRow,
+        is_relevant=is_record_visible(UserRow) | was_record_visible(UserRow),
+        is_removed=~is_record_visible(UserRow),
     ),
-    is_removed=~is_record_visible(READER_PARAMETERS),
-)
-FOLDER_SOURCE = FeedSource(
-    FolderRow,
-    select(FolderRow.__table__),
-    is_removed=FolderRow.deleted.is_(True),
-    required_right=DOCUMENTS_READ,
-)
-DOCUMENT_SOURCE = FeedSource(
-    DocumentRow,
-    select(DocumentRow.id, DocumentRow.change_sequence),
-    is_removed=DocumentRow.deleted.is_(True),
-    required_right=DOCUMENTS_READ,
-)
-REJECTION_SOURCE = FeedSource(
-    RejectionRow,
-    select(RejectionRow.__table__).where(
-        RejectionRow.user_id == READER_PARAMETERS.id,
-        RejectionRow.created_at > func.now() - REJECTION_RETENTION,
+    FeedSource(FolderRow, is_relevant=CAN_READ_DOCUMENTS, is_removed=FolderRow.deleted),
+    FeedSource(DocumentRow, is_relevant=CAN_READ_DOCUMENTS, is_removed=DocumentRow.deleted),
+    FeedSource(
+        RejectionRow,
+        is_relevant=(RejectionRow.user_id == UserRow.id)
+        & (RejectionRow.created_at > func.now() - REJECTION_RETENTION),
+        is_removed=false(),
     ),
-    is_removed=false(),
 )
-FEED_SOURCES = (RECORD_SOURCE, FOLDER_SOURCE, DOCUMENT_SOURCE, REJECTION_SOURCE)

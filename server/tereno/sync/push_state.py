@@ -12,11 +12,11 @@ from tereno.agendas.service import load_agendas
 from tereno.core.bulk import is_any_of
 from tereno.core.callers import Caller
 from tereno.core.idempotency import AppliedChange, find_applied_changes
-from tereno.core.visibility import is_record_readable, is_record_visible
+from tereno.core.visibility import is_record_visible
 from tereno.models.records import RecordEditRow, RecordRow
 from tereno.models.users import UserRow
 from tereno.payments.queries import find_locked_record_ids
-from tereno.records.queries import find_records
+from tereno.records.queries import find_readable_records
 from tereno.records.schemas import BusinessRecord, RecordEdit
 from tereno.sync.rules import LinkTargets
 from tereno.sync.schemas import RecordChange
@@ -37,7 +37,7 @@ async def load_push_state(
     session: AsyncSession, user: Caller, changes: Sequence[RecordChange]
 ) -> PushState:
     record_ids = {change.entity_id for change in changes}
-    records = await find_records(session, record_ids, is_record_readable(user))
+    records = await find_readable_records(session, user, record_ids)
     agenda_ids = {record.agenda_id for record in records.values()} | {
         change.payload.agenda_id for change in changes if change.payload
     }

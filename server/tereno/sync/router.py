@@ -1,12 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
-from tereno.core.callers import load_caller
 from tereno.core.dependencies import AccessClaims, AppDatabase, CurrentUser, DatabaseSession
 from tereno.sync import live
 from tereno.sync.feed import read_change_page
 from tereno.sync.push import apply_changes
+from tereno.sync.record_cache import RecordCache
 from tereno.sync.schemas import ChangePage, SyncRequest, SyncResponse
 
 MAX_PAGE_SIZE = 2000
@@ -25,12 +25,15 @@ async def push_changes(
 
 @router.get("/changes")
 async def fetch_changes(
+    request: Request,
     claims: AccessClaims,
     database: AppDatabase,
     since: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> ChangePage:
     """Return what changed after the cursor `since`, or everything if it is omitted."""
-    async with database.open_snapshot_session.begin() as session:
-        user = await load_caller(session, session_id=claims.session_id)
-        return await read_change_page(session, user, since=since, limit=limit)
+    cache: RecordCache = request.app.state.record_cache
+    async with database.open_feed_session.begin() as session:
+        return await read_change_page(
+            session, cache, session_id=claims.session_id, since=since, limit=limit
+        )

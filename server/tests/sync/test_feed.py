@@ -4,6 +4,7 @@ import pytest
 
 from tereno.sync.feed import FeedCursor
 from tereno.sync.feed_sources import FeedPosition
+from tests.support.files import import_file
 from tests.support.sync import (
     build_create,
     build_delete,
@@ -41,6 +42,23 @@ def test_incremental_page_has_only_what_changed(jana, petr):
 
     assert (list_record_ids(page), page["removedRecordIds"]) == (["a"], ["b"])
     assert pull_page(jana, page["cursor"])["records"] == []
+
+
+def test_record_is_delivered_again_with_a_new_child_at_the_same_version(jana, main_system):
+    main_system.put_record()
+    cursor = pull_page(jana)["cursor"]
+    import_file(main_system)
+
+    [record] = pull_page(jana, cursor)["records"]
+
+    assert (record["version"], len(record["attachments"])) == (1, 1)
+
+
+def test_record_pulled_by_its_reader_stays_hidden_from_others(jana, petr, main_system):
+    main_system.put_record(readerIds=["petr"])
+    assert list_record_ids(pull_page(petr)) == ["r1"]
+
+    assert pull_page(jana)["records"] == []
 
 
 def test_no_record_is_skipped_while_writers_commit_concurrently(jana, petr):
