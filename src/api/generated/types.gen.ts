@@ -729,7 +729,7 @@ export type DocumentCreateRequest = {
 /**
  * DocumentItem
  *
- * A new `attachmentId` adds a version, which `comment`, `createdBy` and `createdAt` describe.
+ * A new `attachmentId` adds a version with the given `comment`, `createdBy`, `createdAt`.
  */
 export type DocumentItem = {
     /**

@@ -148,7 +148,7 @@ export const zDocumentCreateRequest = z.object({
 /**
  * DocumentItem
  *
- * A new `attachmentId` adds a version, which `comment`, `createdBy` and `createdAt` describe.
+ * A new `attachmentId` adds a version with the given `comment`, `createdBy`, `createdAt`.
  */
 export const zDocumentItem = z.object({
     id: z.string().min(1).max(200),
