@@ -1,6 +1,6 @@
-import type { Route } from '@playwright/test';
 import { buildTextFile, chooseFiles, openNewRecordAttachments, UPLOAD_URL } from '../support/files';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 import {
   createFailedEdit,
   createInvalidEdit,
@@ -82,23 +82,38 @@ test('conflict and rejection scene', async ({ phone, mainSystem, captureScene })
   await captureScene('sync-status-conflict-and-rejection');
 });
 
-test('upload scenes', async ({ phone, mainSystem, captureScene }) => {
-  await openNewRecordAttachments(phone, mainSystem);
-  const pendingRoutes: Route[] = [];
-  await phone.page.route(UPLOAD_URL, route => void pendingRoutes.push(route));
-  await chooseFiles(phone, 'Add file', buildTextFile('Žádost č1.txt', 'x'.repeat(412_000)));
-  await expect(phone.getText('Žádost č1.txt').first()).toBeVisible();
-  await phone.getButton('Back').click();
-  await openSyncStatus(phone);
-  await expect(
-    phone.app.getByRole('progressbar', { name: 'Upload of Žádost č1.txt' }),
-  ).toBeVisible();
-  await captureScene('sync-status-uploading');
+test.describe('upload', () => {
+  async function queueUpload(phone: Phone) {
+    await chooseFiles(phone, 'Add file', buildTextFile('Žádost č1.txt', 'x'.repeat(412_000)));
+    await expect(phone.getText('Žádost č1.txt').first()).toBeVisible();
+    await phone.getButton('Back').click();
+    await openSyncStatus(phone);
+  }
 
-  await pendingRoutes[0].fulfill({
-    status: 413,
-    json: { code: 'too_large', message: 'Too large.' },
+  test.beforeEach(({ phone, mainSystem }) => openNewRecordAttachments(phone, mainSystem));
+
+  test('progress scene', async ({ phone, context, captureScene }) => {
+    const devTools = await context.newCDPSession(phone.page);
+    await devTools.send('Network.enable');
+    await devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: 12_000,
+    });
+    await queueUpload(phone);
+    await expect(
+      phone.app.getByRole('progressbar', { name: 'Upload of Žádost č1.txt' }),
+    ).toBeVisible();
+    await captureScene('sync-status-uploading');
   });
-  await expect(phone.getButton('View file')).toBeVisible();
-  await captureScene('sync-status-upload-refused');
+
+  test('refusal scene', async ({ phone, captureScene }) => {
+    await phone.page.route(UPLOAD_URL, route =>
+      route.fulfill({ status: 422, json: { code: 'hash_mismatch', message: 'sha256 differs.' } }),
+    );
+    await queueUpload(phone);
+    await expect(phone.getButton('View file')).toBeVisible();
+    await captureScene('sync-status-upload-refused');
+  });
 });

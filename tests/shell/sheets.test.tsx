@@ -50,6 +50,8 @@ function mockBackButton() {
   return () => act(() => [...listeners].some(listener => (listener as () => boolean)()));
 }
 
+// The sheet warns that the test renderer's scroll view has no native handle.
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([

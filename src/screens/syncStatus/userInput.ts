@@ -33,6 +33,6 @@ export function getChangeInput(change: PendingChange): UserInput {
       return { values: { location: toLocation, holderId: toHolderId }, date, note };
     }
     default:
-      return getChangeAttachment(change) ?? {};
+      return { caption: getChangeAttachment(change)?.caption };
   }
 }

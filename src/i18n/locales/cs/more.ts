@@ -28,7 +28,8 @@ export const more = {
     drafts_few: '{{count, number}} koncepty nejsou uložené.',
     drafts_many: '{{count, number}} konceptu není uloženo.',
     drafts_other: '{{count, number}} konceptů není uloženo.',
-    warningMessage: 'Odhlášením tuto práci nenávratně smažete.',
+    warningMessage:
+      'Odhlášením tuto práci nenávratně smažete. Chcete-li ji zachovat, nejdřív ji odešlete.',
     warningConfirm: 'Smazat a odhlásit se',
     failed: 'Odhlášení se nedokončilo. Zkuste to znovu.',
   },

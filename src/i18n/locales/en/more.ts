@@ -27,7 +27,7 @@ export const more = {
     unsyncedChanges_other: '{{count, number}} changes have not been synced.',
     drafts_one: '{{count, number}} draft has not been saved.',
     drafts_other: '{{count, number}} drafts have not been saved.',
-    warningMessage: 'Signing out deletes this work for good.',
+    warningMessage: 'Signing out deletes this work for good. To keep it, cancel and send it first.',
     warningConfirm: 'Delete and sign out',
     failed: 'Signing out did not finish. Try again.',
   },
