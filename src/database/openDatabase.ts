@@ -6,6 +6,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // A saved form must survive a power loss.
   'synchronous = FULL',
+  // Successive pages of a first sync rewrite the same index pages. Fewer checkpoints copy them less.
+  'wal_autocheckpoint = 8000',
   // 16 MB, enough for the indexes that a list or a search reads.
   'cache_size = -16000',
   // Android gives SQLite no temporary directory.

@@ -33,60 +33,65 @@ const LAST_STORED_FIRST: SortOrder = { columns: ['record_search.rowid'], isDesce
 
 const MATCHING_ROW_IDS = 'SELECT rowid FROM record_search WHERE record_search MATCH ?';
 
-function selectMatches(query: string): SqlFragment {
-  // NOT INDEXED leaves only the lookup by row_id, which makes the search index the outer loop.
+function joinConditions(conditions: SqlFragment[]): SqlFragment {
   return {
-    sql: 'NOT INDEXED JOIN record_search ON record_search.rowid = row_id WHERE record_search MATCH ? AND is_hidden = 0',
-    parameters: [query],
+    sql: conditions.map(condition => condition.sql).join(' AND '),
+    parameters: conditions.flatMap(condition => condition.parameters),
   };
 }
 
-/**
- * SQLite cannot estimate the number of full-text matches, so this function chooses the plan. A few
- * matches are looked up one by one. Many are tested while walking the agenda's index, in order.
- */
-async function selectBySearch(
-  reader: SqlReader,
-  { search, agendaId }: RecordFilter,
-): Promise<SqlFragment> {
-  if (!search?.trim()) {
-    return { sql: 'WHERE is_hidden = 0', parameters: [] };
-  }
-  const query = buildSearchQuery(search);
-  if (agendaId === undefined) {
-    return selectMatches(query);
-  }
-  const excessMatches = await reader.query(
-    `${MATCHING_ROW_IDS} LIMIT 1 OFFSET ${MAX_MATCH_COUNT}`,
-    [query],
-  );
-  // The unary plus prevents the lookup by row_id.
-  return excessMatches.length > 0
-    ? { sql: `WHERE is_hidden = 0 AND +row_id IN (${MATCHING_ROW_IDS})`, parameters: [query] }
-    : selectMatches(query);
-}
-
-/** Returns the SQL after `FROM records`. It ends in a WHERE clause, which callers may extend. */
-export async function buildRecordSelection(
-  reader: SqlReader,
-  filter: RecordFilter,
-): Promise<SqlFragment> {
+function listFilterConditions(filter: RecordFilter, sort: RecordSort): SqlFragment[] {
   const { agendaId, statuses = [], ownerId, updatedFrom, updatedTo } = filter;
-  const conditions = [
-    await selectBySearch(reader, filter),
+  // A unary plus keeps SQLite from choosing an index for a condition instead of for the order.
+  const updatedAt = sort === 'title' || sort === 'key' ? '+updated_at' : 'updated_at';
+  return [
     agendaId !== undefined && { sql: 'agenda_id = ?', parameters: [agendaId] },
     statuses.length > 0 && {
       sql: `status IN (${statuses.map(() => '?').join()})`,
       parameters: [...statuses],
     },
     ownerId !== undefined && { sql: 'owner_id = ?', parameters: [ownerId] },
-    updatedFrom !== undefined && { sql: 'updated_at >= ?', parameters: [updatedFrom] },
-    updatedTo !== undefined && { sql: 'updated_at < ?', parameters: [updatedTo] },
+    updatedFrom !== undefined && { sql: `${updatedAt} >= ?`, parameters: [updatedFrom] },
+    updatedTo !== undefined && { sql: `${updatedAt} < ?`, parameters: [updatedTo] },
   ].filter(condition => condition !== false);
+}
+
+function selectMatches(query: string): SqlFragment {
+  // NOT INDEXED leaves only the lookup by row_id, which makes the search index the outer loop.
   return {
-    sql: conditions.map(condition => condition.sql).join(' AND '),
-    parameters: conditions.flatMap(condition => condition.parameters),
+    sql: `NOT INDEXED JOIN record_search ON record_search.rowid = row_id
+      WHERE record_search MATCH ? AND is_hidden = 0`,
+    parameters: [query],
   };
+}
+
+async function hasManyMatches(reader: SqlReader, query: string): Promise<boolean> {
+  const rows = await reader.query(`${MATCHING_ROW_IDS} LIMIT 1 OFFSET ${MAX_MATCH_COUNT}`, [query]);
+  return rows.length > 0;
+}
+
+/**
+ * Returns the SQL after `FROM records`. It ends in a WHERE clause, which callers may extend.
+ *
+ * SQLite cannot estimate the number of full-text matches, so this function chooses the plan. A few
+ * matches are looked up one by one. Many are tested while walking the agenda's index in order.
+ */
+export async function buildRecordSelection(
+  reader: SqlReader,
+  filter: RecordFilter,
+  sort: RecordSort = 'newest',
+): Promise<SqlFragment> {
+  const conditions = listFilterConditions(filter, sort);
+  const visibleRecords = { sql: 'WHERE is_hidden = 0', parameters: [] };
+  if (!filter.search?.trim()) {
+    return joinConditions([visibleRecords, ...conditions]);
+  }
+  const query = buildSearchQuery(filter);
+  if (filter.agendaId !== undefined && (await hasManyMatches(reader, query))) {
+    const isMatch = { sql: `+row_id IN (${MATCHING_ROW_IDS})`, parameters: [query] };
+    return joinConditions([visibleRecords, ...conditions, isMatch]);
+  }
+  return joinConditions([selectMatches(query), ...conditions]);
 }
 
 async function getPage(
@@ -122,7 +127,7 @@ export async function getRecordPage(
   const isGlobalSearch = filter.agendaId === undefined && Boolean(filter.search?.trim());
   return getPage(
     reader,
-    await buildRecordSelection(reader, filter),
+    await buildRecordSelection(reader, filter, sort),
     isGlobalSearch ? LAST_STORED_FIRST : SORT_ORDERS[sort],
     cursor,
   );

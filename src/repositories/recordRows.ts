@@ -4,7 +4,7 @@ import { insertRows, JSON_LIST } from '../database/sql';
 import type { SqlValue } from '../services/sqlite';
 import type { SyncState } from '../types/records';
 import { foldAccents } from '../utils/foldAccents';
-import { buildSearchTerms } from './recordSearch';
+import { buildIndexEntry } from './recordSearch';
 
 export interface CachedRecord {
   rowId: number;
@@ -101,7 +101,7 @@ export async function insertRecordRows(
     'INSERT INTO record_search (rowid, terms)',
     rows.map(({ displayedRecord: record }, index) => [
       firstRowId + index,
-      buildSearchTerms(record, agendas.get(record.agendaId)?.fieldDefs ?? []),
+      buildIndexEntry(record, agendas.get(record.agendaId)?.fieldDefs ?? []),
     ]),
   );
 }

@@ -1,5 +1,7 @@
 import type { BusinessRecord, FieldDef } from '../api/generated';
+import type { RecordFilter } from '../types/records';
 import { foldAccents } from '../utils/foldAccents';
+import { listReferencedIds } from '../utils/recordPatch';
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 const SEARCHED_FIELD_TYPES = new Set([
@@ -12,14 +14,16 @@ const SEARCHED_FIELD_TYPES = new Set([
   'barcode',
 ]);
 
-/** A private-use character: the tokenizer keeps it in a term, and no typed word starts with it. */
-const REFERENCE_MARK = '\ue000';
+// The search index also holds tags: terms that stand for an id. They start with a private-use
+// character, which the tokenizer keeps and which no typed word contains.
+const TAG_PREFIXES = { agenda: '\ue000', status: '\ue001', owner: '\ue002', reference: '\ue003' };
+const TAG_ESCAPE = '\ue004';
 
-/** Encodes a record id as one term, so that the search index also finds referring records. */
-function buildReferenceTerm(recordId: string): string {
+/** Escapes the characters that the tokenizer would split at or fold, so that distinct ids stay distinct. */
+function buildTag(type: keyof typeof TAG_PREFIXES, id: string): string {
   return (
-    REFERENCE_MARK +
-    recordId.replace(/[^a-z0-9]/g, character => `${REFERENCE_MARK}${character.charCodeAt(0)}x`)
+    TAG_PREFIXES[type] +
+    id.replace(/[^a-z0-9]/g, character => `${TAG_ESCAPE}${character.charCodeAt(0)}x`)
   );
 }
 
@@ -34,30 +38,57 @@ function listKeySuffixes(key: string): string[] {
   return suffixes;
 }
 
-/** Returns the text of the record's row in `record_search`. */
+/** Returns the folded text by which a user finds the record. */
 export function buildSearchTerms(record: BusinessRecord, fieldDefs: readonly FieldDef[]): string {
   const texts = [record.title, record.key, ...listKeySuffixes(record.key), record.barcode];
   for (const field of fieldDefs) {
     const value = record.values[field.key];
-    if (typeof value !== 'string' && typeof value !== 'number') {
-      continue;
-    }
-    if (field.type === 'reference') {
-      texts.push(buildReferenceTerm(String(value)));
-    } else if (SEARCHED_FIELD_TYPES.has(field.type)) {
+    if (
+      SEARCHED_FIELD_TYPES.has(field.type) &&
+      (typeof value === 'string' || typeof value === 'number')
+    ) {
       texts.push(String(value));
     }
   }
   return foldAccents(texts.join(' '));
 }
 
-/** Returns the FTS5 query for records in which each word of `search` starts a term. */
-export function buildSearchQuery(search: string): string {
+/** Returns the content of the record's row in `record_search`. */
+export function buildIndexEntry(record: BusinessRecord, fieldDefs: FieldDef[]): string {
+  return [
+    buildSearchTerms(record, fieldDefs),
+    buildTag('agenda', record.agendaId),
+    buildTag('status', record.status),
+    buildTag('owner', record.ownerId ?? ''),
+    ...listReferencedIds({ fieldDefs }, record).map(id => buildTag('reference', id)),
+  ].join(' ');
+}
+
+/**
+ * Returns the FTS5 query for records in which each word of `filter.search` starts a term. It
+ * includes the other filters except the dates, which keeps the number of matches small.
+ */
+export function buildSearchQuery({
+  search = '',
+  agendaId,
+  ownerId,
+  statuses = [],
+}: RecordFilter): string {
   const words = foldAccents(search).match(WORD_PATTERN);
-  return words ? words.map(word => `"${word}"*`).join(' ') : '""';
+  if (!words) {
+    return '""';
+  }
+  return [
+    ...words.map(word => `"${word}"*`),
+    agendaId !== undefined && buildTag('agenda', agendaId),
+    ownerId !== undefined && buildTag('owner', ownerId),
+    statuses.length > 0 && `(${statuses.map(status => buildTag('status', status)).join(' OR ')})`,
+  ]
+    .filter(Boolean)
+    .join(' AND ');
 }
 
 /** Returns the FTS5 query for records with a reference field that holds `recordId`. */
 export function buildReferenceQuery(recordId: string): string {
-  return `"${buildReferenceTerm(recordId)}"`;
+  return buildTag('reference', recordId);
 }

@@ -33,7 +33,7 @@ export function applyPatch(record: BusinessRecord, patch: RecordPatch): Business
 
 /** Returns the record ids in the reference fields of a record or a patch. */
 export function listReferencedIds(
-  agenda: Agenda | null | undefined,
+  agenda: Pick<Agenda, 'fieldDefs'> | undefined,
   { values = {} }: RecordPatch,
 ): string[] {
   return (agenda?.fieldDefs ?? [])

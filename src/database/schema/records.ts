@@ -40,7 +40,8 @@ export const RECORDS_SCHEMA = [
 
   // Its rowid is records.row_id. The text arrives folded, so the tokenizer only splits it.
   `CREATE VIRTUAL TABLE record_search USING fts5(
-    terms, content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 0'
+    terms, content = '', contentless_delete = 1, prefix = '1 2',
+    tokenize = 'unicode61 remove_diacritics 0'
   )`,
 
   `CREATE TABLE recent_records (sequence INTEGER PRIMARY KEY, record_id TEXT NOT NULL UNIQUE)`,
