@@ -6,6 +6,15 @@ function bindValue(value: SqlValue) {
   return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
 }
 
+function runStatement(statement: BetterSqlite.Statement, parameters: readonly SqlValue[]) {
+  const values = parameters.map(bindValue);
+  if (statement.reader) {
+    return statement.all(values);
+  }
+  statement.run(values);
+  return [];
+}
+
 /** Real SQLite in memory. A database outlives its connections, as a file would. */
 export class TestSqlite implements SqliteService {
   readonly databases = new Map<string, BetterSqlite.Database>();
@@ -17,12 +26,16 @@ export class TestSqlite implements SqliteService {
       throw new Error(`Database ${name} is already open.`);
     }
     const database = this.databases.get(name) ?? new BetterSqlite(':memory:');
+    const statements = new Map<string, BetterSqlite.Statement>();
     const connection: SqliteConnection = {
       execute: async <Row>(sql: string, parameters: readonly SqlValue[] = []) => {
         if (this.connections.get(name) !== connection) {
           throw new Error(`The connection to ${name} is closed.`);
         }
-        return this.executeStatement(database, sql, parameters) as Row[];
+        this.throwInjectedFailure(sql);
+        const statement = statements.get(sql) ?? database.prepare(sql);
+        statements.set(sql, statement);
+        return runStatement(statement, parameters) as Row[];
       },
       close: async () => void this.connections.delete(name),
     };
@@ -44,6 +57,7 @@ export class TestSqlite implements SqliteService {
   /** Drops all connections with their uncommitted writes, as the end of the process does. */
   dropConnections() {
     this.connections.clear();
+    this.failingSql = null;
     for (const database of this.databases.values()) {
       if (database.inTransaction) {
         database.exec('ROLLBACK');
@@ -51,20 +65,10 @@ export class TestSqlite implements SqliteService {
     }
   }
 
-  private executeStatement(
-    database: BetterSqlite.Database,
-    sql: string,
-    parameters: readonly SqlValue[],
-  ) {
+  private throwInjectedFailure(sql: string) {
     if (this.failingSql?.test(sql)) {
       this.failingSql = null;
       throw new Error('database or disk is full');
     }
-    const statement = database.prepare(sql).bind(parameters.map(bindValue));
-    if (statement.reader) {
-      return statement.all();
-    }
-    statement.run();
-    return [];
   }
 }
