@@ -23,14 +23,24 @@ export function createQueryClient(logger: Logger): QueryClient {
   });
 }
 
+/** Never cancels a running fetch: under a stream of commits, a long list would then never finish. */
+async function refetchQuery(queryClient: QueryClient, { queryKey, state }: Query): Promise<void> {
+  const invalidateQuery = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+  if (state.fetchStatus === 'fetching') {
+    // This call only joins the running fetch, which may have read before the commit.
+    await invalidateQuery();
+  }
+  await invalidateQuery();
+}
+
 /** Refetches the queries whose `meta.tables` a commit wrote. Returns the function that stops it. */
 export function refetchOnCommit(queryClient: QueryClient, database: Database): () => void {
   return database.addCommitListener(writtenTables => {
-    const predicate = (query: Query): boolean =>
-      query.meta?.tables?.some(table => writtenTables.has(table)) ?? false;
-    // Invalidation alone would reuse a first fetch that began before the commit.
-    void queryClient
-      .cancelQueries({ predicate })
-      .then(() => queryClient.invalidateQueries({ predicate }));
+    for (const query of queryClient.getQueryCache().getAll()) {
+      if (query.meta?.tables?.some(table => writtenTables.has(table))) {
+        void refetchQuery(queryClient, query);
+      }
+    }
   });
 }

@@ -4,7 +4,7 @@ import { openDatabase } from '../database/openDatabase';
 import type { Account } from '../sync/account';
 import { SyncEngine } from '../sync/syncEngine';
 import { type Runtime, setSession } from './runtime';
-import { type Identity, saveStoredSession } from './storedSession';
+import { getStoredSession, type Identity, saveStoredSession } from './storedSession';
 import { createTokenStore } from './tokenStore';
 
 function getStorageName({ serverUrl, userId }: Identity): string {
@@ -20,6 +20,10 @@ export async function closeAccount(runtime: Runtime): Promise<void> {
 
 /** Returns to sign-in. The cache and the queue stay for the same user's next session. */
 async function expireSession(runtime: Runtime, identity: Identity): Promise<void> {
+  // Requests that were running during a sign-out are refused too.
+  if ((await getStoredSession(runtime.services)).state !== 'active') {
+    return;
+  }
   runtime.logger.info('session', 'Session expired');
   await saveStoredSession(runtime.services, { ...identity, state: 'expired' });
   await runtime.services.keychain.deleteSecret();

@@ -2,10 +2,12 @@ import { HttpError, TransportError } from '../api/errors';
 import { logIn, type SessionTokens } from '../api/generated';
 import { createHttpClient } from '../api/httpClient';
 import { parseServerUrl, type ServerUrlError } from '../api/serverUrl';
+import { getDrafts } from '../repositories/drafts';
+import { getChanges } from '../repositories/pendingChanges';
 import type { Services } from '../services';
-import { openAccount } from '../session/accounts';
+import { eraseAccount, openAccount } from '../session/accounts';
 import { type Runtime, setSession } from '../session/runtime';
-import { saveStoredSession } from '../session/storedSession';
+import { getStoredSession, type Identity, saveStoredSession } from '../session/storedSession';
 import { writeTokens } from '../session/tokenStore';
 import { fetchMetadata, type Metadata, storeMetadata } from '../sync/metadata';
 
@@ -70,12 +72,32 @@ async function requestLogin(
   return { tokens, metadata: await fetchMetadata(client) };
 }
 
+/** The data of an expired session outlives another user's sign-in only if it holds unsent work. */
+async function eraseUnneededAccount(
+  runtime: Runtime,
+  { serverUrl, userId }: Identity,
+): Promise<void> {
+  const previous = await getStoredSession(runtime.services);
+  if (
+    previous.state !== 'expired' ||
+    (previous.serverUrl === serverUrl && previous.userId === userId)
+  ) {
+    return;
+  }
+  const { database } = await openAccount(runtime, previous);
+  const unsentWork = [...(await getChanges(database)), ...(await getDrafts(database, ''))];
+  if (unsentWork.length === 0) {
+    await eraseAccount(runtime, previous);
+  }
+}
+
 async function startSession(
   runtime: Runtime,
   serverUrl: string,
   { tokens, metadata }: Login,
 ): Promise<void> {
   const identity = { serverUrl, userId: tokens.user.id, systemLogin: tokens.user.systemLogin };
+  await eraseUnneededAccount(runtime, identity);
   const account = await openAccount(runtime, identity);
   await account.database.transaction(transaction => storeMetadata(transaction, metadata));
   await writeTokens(runtime.services.keychain, tokens);

@@ -12,9 +12,10 @@ export async function signOut(runtime: Runtime): Promise<void> {
   if (!account || stored.state === 'signedOut') {
     return;
   }
+  await saveStoredSession(runtime.services, { ...stored, state: 'signingOut' });
   await logOut({ client: account.api.client, timeout: LOGOUT_TIMEOUT_MS }).catch((error: unknown) =>
     runtime.logger.warn('session', 'Ending the session on the server failed', error),
   );
-  await saveStoredSession(runtime.services, { ...stored, state: 'signingOut' });
+
   await reloadSession(runtime);
 }

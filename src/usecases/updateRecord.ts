@@ -37,11 +37,13 @@ async function fixInvalidEdits(
     mergePatches([...edits.map(edit => edit.payload), correction]),
     operation,
   );
+  const invalidBase = invalidChange.baseRecord ?? baseRecord;
+  const oldestBase = baseRecord.version < invalidBase.version ? baseRecord : invalidBase;
   const buildChange = operation === 'create' ? buildCreateChange : buildUpdateChange;
   await replaceChanges(
     transaction,
     edits.map(edit => edit.id),
-    buildChange(agenda, invalidChange.baseRecord ?? baseRecord, patch),
+    buildChange(agenda, oldestBase, patch),
   );
 }
 

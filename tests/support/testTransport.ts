@@ -5,7 +5,11 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import WebSocket from 'ws';
-import type { TransportService, WebSocketHandlers } from '../../src/services/transport';
+import type {
+  TransportService,
+  WebSocketConnection,
+  WebSocketHandlers,
+} from '../../src/services/transport';
 
 /** A number is the status of an answer that replaces the server's. `timeout` loses the reply. */
 export type Fault = 'dropRequest' | 'dropResponse' | 'timeout' | number;
@@ -14,8 +18,6 @@ export type Interceptor = (
   send: () => Promise<AxiosResponse>,
   request: InternalAxiosRequestConfig,
 ) => Promise<AxiosResponse>;
-
-const nodeAdapter = axios.getAdapter('http');
 
 export function createFaultInterceptor(fault: Fault): Interceptor {
   return async (send, config) => {
@@ -42,7 +44,7 @@ export class TestTransport implements TransportService {
 
   readonly httpAdapter: AxiosAdapter = request => {
     const route = `${request.method!.toUpperCase()} ${new URL(request.url!).pathname}`;
-    const send = () => nodeAdapter({ ...request, proxy: false, maxRedirects: 0 });
+    const send = () => axios.getAdapter('http')({ ...request, proxy: false, maxRedirects: 0 });
     this.requests.push({ route, body: request.data });
     const interceptor = this.isConnected
       ? [...this.interceptors].find(entry => [route, '*'].includes(entry.route))?.interceptor
@@ -50,7 +52,7 @@ export class TestTransport implements TransportService {
     return interceptor ? interceptor(send, request) : send();
   };
 
-  openWebSocket(url: string, handlers: WebSocketHandlers) {
+  openWebSocket(url: string, handlers: WebSocketHandlers): WebSocketConnection {
     return new WebSocket(url)
       .on('open', handlers.onOpen)
       .on('message', handlers.onMessage)
