@@ -639,7 +639,7 @@ export const upsertFolders = <ThrowOnError extends boolean = true>(options: Opti
 /**
  * Upsert Documents
  *
- * Create, rename, move or delete documents, or add a version from an uploaded file.
+ * Create, rename, move, check out or delete documents, or add an uploaded version.
  */
 export const upsertDocuments = <ThrowOnError extends boolean = true>(options: Options<UpsertDocumentsData, ThrowOnError>): RequestResult<UpsertDocumentsResponses, UpsertDocumentsErrors, ThrowOnError> => (options.client ?? client).put<UpsertDocumentsResponses, UpsertDocumentsErrors, ThrowOnError>({
     responseType: 'json',

@@ -749,6 +749,10 @@ export type DocumentItem = {
      */
     deleted?: boolean | null;
     /**
+     * Checkedoutby
+     */
+    checkedOutBy?: string | null;
+    /**
      * Attachmentid
      */
     attachmentId?: string | null;

@@ -155,6 +155,7 @@ export const zDocumentItem = z.object({
     folderId: z.string().min(1).max(200).nullish(),
     name: z.string().min(1).max(1000).nullish(),
     deleted: z.boolean().nullish(),
+    checkedOutBy: z.string().min(1).max(200).nullish(),
     attachmentId: z.string().min(1).max(200).nullish(),
     baseVersion: z.int().gte(0).lt(2147483648).optional().default(0),
     comment: z.string().max(2000).nullish(),
