@@ -20,6 +20,7 @@ from tereno.core.middleware import (
     EncodedPathMiddleware,
     HttpsOnlyMiddleware,
     JsonCompressionMiddleware,
+    NoStoreMiddleware,
 )
 from tereno.core.schemas import ErrorBody
 from tereno.core.settings import Settings
@@ -98,6 +99,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     # The middleware added last runs first.
     app.add_middleware(JsonCompressionMiddleware, minimum_size=2000, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(EncodedPathMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(HttpsOnlyMiddleware, allow_loopback_http=settings.allow_loopback_http)

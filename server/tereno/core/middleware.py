@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from http import HTTPStatus
 
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -74,6 +74,21 @@ class EncodedPathMiddleware:
         if scope["type"] == "http":
             scope["path"] = scope["raw_path"].decode("latin-1")
         await self.app(scope, receive, send)
+
+
+@dataclass
+class NoStoreMiddleware:
+    """Keeps responses out of the phone's HTTP cache, where they would outlive a sign-out."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_uncacheable(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_uncacheable)
 
 
 class JsonCompressionMiddleware(GZipMiddleware):

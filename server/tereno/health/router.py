@@ -2,8 +2,10 @@ from typing import Literal
 
 from fastapi import APIRouter
 from sqlalchemy import select
+from sqlalchemy.exc import ProgrammingError
 
 from tereno.core.dependencies import DatabaseSession
+from tereno.core.errors import UnavailableError
 from tereno.core.schemas import ApiModel
 from tereno.models.sync import ChangeCounterRow
 
@@ -23,5 +25,8 @@ async def fetch_liveness() -> Health:
 @router.get("/ready")
 async def fetch_readiness(session: DatabaseSession) -> Health:
     """Succeed while the database is reachable and has the schema."""
-    await session.execute(select(ChangeCounterRow.epoch))
+    try:
+        await session.execute(select(ChangeCounterRow.epoch))
+    except ProgrammingError as error:
+        raise UnavailableError("schema_missing", "Run `alembic upgrade head`.") from error
     return Health()

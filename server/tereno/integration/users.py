@@ -11,7 +11,7 @@ from tereno.auth.schemas import Password, SystemLogin
 from tereno.auth.service import end_sessions
 from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each, list_valid_items
 from tereno.core.bulk import is_any_of
-from tereno.core.change_counter import raise_metadata_version
+from tereno.core.change_counter import lock_change_counter, raise_metadata_version
 from tereno.core.dependencies import AppSettings, DatabaseSession, PathId
 from tereno.core.errors import ConflictError, NotFoundError
 from tereno.core.notifications import format_user_topic, notify_topics
@@ -59,18 +59,22 @@ class UserItem(BatchItem):
 async def upsert_users(
     batch: Batch[UserItem], session: DatabaseSession, settings: AppSettings
 ) -> BatchResults:
-    await hash_passwords(session, settings, list_valid_items(batch.items))
+    items = list_valid_items(batch.items)
+    await hash_passwords(session, settings, items)
+    await lock_change_counter(session)
+    # While these rows are referenced `session.get` needs no query, so unchanged users cost nothing.
+    _stored_users = await load_users(session, items)
     return await apply_each(session, batch, upsert_user)
+
+
+async def load_users(session: AsyncSession, items: list[UserItem]) -> list[UserRow]:
+    statement = select(UserRow).where(is_any_of(UserRow.id, [item.id for item in items]))
+    return list(await session.scalars(statement.execution_options(populate_existing=True)))
 
 
 async def hash_passwords(session: AsyncSession, settings: Settings, items: list[UserItem]) -> None:
     """Fill in `password_hash`, before any lock is taken. An unchanged password keeps its hash."""
-    rows = await session.execute(
-        select(UserRow.id, UserRow.password_hash).where(
-            is_any_of(UserRow.id, [item.id for item in items])
-        )
-    )
-    stored_hashes = {row.id: row.password_hash for row in rows}
+    stored_hashes = {user.id: user.password_hash for user in await load_users(session, items)}
     await session.commit()
     for item in items:
         if item.password is None:
@@ -86,7 +90,7 @@ async def upsert_user(session: AsyncSession, item: UserItem) -> None:
     user = await session.get(UserRow, item.id)
     fields = item.get_sent_fields() if user else item.model_dump()
     item.require_fields(*({"system_login", "display_name"} & fields.keys()))
-    if item.system_login:
+    if item.system_login and (user is None or item.system_login != user.system_login):
         fields["normalized_login"] = normalize_login(item.system_login)
         await require_unused_login(session, fields["normalized_login"], user_id=item.id)
     if "email" in fields:

@@ -3,7 +3,7 @@ from fastapi.testclient import TestClient
 from starlette.testclient import WebSocketDenialResponse
 
 from tereno.app import create_app
-from tests.support.database import build_database_url
+from tests.support.database import build_database_url, create_temporary_database
 
 LOOPBACK_CLIENT = {"base_url": "http://localhost", "client": ("127.0.0.1", 1)}
 
@@ -28,6 +28,10 @@ def test_unencrypted_websocket_is_refused(client):
         pass
 
 
+def test_responses_are_not_cacheable(main_system):
+    assert main_system.sign_in().get("/changes").headers["Cache-Control"] == "no-store"
+
+
 def test_unknown_route_gets_an_error_body(client):
     assert client.get("/missing").json() == {"code": "not_found", "message": "Not Found"}
 
@@ -45,11 +49,16 @@ def test_server_with_a_database_is_ready(client):
     assert client.get("/health/ready").json() == {"status": "ok"}
 
 
-def test_server_without_a_database_is_live_but_not_ready(settings):
-    database_url = build_database_url("tereno_test_missing")
+def get_health_statuses(settings, database_url):
+    app = create_app(settings.model_copy(update={"database_url": database_url}))
+    with TestClient(app, **LOOPBACK_CLIENT) as client:
+        return [client.get(f"/health/{probe}").status_code for probe in ("live", "ready")]
 
-    with TestClient(
-        create_app(settings.model_copy(update={"database_url": database_url})), **LOOPBACK_CLIENT
-    ) as client:
-        assert client.get("/health/live").status_code == 200
-        assert client.get("/health/ready").status_code == 503
+
+def test_server_without_a_database_is_live_but_not_ready(settings):
+    assert get_health_statuses(settings, build_database_url("tereno_test_missing")) == [200, 503]
+
+
+def test_server_with_an_unmigrated_database_is_live_but_not_ready(settings):
+    with create_temporary_database() as database_url:
+        assert get_health_statuses(settings, database_url) == [200, 503]
