@@ -32,7 +32,7 @@ export function getAgendas(reader: SqlReader): Promise<Agenda[]> {
   return queryAgendas(reader, 'WHERE position IS NOT NULL ORDER BY position');
 }
 
-/** Also returns a revoked agenda that a listed change belongs to. */
+/** Also returns a revoked agenda that is still stored, with no rights. */
 export async function getAgenda(reader: SqlReader, agendaId: string): Promise<Agenda | null> {
   const agendas = await queryAgendas(reader, 'WHERE id = ?', [agendaId]);
   return agendas.at(0) ?? null;
@@ -53,9 +53,12 @@ export async function getAgendaCounts(reader: SqlReader): Promise<Record<string,
   return Object.fromEntries(rows.map(({ id, ...counts }) => [id, counts]));
 }
 
+/** A revoked agenda's definition stays for as long as a change or a draft refers to it. */
 export async function replaceAgendas(transaction: Transaction, agendas: Agenda[]): Promise<void> {
   await transaction.execute(
-    'DELETE FROM agendas WHERE NOT EXISTS (SELECT 1 FROM pending_changes WHERE agenda_id = agendas.id)',
+    `DELETE FROM agendas
+     WHERE NOT EXISTS (SELECT 1 FROM pending_changes WHERE agenda_id = agendas.id)
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(content, json_quote(agendas.id)))`,
   );
   await transaction.execute('UPDATE agendas SET position = NULL, agenda = json_patch(agenda, ?)', [
     JSON.stringify(REVOKED_RIGHTS),

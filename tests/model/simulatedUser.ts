@@ -1,5 +1,6 @@
 import type { BusinessRecord } from '../../src/api/generated';
 import { getAgendas } from '../../src/repositories/agendas';
+import { saveDraft } from '../../src/repositories/drafts';
 import { getEntityChanges } from '../../src/repositories/pendingChanges';
 import { getRecords } from '../../src/repositories/records';
 import { getConflict } from '../../src/sync/conflicts';
@@ -23,6 +24,8 @@ import {
 } from './editModel';
 import { selectTarget } from './schedule';
 
+const DRAFT_ID = 'form';
+
 /** One user during one schedule. Calls the use cases as the screens do, and reports to the model. */
 export class SimulatedUser {
   private readonly seenValues = new Set<unknown>([INITIAL_VALUE]);
@@ -39,6 +42,9 @@ export class SimulatedUser {
   async openForm(targetIndex: number) {
     const baseRecord = await this.openRecord(targetIndex);
     this.form = baseRecord && { baseRecord, seenValues: new Set(this.seenValues) };
+    await this.client.account.database.transaction(transaction =>
+      saveDraft(transaction, DRAFT_ID, { baseRecord }),
+    );
     return this.form;
   }
 
@@ -52,7 +58,7 @@ export class SimulatedUser {
     const marker = this.model.createMarker(key);
     const changes = key === 'title' ? { title: marker } : { values: { note: marker } };
     const fixedEdits = await this.getEditsFrom(baseRecord.id, 'invalid');
-    await updateRecord(this.client.account, { baseRecord, changes });
+    await updateRecord(this.client.account, { baseRecord, changes, draftId: DRAFT_ID });
     this.reportDiscarded(
       fixedEdits,
       listTextMarkers(...fixedEdits.map(edit => edit.payload), changes),

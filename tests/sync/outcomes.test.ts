@@ -1,6 +1,8 @@
 import { getAgenda } from '../../src/repositories/agendas';
+import { saveDraft } from '../../src/repositories/drafts';
 import { discardChange } from '../../src/usecases/discardChange';
 import { retryChanges } from '../../src/usecases/retryChanges';
+import { updateRecord } from '../../src/usecases/updateRecord';
 import { offsetClock } from '../support/clock';
 import { setUpSyncedRecord } from '../support/syncedRecord';
 import type { TestClient } from '../support/testClient';
@@ -69,6 +71,27 @@ describe('a 403', () => {
       name: 'Service orders',
       canUpdate: false,
     });
+  });
+
+  test('keeps the input of a form that was open when its agenda was revoked', async () => {
+    const { client, recordId, userId } = await setUpSyncedRecord(company);
+    const baseRecord = await client.requireRecord(recordId);
+    await client.account.database.transaction(transaction =>
+      saveDraft(transaction, 'form', { baseRecord }),
+    );
+    await company.updateUser(userId, { agendaIds: [] });
+    await client.sync();
+
+    await updateRecord(client.account, {
+      baseRecord,
+      changes: { title: 'Pump 8' },
+      draftId: 'form',
+    });
+    await client.sync();
+
+    expect(await client.getChanges()).toMatchObject([
+      { state: 'undone', payload: { title: 'Pump 8' } },
+    ]);
   });
 
   test('from a proxy undoes nothing', async () => {

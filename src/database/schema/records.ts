@@ -3,7 +3,7 @@ export const RECORDS_SCHEMA = [
 
   `CREATE TABLE directory_users (id TEXT PRIMARY KEY, sort_name TEXT NOT NULL, user TEXT NOT NULL)`,
 
-  // A revoked agenda has no position. It stays while a listed change needs its field labels.
+  // A revoked agenda has no position.
   `CREATE TABLE agendas (id TEXT PRIMARY KEY, position INTEGER, agenda TEXT NOT NULL)`,
 
   // server_record is null until a create is acknowledged, and edited_record while no change is
