@@ -4,7 +4,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { buildQueueItems } from '../../src/screens/syncStatus/buildQueueItems';
 import type { PendingChange } from '../../src/types/changes';
 
-const t = createI18n('en').getFixedT('en', ['sync', 'common']);
+const t = createI18n('en').getFixedT<['sync', 'common']>('en', ['sync', 'common']);
 
 const SYNCED_STATUS = {
   isOnline: true,

@@ -22,6 +22,7 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
   return (
     <Touchable
       role="radio"
+      aria-label={option.description ? `${option.label} ${option.description}` : option.label}
       aria-checked={isSelected}
       feedback="highlight"
       onPress={onPress}
