@@ -180,5 +180,9 @@ export async function seedDocuments(integration: AxiosInstance): Promise<void> {
   for (const document of await buildDocuments()) {
     await importDocument(integration, document);
   }
+  await upsertItems(integration, 'documents', [
+    { id: 'framework-contract', checkedOutBy: 'pdvorak' },
+    { id: 'price-list', checkedOutBy: 'jnovakova' },
+  ]);
   await seedRecordAttachments(integration);
 }

@@ -73,7 +73,7 @@ test('check-out and check-in', async ({ phone, openSecondPhone, mainSystem, capt
   await colleaguePhone.getButton('Check out').click();
   await expect(colleaguePhone.getButton('Check in')).toBeVisible();
   await phone.setConnection('wifi');
-  await expect(phone.getButton('Send again')).toBeVisible();
+  await expect(phone.getText('Your check-out was released')).toBeVisible();
   await captureScene('document-check-in-refused');
 
   await mainSystem.upsert('documents', { id: document.id, deleted: true });

@@ -15,20 +15,26 @@ export async function saveDocuments(
     [JSON.stringify(documents.map(document => document.id))],
   );
   const storedSequences = new Map(storedRows.map(row => [row.id, row.change_sequence]));
+  const newerDocuments = documents.filter(
+    document => document.changeSequence > (storedSequences.get(document.id) ?? -1),
+  );
+  // INSERT OR REPLACE would skip the trigger that removes the old name from the search index.
+  await deleteFeedRows(
+    transaction,
+    'documents',
+    newerDocuments.map(document => document.id),
+  );
   await insertRows(
     transaction,
-    `INSERT OR REPLACE INTO documents
-      (id, folder_id, sort_name, checked_out_by, change_sequence, document)`,
-    documents
-      .filter(document => document.changeSequence > (storedSequences.get(document.id) ?? -1))
-      .map(document => [
-        document.id,
-        document.folderId,
-        foldAccents(document.name),
-        document.checkedOutBy,
-        document.changeSequence,
-        JSON.stringify(document),
-      ]),
+    'INSERT INTO documents (id, folder_id, sort_name, checked_out_by, change_sequence, document)',
+    newerDocuments.map(document => [
+      document.id,
+      document.folderId,
+      foldAccents(document.name),
+      document.checkedOutBy,
+      document.changeSequence,
+      JSON.stringify(document),
+    ]),
   );
 }
 

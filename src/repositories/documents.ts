@@ -1,51 +1,53 @@
 import type { Document } from '../api/generated';
 import type { SqlReader } from '../database/database';
 import type { SqlFragment } from '../database/sql';
-import type { SqlValue } from '../services/sqlite';
 import type { DisplayedDocument } from '../types/files';
 import type { Page } from '../types/pages';
 import { applyDocumentChanges, buildQueuedDocument } from '../utils/documentChanges';
 import { foldAccents } from '../utils/foldAccents';
 import { filterLocalAttachmentIds } from './localFiles';
 import { getChangesByIds, getEntityChanges } from './pendingChanges';
+import { buildSearchQuery } from './recordSearch';
 
 const PAGE_SIZE = 50;
 
 export type DocumentFilter = { folderId: string } | { search: string } | { holderId: string };
 
-export type DocumentCursor = [sortName: string, id: string];
-
-function splitSearch(search: string): string[] {
-  return foldAccents(search).trim().split(/\s+/);
+export interface DocumentCursor {
+  rowId: number;
+  sortName: string;
 }
 
-function buildCondition(filter: DocumentFilter): SqlFragment {
+/** A search lists the latest received first, which the index gives without sorting all matches. */
+function buildSelection(filter: DocumentFilter, cursor: DocumentCursor | null): SqlFragment {
   if ('search' in filter) {
-    const words = splitSearch(filter.search);
-    return { sql: words.map(() => 'instr(sort_name, ?)').join(' AND '), parameters: words };
+    return {
+      sql: `document_search CROSS JOIN documents ON row_id = document_search.rowid
+        WHERE document_search MATCH ? AND document_search.rowid < CAST(? AS INTEGER)
+        ORDER BY document_search.rowid DESC`,
+      parameters: [buildSearchQuery(filter), cursor?.rowId ?? Number.MAX_SAFE_INTEGER],
+    };
   }
-  return 'folderId' in filter
-    ? { sql: 'folder_id = ?', parameters: [filter.folderId] }
-    : { sql: 'checked_out_by = ?', parameters: [filter.holderId] };
+  const [column, value] =
+    'folderId' in filter ? ['folder_id', filter.folderId] : ['checked_out_by', filter.holderId];
+  return {
+    sql: `documents WHERE ${column} = ? AND (sort_name, row_id) > (?, ?) ORDER BY sort_name, row_id`,
+    parameters: [value, cursor?.sortName ?? '', cursor?.rowId ?? 0],
+  };
 }
 
 function matchesFilter(document: Document, filter: DocumentFilter): boolean {
   if ('search' in filter) {
-    return splitSearch(filter.search).every(word => foldAccents(document.name).includes(word));
+    const name = foldAccents(document.name);
+    return foldAccents(filter.search)
+      .split(/\s+/)
+      .every(word => name.includes(word));
   }
   return 'folderId' in filter && document.folderId === filter.folderId;
 }
 
-async function queryServerDocuments(
-  reader: SqlReader,
-  clauses: string,
-  parameters: SqlValue[],
-): Promise<Document[]> {
-  const rows = await reader.query<{ document: string }>(
-    `SELECT document FROM documents ${clauses}`,
-    parameters,
-  );
-  return rows.map(row => JSON.parse(row.document) as Document);
+function parseDocument(row: { document: string }): Document {
+  return JSON.parse(row.document) as Document;
 }
 
 /** Returns the documents that exist only in the queue, newest first. */
@@ -90,31 +92,34 @@ export async function getDocument(
 ): Promise<DisplayedDocument | null> {
   // The queue is read first: a sync in between moves the document from the queue to the table.
   const queuedDocuments = await getQueuedDocuments(reader);
-  const serverDocuments = await queryServerDocuments(reader, 'WHERE id = ?', [documentId]);
-  const matches = [...serverDocuments, ...queuedDocuments].filter(({ id }) => id === documentId);
+  const rows = await reader.query<{ document: string }>(
+    'SELECT document FROM documents WHERE id = ?',
+    [documentId],
+  );
+  const matches = [...rows.map(parseDocument), ...queuedDocuments].filter(
+    ({ id }) => id === documentId,
+  );
   return (await addLocalState(reader, matches)).at(0) ?? null;
 }
 
-/** Pages by name. The first page starts with the documents that are not sent yet. */
+/** The first page starts with the documents that are not sent yet. */
 export async function getDocumentPage(
   reader: SqlReader,
   filter: DocumentFilter,
   cursor: DocumentCursor | null,
 ): Promise<Page<DisplayedDocument, DocumentCursor>> {
-  const condition = buildCondition(filter);
-  const serverDocuments = await queryServerDocuments(
-    reader,
-    `WHERE ${condition.sql} AND (sort_name, id) > (?, ?) ORDER BY sort_name, id LIMIT ${PAGE_SIZE}`,
-    [...condition.parameters, ...(cursor ?? ['', ''])],
+  const { sql, parameters } = buildSelection(filter, cursor);
+  const rows = await reader.query<DocumentCursor & { document: string }>(
+    `SELECT row_id AS rowId, sort_name AS sortName, document FROM ${sql} LIMIT ${PAGE_SIZE}`,
+    parameters,
   );
   const queuedDocuments = cursor ? [] : await getQueuedDocuments(reader);
   const documents = [
     ...queuedDocuments.filter(document => matchesFilter(document, filter)),
-    ...serverDocuments,
+    ...rows.map(parseDocument),
   ];
-  const lastDocument = serverDocuments.at(PAGE_SIZE - 1);
   return {
     items: await addLocalState(reader, documents),
-    nextCursor: lastDocument ? [foldAccents(lastDocument.name), lastDocument.id] : null,
+    nextCursor: rows.at(PAGE_SIZE - 1) ?? null,
   };
 }

@@ -25,6 +25,8 @@ const IS_LISTED_BY_PARENT = `(EXISTS (
   WHERE documents.id = parent_id AND item.value ->> '$.attachment.id' = attachment_id
 ))`;
 
+const DATABASE_BYTES = '(SELECT page_count * page_size FROM pragma_page_count, pragma_page_size)';
+
 async function queryLocalFiles(
   reader: SqlReader,
   condition: string,
@@ -75,12 +77,16 @@ export async function filterLocalAttachmentIds(
 
 export async function getStorageUsage(reader: SqlReader): Promise<StorageUsage> {
   const [usage] = await reader.query<StorageUsage>(
-    `SELECT
-      total(size_bytes) AS totalBytes,
+    `WITH files AS MATERIALIZED (
+      SELECT size_bytes, ${IS_UNSENT} AS is_unsent, ${IS_KEPT} AS is_kept FROM local_files
+    )
+    SELECT
+      ${DATABASE_BYTES} + total(size_bytes) AS totalBytes,
+      ${DATABASE_BYTES} AS databaseBytes,
       total(size_bytes) FILTER (WHERE is_unsent) AS unsentBytes,
       total(size_bytes) FILTER (WHERE NOT is_unsent AND is_kept) AS keptBytes,
       total(size_bytes) FILTER (WHERE NOT is_unsent AND NOT is_kept) AS cachedBytes
-    FROM (SELECT size_bytes, ${IS_UNSENT} AS is_unsent, ${IS_KEPT} AS is_kept FROM local_files)`,
+    FROM files`,
   );
   return usage;
 }

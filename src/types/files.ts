@@ -32,6 +32,7 @@ export interface FolderSummary extends Folder {
 
 export interface StorageUsage {
   totalBytes: number;
+  databaseBytes: number;
   /** Files that the server does not have yet. */
   unsentBytes: number;
   keptBytes: number;

@@ -71,19 +71,37 @@ describe('browsing', () => {
     ]);
   });
 
-  test('pages cover each of many documents with one name once', async () => {
-    const { client, folderId, getOwnDocument } = await createPhoneWithDocument();
-    const { database } = client.account;
-    const original = (await getOwnDocument())!;
-    const copies = Array.from({ length: 59 }, (_, index) => ({ ...original, id: `copy-${index}` }));
-    await database.transaction(transaction => saveDocuments(transaction, copies));
+  test('a renamed document is no longer found by its old name', async () => {
+    const id = await createDocument(await createFolder(), 'Koncept.pdf');
+    const { client } = await createPhone();
 
-    const firstPage = await getDocumentPage(database, { folderId }, null);
-    const secondPage = await getDocumentPage(database, { folderId }, firstPage.nextCursor);
+    await company.upsert('documents', [{ id, name: 'Čistopis.pdf' }]);
+    await client.sync();
 
-    const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
-    expect(ids.sort()).toEqual([original, ...copies].map(({ id }) => id).sort());
+    expect(await listDocuments(client, { search: 'koncept' })).toEqual([]);
   });
+
+  test.each([{ folderId: 'copies' }, { search: 'kopie' }])(
+    'the pages of %j list each of 60 documents with one name once',
+    async filter => {
+      const { client, getOwnDocument } = await createPhoneWithDocument();
+      const { database } = client.account;
+      const template = { ...(await getOwnDocument())!, folderId: 'copies', name: 'Kopie.pdf' };
+      const ids = Array.from({ length: 60 }, (_, index) => `copy-${index}`);
+      await database.transaction(transaction =>
+        saveDocuments(
+          transaction,
+          ids.map(id => ({ ...template, id })),
+        ),
+      );
+
+      const firstPage = await getDocumentPage(database, filter, null);
+      const secondPage = await getDocumentPage(database, filter, firstPage.nextCursor);
+
+      const listedIds = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+      expect(listedIds.sort()).toEqual(ids.sort());
+    },
+  );
 
   test('a deleted document leaves the cache', async () => {
     const { client, documentId, getOwnDocument } = await createPhoneWithDocument();

@@ -4,7 +4,7 @@ import type { Attachment } from '../../api/generated';
 import { MAX_THUMBNAIL_SOURCE_BYTES } from '../../config/files';
 import { useFileContent } from '../../hooks/useFileContent';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { getExtension } from '../../utils/fileNames';
 import { Icon, Text } from '../ui';
 import { getFileType } from './fileTypes';
@@ -14,9 +14,9 @@ interface FileThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Shows an image itself, and any other file as the icon of its type. */
+/** Shows an image itself, and any other file as a page with the icon of its type. */
 export function FileThumbnail({ attachment, style }: FileThumbnailProps): ReactElement {
-  const { tones } = useTheme();
+  const styles = useStyles();
   const { isPausedOnCellular } = useSyncStatus();
   const { viewer, icon, tone } = getFileType(attachment);
   const isImage = viewer === 'image';
@@ -26,7 +26,7 @@ export function FileThumbnail({ attachment, style }: FileThumbnailProps): ReactE
   });
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: tones[tone].background }, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       {isImage && content.state === 'ready' ? (
         // "resize" makes Android decode the image at the tile's size instead of its own.
         <Image
@@ -35,17 +35,32 @@ export function FileThumbnail({ attachment, style }: FileThumbnailProps): ReactE
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <>
-          <Icon name={icon} size={36} color={tone} />
-          <Text variant="badge" color={tone}>
+        <View style={styles.page}>
+          <Icon name={icon} size={28} color={tone} />
+          <Text variant="badge" color={tone} numberOfLines={1} allowFontScaling={false}>
             {getExtension(attachment.fileName).slice(1).toUpperCase()}
           </Text>
-        </>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, overflow: 'hidden' },
-});
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
+  page: {
+    width: 58,
+    height: 74,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+}));

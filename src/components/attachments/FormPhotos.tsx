@@ -8,31 +8,11 @@ import { useDraftFiles } from '../../hooks/useDraftFiles';
 import type { LocalFile } from '../../repositories/localFiles';
 import { deleteLocalFiles } from '../../sync/localFiles';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, Row, Section, Text, Touchable, useConfirm, useToast, type IconName } from '../ui';
+import { Icon, Row, Section, Touchable, useConfirm, useToast } from '../ui';
+import { AddFileButtons } from './AddFileButtons';
 import { FileThumbnail } from './FileThumbnail';
-import { useAddPickedFiles } from './useAddPickedFiles';
 
 const TILE_SIZE = 88;
-
-function AddTile({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable onPress={onPress} style={styles.addTile}>
-      <Icon name={icon} size={24} color="link" />
-      <Text variant="badge" color="link" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 function DraftFileTile({ file }: { file: LocalFile }): ReactElement {
   const { t } = useTranslation(['files', 'common']);
@@ -77,23 +57,12 @@ function DraftFileTile({ file }: { file: LocalFile }): ReactElement {
 /** The files of a record form. They are stored at once, and queued when the form is saved. */
 export function FormPhotos({ draftId }: { draftId: string }): ReactElement {
   const { t } = useTranslation('files');
-  const navigation = useNavigation();
+  const styles = useStyles();
   const { data: files = [] } = useDraftFiles(draftId);
-  const { addPickedFiles, isAdding } = useAddPickedFiles();
-  const target = { type: 'draft', draftId } as const;
   return (
     <Section title={t('form.title')}>
       <Row wrap>
-        <AddTile
-          icon="camera-outline"
-          label={t('addPhoto')}
-          onPress={() => navigation.navigate('Camera', { target })}
-        />
-        <AddTile
-          icon="attach"
-          label={t('addFile')}
-          onPress={() => !isAdding && addPickedFiles(target)}
-        />
+        <AddFileButtons target={{ type: 'draft', draftId }} buttonStyle={styles.addButton} />
         {files.map(file => (
           <DraftFileTile key={file.path} file={file} />
         ))}
@@ -103,17 +72,7 @@ export function FormPhotos({ draftId }: { draftId: string }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  addTile: {
-    width: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.inputBorder,
-    borderRadius: radii.card,
-  },
+  addButton: { width: TILE_SIZE, minHeight: TILE_SIZE },
   thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.card },
   removeButton: {
     position: 'absolute',

@@ -1,38 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
-import type { FileTarget } from '../../types/files';
+import { sizes } from '../../theme';
 import type { RecordSlotProps } from '../records/recordSlotProps';
-import { Button, Column, EmptyState, Row } from '../ui';
+import { Column, EmptyState, Row } from '../ui';
+import { AddFileButtons } from './AddFileButtons';
 import { AttachmentGrid } from './AttachmentGrid';
 import { KeepOfflineRow } from './KeepOfflineRow';
-import { useAddPickedFiles } from './useAddPickedFiles';
-
-function AddButtons({ target }: { target: FileTarget }): ReactElement {
-  const { t } = useTranslation('files');
-  const navigation = useNavigation();
-  const { addPickedFiles, isAdding } = useAddPickedFiles();
-  return (
-    <Row wrap>
-      <Button
-        grow
-        variant="secondary"
-        icon="camera-outline"
-        label={t('addPhoto')}
-        onPress={() => navigation.navigate('Camera', { target })}
-      />
-      <Button
-        grow
-        variant="secondary"
-        icon="attach"
-        label={t('addFile')}
-        isBusy={isAdding}
-        onPress={() => addPickedFiles(target)}
-      />
-    </Row>
-  );
-}
 
 export function RecordAttachments({ record, agenda }: RecordSlotProps): ReactElement {
   const { t } = useTranslation('files');
@@ -40,7 +15,14 @@ export function RecordAttachments({ record, agenda }: RecordSlotProps): ReactEle
   const canAttach = agenda.canUpdate || (agenda.canCreate && record.ownerId === userId);
   return (
     <Column>
-      {canAttach && <AddButtons target={{ type: 'record', recordId: record.id }} />}
+      {canAttach && (
+        <Row>
+          <AddFileButtons
+            target={{ type: 'record', recordId: record.id }}
+            buttonStyle={styles.addButton}
+          />
+        </Row>
+      )}
       {record.attachments.length > 0 ? (
         <>
           <AttachmentGrid record={record} />
@@ -56,3 +38,13 @@ export function RecordAttachments({ record, agenda }: RecordSlotProps): ReactEle
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: sizes.button,
+  },
+});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Attachment } from '../../api/generated';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useUploadProgress } from '../../hooks/useSyncStatus';
 import { Column, Icon, ProgressBar, Row, Text } from '../ui';
 
@@ -15,11 +14,10 @@ const STATE_APPEARANCES = {
 
 export function UploadStatus({ attachment }: { attachment: Attachment }): ReactElement {
   const { t } = useTranslation('files');
-  const { formatFileSize } = useFormatters();
   const sentBytes = useUploadProgress(attachment.id);
   const state = sentBytes === null ? attachment.uploadState : 'uploading';
   const { icon, color } = STATE_APPEARANCES[state];
-  const label = t(`uploadState.${state}`, { size: formatFileSize(attachment.sizeBytes) });
+  const label = t(`uploadState.${state}`);
 
   return (
     <Column gap="xs">

@@ -1,25 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFileType } from '../../components/attachments/fileTypes';
 import { useFileErrorToast } from '../../components/attachments/useFileErrorToast';
-import {
-  Button,
-  Card,
-  IconTile,
-  ListRow,
-  Sheet,
-  TextField,
-  useDisclosure,
-  useToast,
-} from '../../components/ui';
+import { Button, Sheet, TextField, useDisclosure, useToast } from '../../components/ui';
 import { MAX_CAPTION_LENGTH } from '../../config/files';
 import { useAccount } from '../../context/AccountContext';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import type { PickedFile } from '../../services/mediaServices';
 import type { DisplayedDocument, FileTarget } from '../../types/files';
 import { addPickedFile } from '../../usecases/addPickedFile';
+import { FileCard } from './FileCard';
 import { FileSourceSheet } from './FileSourceSheet';
 
 interface CheckInFormProps {
@@ -31,11 +21,9 @@ function CheckInForm({ file, target }: CheckInFormProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const account = useAccount();
   const { photoQuality } = useSettings().settings;
-  const { formatFileSize } = useFormatters();
   const showToast = useToast();
   const showFileErrors = useFileErrorToast();
   const [comment, setComment] = useState('');
-  const { icon, tone } = getFileType(file);
 
   const checkIn = useMutation({
     mutationFn: () => addPickedFile(account, target, { file, photoQuality, caption: comment }),
@@ -45,13 +33,7 @@ function CheckInForm({ file, target }: CheckInFormProps): ReactElement {
 
   return (
     <>
-      <Card>
-        <ListRow
-          title={file.fileName}
-          subtitle={file.sizeBytes === null ? undefined : formatFileSize(file.sizeBytes)}
-          leading={<IconTile icon={icon} tone={tone} />}
-        />
-      </Card>
+      <FileCard file={file} />
       <TextField
         multiline
         label={t('checkIn.comment')}

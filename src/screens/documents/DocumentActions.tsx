@@ -40,6 +40,7 @@ export function DocumentActions({ document, onOpen }: DocumentActionsProps): Rea
       <>
         <Button
           {...checkOutProps}
+          grow={false}
           label={t('checkOut.cancel')}
           onPress={() => checkOut.mutate(false)}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Attachment } from '../../api/generated';
 import { FileThumbnail } from '../../components/attachments/FileThumbnail';
+import { getFileType } from '../../components/attachments/fileTypes';
 import { KeepOfflineRow } from '../../components/attachments/KeepOfflineRow';
 import { ShareButton } from '../../components/attachments/ShareButton';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
@@ -19,11 +20,11 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useDocument, useFolderPath } from '../../hooks/useDocuments';
-import { radii } from '../../theme';
 import type { DisplayedDocument } from '../../types/files';
 import type { RootScreenProps } from '../../types/navigation';
 import { DocumentActions } from './DocumentActions';
 import { CheckOutNotice, SyncNotice } from './DocumentNotice';
+import { FileCard } from './FileCard';
 import { VersionHistory } from './VersionHistory';
 
 function DocumentDetail({ document }: { document: DisplayedDocument }): ReactElement {
@@ -36,6 +37,15 @@ function DocumentDetail({ document }: { document: DisplayedDocument }): ReactEle
     navigation.navigate('FileViewer', { attachmentId: attachment.id, attachments: [attachment] });
   }
   const openCurrentVersion = (): void => openFile(document.attachment);
+
+  const imagePreview = getFileType(document.attachment).viewer === 'image' && (
+    <Touchable
+      aria-label={t('detail.openFile', { name: document.name })}
+      onPress={openCurrentVersion}
+    >
+      <FileThumbnail attachment={document.attachment} style={styles.preview} />
+    </Touchable>
+  );
 
   return (
     <Screen
@@ -62,14 +72,9 @@ function DocumentDetail({ document }: { document: DisplayedDocument }): ReactEle
         />
         <SyncNotice document={document} />
         <CheckOutNotice document={document} />
-        <Touchable
-          aria-label={t('detail.openFile', { name: document.name })}
-          onPress={openCurrentVersion}
-        >
-          <FileThumbnail attachment={document.attachment} style={styles.preview} />
-        </Touchable>
+        <FileCard file={document.attachment} preview={imagePreview} onPress={openCurrentVersion} />
         <KeepOfflineRow parentType="document" parentId={document.id} />
-        <VersionHistory versions={document.versions} onOpen={openFile} />
+        <VersionHistory document={document} onOpen={openFile} />
       </ScrollContent>
     </Screen>
   );
@@ -98,5 +103,5 @@ export function DocumentDetailScreen({ route }: RootScreenProps<'DocumentDetail'
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 132, borderRadius: radii.card },
+  preview: { width: '100%', aspectRatio: 4 / 3 },
 });

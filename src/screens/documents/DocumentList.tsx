@@ -11,9 +11,12 @@ import {
   QueryState,
   ScrollContent,
   SectionHeader,
+  SkeletonList,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useDocumentList, useSubfolders } from '../../hooks/useDocuments';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useHasRight } from '../../hooks/useUsers';
 import { spacing } from '../../theme';
 import type { DisplayedDocument, FolderSummary } from '../../types/files';
 import { DocumentRow } from './DocumentRow';
@@ -47,9 +50,16 @@ function buildItems(
 
 function EmptyList({ folderId, search }: Omit<DocumentListProps, 'onOpenFolder'>): ReactElement {
   const { t } = useTranslation('documents');
-  const level = folderId ? 'folder' : 'root';
+  const folderKind = useHasRight('documents:write') ? 'writableFolder' : 'folder';
+  const level = folderId ? folderKind : 'root';
+  const refreshControl = useSyncRefreshControl();
+  const { firstSync, isSyncing } = useSyncStatus();
+
+  if (firstSync && isSyncing) {
+    return <SkeletonList />;
+  }
   return (
-    <ScrollContent refreshControl={useSyncRefreshControl()}>
+    <ScrollContent refreshControl={refreshControl}>
       {search ? (
         <NoResults searchText={search} />
       ) : (

@@ -40,9 +40,11 @@ export function SyncNotice({ document }: NoticeProps): ReactElement | null {
   const refusedCheckIn =
     isCheckOutLost &&
     changes.filter(change => change.state !== 'undone').find(change => change.kind === 'checkIn');
-  const action = refusedCheckIn
-    ? { label: t('detail.sendAgain'), onPress: () => resend.mutate(refusedCheckIn) }
-    : { label: t('detail.showProblem'), onPress: () => navigation.navigate('SyncStatus') };
+  const isHeldByOther = document.checkedOutBy !== null && document.checkedOutBy !== account.userId;
+  const action =
+    refusedCheckIn && !isHeldByOther
+      ? { label: t('detail.sendAgain'), onPress: () => resend.mutate(refusedCheckIn) }
+      : { label: t('detail.showProblem'), onPress: () => navigation.navigate('SyncStatus') };
   return (
     <Banner
       tone="red"

@@ -5,16 +5,18 @@ import { UploadStatus } from '../../components/attachments/UploadStatus';
 import { Card, Section, TimelineRow } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
+import type { DisplayedDocument } from '../../types/files';
 
 interface VersionHistoryProps {
-  versions: DocumentVersion[];
+  document: DisplayedDocument;
   onOpen: (attachment: Attachment) => void;
 }
 
-export function VersionHistory({ versions, onOpen }: VersionHistoryProps): ReactElement {
+export function VersionHistory({ document, onOpen }: VersionHistoryProps): ReactElement {
   const { t } = useTranslation('documents');
   const { formatFileSize, formatTimeOrDate } = useFormatters();
   const getUserName = useUserName();
+  const uploadState = document.syncState === 'failed' ? 'failed' : 'pending';
 
   function renderVersion({
     version,
@@ -35,7 +37,11 @@ export function VersionHistory({ versions, onOpen }: VersionHistoryProps): React
         time={formatTimeOrDate(createdAt)}
         personName={authorName}
         icon="server-outline"
-        badge={attachment.uploadState !== 'done' && <UploadStatus attachment={attachment} />}
+        badge={
+          attachment.uploadState !== 'done' && (
+            <UploadStatus attachment={{ ...attachment, uploadState }} />
+          )
+        }
         onPress={() => onOpen(attachment)}
       />
     );
@@ -43,7 +49,7 @@ export function VersionHistory({ versions, onOpen }: VersionHistoryProps): React
 
   return (
     <Section title={t('detail.versions')}>
-      <Card>{versions.map(renderVersion).reverse()}</Card>
+      <Card>{document.versions.map(renderVersion).reverse()}</Card>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Column, IconTile, ListRow, Text } from '../../components/ui';
+import { Badge, Card, Column, IconTile, ListRow, Row, Text } from '../../components/ui';
 import { useServices } from '../../context/RuntimeContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,6 +9,7 @@ import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import type { StorageUsage } from '../../types/files';
 
 const CATEGORIES = [
+  { name: 'databaseBytes', icon: 'albums-outline', tone: 'gray' },
   { name: 'cachedBytes', icon: 'time-outline', tone: 'blue' },
   { name: 'keptBytes', icon: 'arrow-down-circle-outline', tone: 'green' },
   { name: 'unsentBytes', icon: 'cloud-upload-outline', tone: 'amber' },
@@ -30,11 +31,14 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactElement {
     <Card>
       <Column style={styles.summary}>
         <View>
-          <Text variant="title">{formatFileSize(usage.totalBytes)}</Text>
+          <Row wrap style={styles.totals}>
+            <Text variant="title">{formatFileSize(usage.totalBytes)}</Text>
+            {freeBytes !== undefined && (
+              <Badge label={t('storage.free', { size: formatFileSize(freeBytes) })} />
+            )}
+          </Row>
           <Text variant="caption" color="textMuted">
             {t('storage.used')}
-            {freeBytes !== undefined &&
-              ` · ${t('storage.free', { size: formatFileSize(freeBytes) })}`}
           </Text>
         </View>
         <View style={styles.bar}>
@@ -61,6 +65,7 @@ export function UsageCard({ usage }: { usage: StorageUsage }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { padding: spacing.lg },
+  totals: { justifyContent: 'space-between' },
   bar: {
     flexDirection: 'row',
     gap: spacing.xxs,

@@ -10,6 +10,7 @@ export const uploadKind: ChangeKind<'upload'> = {
     if (!(await fileStore.hasFile(storagePath))) {
       throw new UnsendableChangeError('file_missing');
     }
+    reportProgress(0);
     const body = await sendAuthorizedTransfer(account.api, headers =>
       fileTransfer.uploadFile({
         url: `${account.serverUrl}/attachments`,

@@ -1,6 +1,7 @@
 import { TransportError } from '../../api/errors';
 import { getMissingKeptAttachments } from '../../repositories/keptParents';
 import { getOrphanedFiles } from '../../repositories/localFiles';
+import { countChanges } from '../../repositories/pendingChanges';
 import type { Account } from '../account';
 import { deleteLocalFiles, ensureLocalFile } from '../localFiles';
 
@@ -8,7 +9,12 @@ import { deleteLocalFiles, ensureLocalFile } from '../localFiles';
 export async function syncFiles(account: Account, signal: AbortSignal): Promise<void> {
   await deleteLocalFiles(account, await getOrphanedFiles(account.database));
 
+  const { waiting: initialWaitingCount } = await countChanges(account.database);
   for (const attachment of await getMissingKeptAttachments(account.database)) {
+    if ((await countChanges(account.database)).waiting > initialWaitingCount) {
+      // A new change must not wait for downloads. The cycle that sends it continues them.
+      return;
+    }
     try {
       await ensureLocalFile(account, attachment, { signal });
     } catch (error) {

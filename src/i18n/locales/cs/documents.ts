@@ -27,6 +27,10 @@ export const documents = {
       title: 'Složka je prázdná',
       message: 'Tady se objeví dokumenty, které do ní přibudou.',
     },
+    writableFolder: {
+      title: 'Složka je prázdná',
+      message: 'Klepnutím na + přidáte fotku nebo soubor.',
+    },
     noRights: {
       title: 'K dokumentům nemáte přístup',
       message: 'Váš účet nemůže číst dokumenty. Požádejte o přístup správce.',
@@ -47,8 +51,7 @@ export const documents = {
     pending: 'Tato verze je uložená v telefonu a odešle se při příští synchronizaci.',
     failed: 'Tato verze se neodeslala. V telefonu zůstává uložená.',
     showProblem: 'Zobrazit důvod',
-    checkOutLost:
-      'Vaše rezervace skončila dřív, než tato verze dorazila. V telefonu zůstává uložená. Než ji odešlete znovu, projděte si verze níže.',
+    checkOutLost: 'Rezervace byla uvolněna, a vaše verze se proto neodeslala. Zůstává v telefonu.',
     sendAgain: 'Odeslat znovu',
   },
   checkOut: {

@@ -8,13 +8,13 @@ export const files = {
   filesAdded_many: '{{count, number}} souboru přidáno',
   filesAdded_other: '{{count, number}} souborů přidáno',
   uploadState: {
-    pending: 'Čeká · {{size}}',
-    uploading: 'Nahrávání · {{size}}',
-    done: 'Nahráno · {{size}}',
+    pending: 'Ve frontě',
+    uploading: 'Nahrávání',
+    done: 'Nahráno',
     failed: 'Nenahráno',
   },
   refusal: {
-    tooLarge: 'Soubor „{{fileName}}“ přesahuje limit 25 MB a nebyl přidán.',
+    tooLarge: 'Soubor „{{fileName}}“ přesahuje limit 25\u00a0MB a nebyl přidán.',
     empty: 'Soubor „{{fileName}}“ je prázdný a nebyl přidán.',
     unreadable: 'Soubor „{{fileName}}“ se nepodařilo přečíst a nebyl přidán.',
     parentGone:
@@ -28,7 +28,7 @@ export const files = {
   attachments: {
     title: 'Přílohy',
     emptyTitle: 'Žádné přílohy',
-    emptyMessage: 'Přidejte fotku nebo soubor do 25 MB. Jde to i offline.',
+    emptyMessage: 'Přidejte fotku nebo soubor do 25\u00a0MB. Jde to i offline.',
     readOnlyMessage: 'Tady se objeví fotky a soubory přidané k tomuto záznamu.',
     showMore: 'Zobrazit starší přílohy',
   },
@@ -79,7 +79,7 @@ export const files = {
   },
   viewer: {
     title: 'Soubor',
-    position: '{{position, number}} / {{total, number}}',
+    position: 'Soubor {{position, number}} / {{total, number}}',
     page: 'Strana {{pageNumber, number}} / {{pageCount, number}}',
     previous: 'Předchozí soubor',
     next: 'Další soubor',
@@ -98,12 +98,13 @@ export const files = {
   },
   storage: {
     title: 'Úložiště',
-    used: 'Fotky a soubory v telefonu',
-    free: 'volné místo {{size}}',
+    used: 'Zabírá Tereno v tomto telefonu',
+    free: 'Zbývá {{size}}',
     categories: {
+      databaseBytes: { title: 'Záznamy', description: 'Pro práci offline' },
       cachedBytes: { title: 'Otevřené soubory', description: 'Jsou i na serveru' },
-      keptBytes: { title: 'Ponechané offline', description: 'Aktualizují se při synchronizaci' },
-      unsentBytes: { title: 'Neodeslané', description: 'Jsou jen tady, proto se nemažou' },
+      keptBytes: { title: 'Ponechané offline', description: 'Vždy aktuální' },
+      unsentBytes: { title: 'Neodeslané', description: 'Jen v tomto telefonu' },
     },
     stopKeeping: 'Neponechávat {{title}} offline',
     keepHint:

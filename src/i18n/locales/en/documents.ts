@@ -20,6 +20,7 @@ export const documents = {
       message: 'Folders come from your company’s system. Pull down to sync.',
     },
     folder: { title: 'This folder is empty', message: 'Documents added to it will appear here.' },
+    writableFolder: { title: 'This folder is empty', message: 'Tap + to add a photo or a file.' },
     noRights: {
       title: 'No access to documents',
       message: 'Your account cannot read documents. Ask your administrator for access.',
@@ -34,13 +35,13 @@ export const documents = {
     goneTitle: 'Document not available',
     goneMessage: 'It was deleted, or you no longer have access to it.',
     heldByYou: 'You checked it out {{time}}. Others can only read it until you check it in.',
-    heldByOther: 'You can read it, but not change it until it is checked in.',
+    heldByOther: 'It is read-only until it is checked in.',
     checkOutOffline: 'You are offline. Checking out needs a connection.',
     pending: 'This version is saved on your phone and is sent with the next sync.',
     failed: 'This version was not sent. It is safe on your phone.',
     showProblem: 'Show why',
     checkOutLost:
-      'Your check-out ended before this version arrived. It is safe on your phone. Review the versions below before you send it again.',
+      'Your check-out was released, so your version was not sent. It is safe on this phone.',
     sendAgain: 'Send again',
   },
   checkOut: {

@@ -6,13 +6,13 @@ export const files = {
   filesAdded_one: 'File added',
   filesAdded_other: '{{count, number}} files added',
   uploadState: {
-    pending: 'Waiting · {{size}}',
-    uploading: 'Uploading · {{size}}',
-    done: 'Uploaded · {{size}}',
+    pending: 'Not sent yet',
+    uploading: 'Uploading',
+    done: 'Uploaded',
     failed: 'Not uploaded',
   },
   refusal: {
-    tooLarge: '“{{fileName}}” is over the 25 MB limit and was not added.',
+    tooLarge: '“{{fileName}}” is over the 25\u00a0MB limit and was not added.',
     empty: '“{{fileName}}” is empty and was not added.',
     unreadable: '“{{fileName}}” could not be read and was not added.',
     parentGone:
@@ -26,7 +26,7 @@ export const files = {
   attachments: {
     title: 'Attachments',
     emptyTitle: 'No attachments',
-    emptyMessage: 'Add a photo or a file of up to 25 MB. It works offline too.',
+    emptyMessage: 'Add a photo or a file of up to 25\u00a0MB. It works offline too.',
     readOnlyMessage: 'Photos and files added to this record will appear here.',
     showMore: 'Show older attachments',
   },
@@ -71,7 +71,7 @@ export const files = {
   },
   viewer: {
     title: 'File',
-    position: '{{position, number}} of {{total, number}}',
+    position: 'File {{position, number}} of {{total, number}}',
     page: 'Page {{pageNumber, number}} of {{pageCount, number}}',
     previous: 'Previous file',
     next: 'Next file',
@@ -90,12 +90,13 @@ export const files = {
   },
   storage: {
     title: 'Storage',
-    used: 'Photos and files on this phone',
+    used: 'Used by Tereno on this phone',
     free: '{{size}} free',
     categories: {
-      cachedBytes: { title: 'Opened files', description: 'The server has them too' },
-      keptBytes: { title: 'Kept offline', description: 'Updated with every sync' },
-      unsentBytes: { title: 'Not sent yet', description: 'Only here, so never removed' },
+      databaseBytes: { title: 'Records', description: 'Needed to work offline' },
+      cachedBytes: { title: 'Opened files', description: 'Also on the server' },
+      keptBytes: { title: 'Kept offline', description: 'Always up to date' },
+      unsentBytes: { title: 'Not sent yet', description: 'Only on this phone' },
     },
     stopKeeping: 'Stop keeping {{title}} offline',
     keepHint:
