@@ -1,9 +1,6 @@
-from collections.abc import Iterable
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import is_any_of
 from tereno.core.cursors import Cursor
 from tereno.core.errors import NotFoundError
 from tereno.core.schemas import Id
@@ -33,11 +30,6 @@ async def get_document(session: AsyncSession, *, document_id: str) -> DocumentRo
 async def load_folders(session: AsyncSession) -> list[Folder]:
     rows = await session.scalars(select(FolderRow).where(~FolderRow.deleted).order_by(FolderRow.id))
     return [Folder.model_validate(row) for row in rows]
-
-
-async def load_documents(session: AsyncSession, document_ids: Iterable[str]) -> list[Document]:
-    rows = await session.scalars(select(DocumentRow).where(is_any_of(DocumentRow.id, document_ids)))
-    return [Document.model_validate(row) for row in rows]
 
 
 async def load_document_page(session: AsyncSession, query: DocumentQuery) -> DocumentPage:

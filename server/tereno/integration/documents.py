@@ -29,6 +29,8 @@ class DocumentItem(BatchItem):
     folder_id: Id | None = None
     name: FileName | None = None
     deleted: bool | None = None
+    # Null changes nothing, so that an outdated item cannot end a check-out made on a phone.
+    checked_out_by: Id | None = None
     attachment_id: Id | None = None
     base_version: Version = 0
     comment: Caption | None = None
@@ -38,7 +40,7 @@ class DocumentItem(BatchItem):
 
 @router.put("/documents")
 async def upsert_documents(batch: Batch[DocumentItem], session: DatabaseSession) -> BatchResults:
-    """Create, rename, move or delete documents, or add a version from an uploaded file."""
+    """Create, rename, move, check out or delete documents, or add an uploaded version."""
     return await apply_each(session, batch, upsert_document)
 
 
@@ -72,6 +74,10 @@ async def upsert_document(session: AsyncSession, item: DocumentItem) -> None:
         await get_folder(session, folder_id=folder_id)
     if item.attachment_id and item.attachment_id != document.attachment_id:
         await import_version(session, document, item, attachment_id=item.attachment_id)
+    if item.checked_out_by and item.checked_out_by != document.checked_out_by:
+        require_no_other_holder(document, user_id=item.checked_out_by)
+        await require_user(session, user_id=item.checked_out_by)
+        set_holder(document, user_id=item.checked_out_by)
     document.folder_id = folder_id
     document.name = item.name or document.name
     document.deleted = deleted
@@ -81,16 +87,23 @@ async def upsert_document(session: AsyncSession, item: DocumentItem) -> None:
 
 
 def get_content(document: DocumentRow) -> tuple[object, ...]:
-    return document.folder_id, document.name, document.attachment_id, document.deleted
+    return (
+        document.folder_id,
+        document.name,
+        document.attachment_id,
+        document.checked_out_by,
+        document.deleted,
+    )
 
 
 async def import_version(
     session: AsyncSession, document: DocumentRow, item: DocumentItem, *, attachment_id: str
 ) -> None:
-    require_no_other_holder(document, user_id=None)
+    """A version by the holder is their check-in from the main system."""
+    require_no_other_holder(document, user_id=item.created_by)
     require_base_version(document, item.base_version)
-    if item.created_by and await session.get(UserRow, item.created_by) is None:
-        raise NotFoundError(f"User {item.created_by!r} does not exist.")
+    if item.created_by:
+        await require_user(session, user_id=item.created_by)
     await add_version(
         session,
         document,
@@ -100,3 +113,9 @@ async def import_version(
     )
     if item.created_at:
         document.versions[-1].created_at = item.created_at
+    set_holder(document, user_id=None)
+
+
+async def require_user(session: AsyncSession, *, user_id: str) -> None:
+    if await session.get(UserRow, user_id) is None:
+        raise NotFoundError(f"User {user_id!r} does not exist.")

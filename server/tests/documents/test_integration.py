@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.files import import_file
+from tests.support.files import get_error, import_file
 from tests.support.main_system import get_json
 
 
@@ -80,3 +80,28 @@ def test_new_version_is_refused_during_a_check_out(jana, main_system):
     jana.post("/documents/d1/checkout")
 
     assert put_second_version(main_system, baseVersion=1)["error"]["code"] == "checked_out"
+
+
+def test_check_out_in_the_main_system_blocks_phones(jana, petr, main_system):
+    main_system.put_valid_item("documents", {"id": "d1", "checkedOutBy": "petr"})
+
+    assert get_error(jana.post("/documents/d1/checkout")) == (409, "checked_out")
+
+
+def test_item_cannot_take_over_or_end_a_check_out(jana, petr, main_system, fetch_new_changes):
+    jana.post("/documents/d1/checkout")
+
+    main_system.put_items(
+        "documents", {"id": "d1", "checkedOutBy": None}, {"id": "d1", "checkedOutBy": "petr"}
+    )
+
+    assert fetch_new_changes()["documents"][0]["checkedOutBy"] == "jana"
+
+
+def test_version_by_the_holder_ends_the_check_out(jana, main_system, fetch_new_changes):
+    jana.post("/documents/d1/checkout")
+
+    put_second_version(main_system, baseVersion=1, createdBy="jana")
+
+    [document] = fetch_new_changes()["documents"]
+    assert (document["currentVersion"], document["checkedOutBy"]) == (2, None)
