@@ -82,9 +82,7 @@ function ChangedField({
 }
 
 /** Shows the old and the new value of each field that differs between two versions of a record. */
-export const RecordChanges = memo(function RecordChanges(
-  props: RecordChangesProps,
-): ReactElement | null {
+export const RecordChanges = memo((props: RecordChangesProps): ReactElement | null => {
   const { oldRecord, record, agenda } = props;
   const { t } = useTranslation(['workflow', 'records']);
   const { formatTimeOrDate } = useFormatters();

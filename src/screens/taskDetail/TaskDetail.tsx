@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
 import type { Agenda } from '../../api/generated';
+import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
 import { Banner, Button, Screen, ScreenHeader, ScrollContent } from '../../components/ui';
 import { WorkflowHistory } from '../../components/workflow/WorkflowHistory';
@@ -37,16 +38,6 @@ export function TaskDetail({ task, agenda }: TaskDetailProps): ReactElement {
   const isOpen = task.state === 'open';
   const canDecide = isOpen && hasRight;
 
-  // The keyboard shrinks the scroll view, which would hide the comment and its error.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (commentRef.current?.isFocused()) {
-        scrollViewRef.current?.scrollToEnd();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
-
   function focusComment(): void {
     commentRef.current?.focus();
     scrollViewRef.current?.scrollToEnd();
@@ -78,6 +69,7 @@ export function TaskDetail({ task, agenda }: TaskDetailProps): ReactElement {
         )}
         <TaskRecord record={record} agenda={agenda} />
         <WorkflowHistory record={record} excludedTaskId={isOpen ? task.id : undefined} />
+        <AttachmentList record={record} />
         {canDecide && (
           <CommentField
             ref={commentRef}

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 
-import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { FieldValueRow } from '../../components/records/FieldValueRow';
 import { LineItems } from '../../components/records/LineItems';
@@ -9,11 +8,8 @@ import { useOpenRecord } from '../../components/records/useOpenRecord';
 import { Card, ListRow } from '../../components/ui';
 import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
 
-/** What a decision needs from the record: its summary fields, line items and attachments. */
-export const TaskRecord = memo(function TaskRecord({
-  record,
-  agenda,
-}: RecordSlotProps): ReactElement {
+/** What a decision needs from the record: its summary fields and line items. */
+export const TaskRecord = memo(({ record, agenda }: RecordSlotProps): ReactElement => {
   const openRecord = useOpenRecord();
   const fields = getFilledFields(agenda, record.values);
   const summaryFields = fields.filter(field => field.showInSummary && field.type !== 'table');
@@ -41,7 +37,6 @@ export const TaskRecord = memo(function TaskRecord({
           currency={getAmountCurrency(record.values)}
         />
       ))}
-      <AttachmentList record={record} />
     </>
   );
 });

@@ -29,7 +29,7 @@ function EmptyTaskList({ segment }: { segment: 'open' | 'done' }): ReactElement 
   );
 }
 
-export const TaskResults = memo(function TaskResults({ isOpen, search }: TaskFilter): ReactElement {
+export const TaskResults = memo(({ isOpen, search }: TaskFilter): ReactElement => {
   const query = useTaskList({ isOpen, search });
   if (query.data?.length === 0) {
     return search ? (

@@ -33,7 +33,7 @@ function TaskStatus({ task, now }: Pick<TaskRowProps, 'task' | 'now'>): ReactEle
   return <TaskBadge task={task} now={now} />;
 }
 
-export const TaskRow = memo(function TaskRow({ task, agenda, now }: TaskRowProps): ReactElement {
+export const TaskRow = memo(({ task, agenda, now }: TaskRowProps): ReactElement => {
   const { t } = useTranslation('workflow');
   const navigation = useNavigation();
   const { record, change } = task;
