@@ -39,7 +39,9 @@ const FILE_SIZE_UNITS = ['B', 'kB', 'MB', 'GB'];
 const CURRENCY_CODE_PATTERN = /^[a-z]{3}$/i;
 
 function toDate(instant: Instant): Date {
-  return typeof instant === 'string' && isDateOnly(instant) ? parseDateOnly(instant) : new Date(instant);
+  return typeof instant === 'string' && isDateOnly(instant)
+    ? parseDateOnly(instant)
+    : new Date(instant);
 }
 
 function countDaysSince(instant: Instant): number {
@@ -53,7 +55,11 @@ function createDateFormatters(locale: string, t: TFunction<'formats'>): DateForm
   }
   const formatDate = createFormatter({ day: 'numeric', month: 'long', year: 'numeric' });
   const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
-  const formatDayMonthAndYear = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatDayMonthAndYear = createFormatter({
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
   const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
   function formatShortDate(instant: Instant): string {
@@ -82,7 +88,8 @@ function createDateFormatters(locale: string, t: TFunction<'formats'>): DateForm
     formatTime,
     formatRelativeTime,
     formatDateTime: instant => `${formatDate(instant)}, ${formatTime(instant)}`,
-    formatTimeOrDate: instant => (countDaysSince(instant) === 0 ? formatTime(instant) : formatShortDate(instant)),
+    formatTimeOrDate: instant =>
+      countDaysSince(instant) === 0 ? formatTime(instant) : formatShortDate(instant),
     formatTimePhrase: instant =>
       countDaysSince(instant) === 0
         ? t('atTime', { time: formatTime(instant) })
@@ -104,14 +111,22 @@ function createNumberFormatters(locale: string): NumberFormatters {
     const cacheKey = `${currency}:${fractionDigits}`;
     const format =
       amountFormats.get(cacheKey) ??
-      new Intl.NumberFormat(locale, { style: 'currency', currency, minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits });
+      new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      });
     amountFormats.set(cacheKey, format);
     return format.format(amount);
   }
 
   function formatFileSize(sizeBytes: number): string {
-    const unitIndex = Math.min(Math.floor(Math.log10(Math.max(sizeBytes, 1)) / 3), FILE_SIZE_UNITS.length - 1);
-    return `${fileSizeFormat.format(sizeBytes / 1000 ** unitIndex)} ${FILE_SIZE_UNITS[unitIndex]}`;
+    const unitIndex = Math.min(
+      Math.floor(Math.log10(Math.max(sizeBytes, 1)) / 3),
+      FILE_SIZE_UNITS.length - 1,
+    );
+    return `${fileSizeFormat.format(sizeBytes / 1000 ** unitIndex)}\u00a0${FILE_SIZE_UNITS[unitIndex]}`;
   }
 
   return {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 
-import { spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Button, FieldFrame, Icon, SelectField, Sheet, Text, useDisclosure } from '../ui';
 import type { FieldInputProps } from './fieldInputProps';
 
@@ -23,6 +23,7 @@ export function ChoiceInput({
 }: ChoiceInputProps): ReactElement {
   const { t } = useTranslation(['common', 'records']);
   const { colors } = useTheme();
+  const styles = useStyles();
   const sheet = useDisclosure();
   const [isFocused, setIsFocused] = useState(false);
   const isWheel = Platform.OS === 'ios';
@@ -45,7 +46,7 @@ export function ChoiceInput({
       onValueChange={selectedValue => onChange(selectedValue || null)}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      style={!isWheel && styles.overlay}
+      style={!isWheel && styles.spinner}
       itemStyle={{ color: colors.text }}
     >
       {items.map(item => (
@@ -73,27 +74,33 @@ export function ChoiceInput({
   }
   return (
     <FieldFrame {...frameProps} isFocused={isFocused}>
-      <View aria-hidden style={styles.control}>
+      <View style={styles.spinnerContainer}>{picker}</View>
+      <View aria-hidden style={styles.cover}>
         <Text color={selectedLabel ? 'text' : 'textMuted'} style={styles.value}>
           {selectedLabel || placeholder}
         </Text>
         <Icon name="chevron-down" />
       </View>
-      {picker}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  control: {
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Android's spinner cannot take the theme's text style, and TalkBack skips a transparent view.
+  // So it lies under an opaque cover that lets touches through.
+  spinnerContainer: { ...StyleSheet.absoluteFill, margin: spacing.xs, overflow: 'hidden' },
+  spinner: { flex: 1 },
+  cover: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    // Leaves the frame's focus and error outline visible.
+    margin: 1,
+    padding: spacing.md - 1,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
   },
   value: { flex: 1 },
-  // Android's spinner cannot take the theme's text style, so it only receives the touches.
-  // TalkBack would skip it at opacity 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
-});
+}));

@@ -14,7 +14,7 @@ interface RecordRowProps extends RecordSlotProps {
   onPress: (recordId: string) => void;
 }
 
-export const RecordRow = memo(function RecordRow({
+export const RecordRow = memo(function RecordRowView({
   record,
   agenda,
   variant = 'summary',

@@ -19,7 +19,7 @@ interface FormFieldProps {
 }
 
 /** Subscribes to one input, so that a keystroke re-renders only this field. */
-export const FormField = memo(function FormField({
+export const FormField = memo(function FormFieldView({
   control,
   index,
   field,
