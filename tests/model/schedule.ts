@@ -10,19 +10,23 @@ const targetIndex = fc.nat({ max: 11 });
 
 const textField = fc.constantFrom('title', 'note');
 
+const NETWORK_FAULTS = [
+  'dropRequest',
+  'dropResponse',
+  'timeout',
+  503,
+  'delayRequest',
+  'delayResponse',
+  'repeatRequest',
+  'killAfterResponse',
+  'killBeforeCommit',
+] as const;
+
+export type NetworkFault = (typeof NETWORK_FAULTS)[number] | 'none';
+
 const networkFault = fc.oneof(
-  fc.constant('none'),
-  fc.constantFrom(
-    'dropRequest',
-    'dropResponse',
-    'timeout',
-    503,
-    'delayRequest',
-    'delayResponse',
-    'repeatRequest',
-    'killAfterResponse',
-    'killBeforeCommit',
-  ),
+  fc.constant<NetworkFault>('none'),
+  fc.constantFrom(...NETWORK_FAULTS),
 );
 
 function weighCommand<const Type extends string, Fields>(
@@ -64,8 +68,6 @@ export const schedule = fc.array(command, { maxLength: 40, size: 'max' });
 type GeneratedBy<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
 export type Command = GeneratedBy<typeof command>;
-
-export type NetworkFault = GeneratedBy<typeof networkFault>;
 
 export function selectTarget<Item>(items: readonly Item[], index: number): Item | undefined {
   return items[index % items.length];

@@ -31,7 +31,7 @@ export class TestDevice {
   startProcess(overrides: Partial<Services> = {}): Services {
     this.killProcess();
     const { processId, storage, keychain } = this;
-    const runInProcess = async <Result>(operation: () => Result) => {
+    const runInProcess = async <Result>(operation: () => Result): Promise<Awaited<Result>> => {
       if (processId !== this.processId) {
         throw new Error(`Process ${processId} was killed.`);
       }
