@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Banner } from '../ui';
+import { getConnectionProblem } from './getConnectionProblem';
 
-/** Says how old the cached data is while the phone is offline or the server is unreachable. */
+/** Says why the cached data is not being updated, and how old it is. */
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { formatTimePhrase } = useFormatters();
-  const { isOnline, isServerUnreachable, lastSyncAt } = useSyncStatus();
-  if (isOnline && !isServerUnreachable) {
+  const status = useSyncStatus();
+  const problem = getConnectionProblem(status);
+  if (!problem) {
     return null;
   }
-  const cause = isOnline ? t('banner.unreachable') : t('banner.offline');
   const cacheAge =
-    lastSyncAt === null
+    status.lastSyncAt === null
       ? t('banner.neverSynced')
-      : t('banner.savedAt', { time: formatTimePhrase(lastSyncAt) });
-  return <Banner icon="cloud-offline-outline" message={`${cause} ${cacheAge}`} />;
+      : t('banner.savedAt', { time: formatTimePhrase(status.lastSyncAt) });
+  return <Banner icon={problem.icon} message={`${t(`banner.${problem.name}`)} ${cacheAge}`} />;
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { SyncStatus } from '../../hooks/useSyncStatus';
 import type { BadgeProps } from '../ui';
+import { getConnectionProblem } from './getConnectionProblem';
 
 /** Returns the badge of the most severe state that applies. */
 export function getSyncBadge(status: SyncStatus, t: TFunction<'sync'>): BadgeProps {
@@ -25,14 +26,9 @@ export function getSyncBadge(status: SyncStatus, t: TFunction<'sync'>): BadgePro
       label: t('badge.waiting', { count: status.waitingCount }),
     };
   }
-  if (!status.isOnline) {
-    return { tone: 'gray', icon: 'cloud-offline-outline', label: t('badge.offline') };
-  }
-  if (status.isPausedOnCellular) {
-    return { tone: 'amber', icon: 'pause-circle-outline', label: t('badge.paused') };
-  }
-  if (status.isServerUnreachable) {
-    return { tone: 'amber', icon: 'cloud-offline-outline', label: t('badge.unreachable') };
+  const problem = getConnectionProblem(status);
+  if (problem) {
+    return { tone: problem.tone, icon: problem.icon, label: t(`badge.${problem.name}`) };
   }
   // Later cycles are short and frequent, and showing each would make the badge flicker.
   if (status.lastSyncAt === null) {

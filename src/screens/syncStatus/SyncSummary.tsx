@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getConnectionProblem } from '../../components/sync/getConnectionProblem';
 import { Banner, Card, Column, Row, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus, type SyncStatus } from '../../hooks/useSyncStatus';
@@ -30,29 +31,12 @@ function SummaryTile({ label, value, color }: SummaryTileProps): ReactElement {
 }
 
 function ConnectionBanner({ status }: { status: SyncStatus }): ReactElement | null {
-  const { t } = useTranslation(['sync', 'common']);
-  if (!status.isOnline) {
+  const { t } = useTranslation('sync');
+  const problem = getConnectionProblem(status);
+  if (problem) {
+    const { name, tone, icon } = problem;
     return (
-      <Banner
-        icon="cloud-offline-outline"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
-    );
-  }
-  if (status.isPausedOnCellular) {
-    return (
-      <Banner tone="amber" icon="wifi" title={t('paused.title')} message={t('paused.message')} />
-    );
-  }
-  if (status.isServerUnreachable) {
-    return (
-      <Banner
-        tone="amber"
-        icon="cloud-offline-outline"
-        title={t('common:errors.unreachable')}
-        message={t('unreachableMessage')}
-      />
+      <Banner tone={tone} icon={icon} title={t(`${name}.title`)} message={t(`${name}.message`)} />
     );
   }
   return (

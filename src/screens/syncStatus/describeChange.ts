@@ -40,6 +40,8 @@ function summarizeChange(change: PendingChange, t: TFunction<'sync'>): string {
       return t(`summaries.task.${change.payload.state}`, { step: change.payload.step });
     case 'transfer':
       return t('summaries.transfer', { location: change.payload.toLocation });
+    case 'upload':
+      return t(`summaries.upload.${change.payload.parentType}`, { title: change.title });
     default:
       return t(`summaries.${change.kind}`);
   }

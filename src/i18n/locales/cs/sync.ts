@@ -29,6 +29,7 @@ export const sync = {
   banner: {
     offline: 'Jste offline.',
     unreachable: 'Server není dostupný.',
+    paused: 'Synchronizace čeká na Wi‑Fi.',
     savedAt: 'Vidíte data uložená {{time}}.',
     neverSynced: 'Některé záznamy ještě nejsou v telefonu.',
   },
@@ -45,7 +46,10 @@ export const sync = {
     title: 'Synchronizace čeká na Wi‑Fi',
     message: 'Chcete-li jednorázově použít mobilní data, klepněte na Synchronizovat.',
   },
-  unreachableMessage: 'Změny jsou v telefonu v bezpečí. Tereno to zkouší dál.',
+  unreachable: {
+    title: 'Server není dostupný',
+    message: 'Změny jsou v telefonu v bezpečí. Tereno to zkouší dál.',
+  },
   firstSync: 'Záznamy se ještě stahují. Mezitím můžete pracovat.',
   sections: { attention: 'Vyžaduje vaši pozornost', waiting: 'Čeká na odeslání' },
   empty: {
@@ -79,7 +83,7 @@ export const sync = {
       forwarded: 'Předáno: {{step}}',
     },
     transfer: 'Převod: {{location}}',
-    upload: 'Soubor k nahrání',
+    upload: { record: 'Příloha záznamu {{title}}', document: 'Soubor k nahrání' },
     createDocument: 'Nový dokument',
     checkIn: 'Nová verze',
   },

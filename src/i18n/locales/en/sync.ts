@@ -21,6 +21,7 @@ export const sync = {
   banner: {
     offline: 'Offline.',
     unreachable: 'Cannot reach the server.',
+    paused: 'Sync waits for Wi-Fi.',
     savedAt: 'Showing records saved {{time}}.',
     neverSynced: 'Some records are not on this phone yet.',
   },
@@ -37,7 +38,10 @@ export const sync = {
     title: 'Paused until you are on Wi-Fi',
     message: 'To use mobile data this once, tap Sync now.',
   },
-  unreachableMessage: 'Your changes are safe on this phone. Tereno keeps trying.',
+  unreachable: {
+    title: 'Cannot reach the server',
+    message: 'Your changes are safe on this phone. Tereno keeps trying.',
+  },
   firstSync: 'Your records are still downloading. You can work meanwhile.',
   sections: { attention: 'Needs your attention', waiting: 'Waiting' },
   empty: {
@@ -69,7 +73,7 @@ export const sync = {
       forwarded: 'Forwarded: {{step}}',
     },
     transfer: 'Transfer to {{location}}',
-    upload: 'File to upload',
+    upload: { record: 'Attachment of {{title}}', document: 'File to upload' },
     createDocument: 'New document',
     checkIn: 'New version',
   },
