@@ -120,7 +120,7 @@ test('a file without a preview opens in another app', async ({ phone }) => {
 test('a user who may only read is offered no check-out', async ({ phone }) => {
   await phone.signIn('mhorak');
 
-  await openDocument(phone, 'Ceník 2027.pdf');
+  await openDocument(phone, 'Working with refrigerants.pdf');
 
   await expect(phone.getButton('Open')).toBeVisible();
   await expect(phone.getButton('Check out')).toBeHidden();

@@ -57,9 +57,9 @@ test('check-out and check-in', async ({ phone, openSecondPhone, mainSystem, capt
     'Choose from files',
     buildTextFile('Návod, revize B.pdf', 'x'.repeat(48_000)),
   );
-  await phone.getField('What changed?').fill('Added the new error codes');
   await captureScene('document-check-in');
 
+  await phone.getField('What changed?').fill('Added the new error codes');
   await phone.app
     .getByRole('dialog')
     .getByRole('button', { name: 'Check in', exact: true })

@@ -6,7 +6,7 @@ import { ensureLocalFile, findLocalPath } from '../sync/localFiles';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOnline } from './useNetwork';
 
-export type FileContent =
+type FileContent =
   | { state: 'ready'; uri: string }
   | { state: 'checking' }
   | { state: 'absent' }

@@ -11,7 +11,7 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
   });
 }
 
-/** Returns the size of all the account's files in bytes. */
+/** Returns the size of the account's database and files in bytes. */
 export function useStorageSize(): number | undefined {
   return useStorageUsage().data?.totalBytes;
 }

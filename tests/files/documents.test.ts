@@ -218,6 +218,22 @@ describe('a check-in', () => {
     expect(await getOwnDocument()).toMatchObject({ syncState: 'failed', isDownloaded: true });
   });
 
+  test('can be sent again after a colleague checked in meanwhile, and keeps their version', async () => {
+    const { client, documentId, getOwnDocument } = await createPhoneWithQueuedCheckIn();
+    const colleague = await createPhone();
+    await company.server.integration.delete(`/documents/${documentId}/checkout`);
+    await setDocumentCheckOut(colleague.client.account, documentId, true);
+    await client.sync();
+    await colleague.addPdf({ type: 'checkIn', documentId, baseVersion: 1 });
+    await colleague.client.sync();
+    const [checkIn] = (await client.getChanges()).filter(change => change.kind === 'checkIn');
+
+    await resendCheckIn(client.account, checkIn, 2);
+    await client.sync();
+
+    expect(await getOwnDocument()).toMatchObject({ currentVersion: 3, syncState: 'synced' });
+  });
+
   test('can be sent again after the check-out was released', async () => {
     const { client, getOwnDocument } = await createPhoneWithRefusedCheckIn();
     const [checkIn] = (await client.getChanges()).filter(change => change.kind === 'checkIn');

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type UIEvent } fr
 import type { PdfViewProps } from '../../../src/services/mediaServices';
 import { renderPdfPages } from './renderPdfPages';
 
+const CONTAINER_STYLE = { flex: '1 1 0', overflowY: 'auto', padding: '12px 12px 0' } as const;
+
 export function FakePdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
 
@@ -25,7 +27,7 @@ export function FakePdfView({ uri, onPageChange, onError }: PdfViewProps): React
       ref={containerRef}
       role="document"
       tabIndex={0}
-      style={{ flex: '1 1 0', overflowY: 'auto', padding: '12px 12px 0' }}
+      style={CONTAINER_STYLE}
       onScroll={handleScroll}
     />
   );

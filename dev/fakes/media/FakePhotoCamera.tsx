@@ -7,6 +7,12 @@ import { cameraStore } from './cameraStore';
 import { encodeJpeg } from './imageResizer';
 
 const SENSOR_OUTPUT = { width: 3024, height: 4032, quality: 90 };
+const PREVIEW_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'contain',
+} as const;
 
 export function FakePhotoCamera({
   ref,
@@ -39,7 +45,7 @@ export function FakePhotoCamera({
     <img
       alt=""
       src={imageUrl}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
+      style={PREVIEW_STYLE}
       onLoad={() => onReady({ hasFlash: true })}
       onError={() => onError(new Error('The camera stand-in is set to "broken"'))}
     />

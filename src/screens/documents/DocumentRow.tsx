@@ -44,7 +44,7 @@ function AvailabilityIcon({ document }: { document: DisplayedDocument }): ReactE
   ) : null;
 }
 
-export const DocumentRow = memo(function DocumentRow({
+export const DocumentRow = memo(function DocumentRowView({
   document,
   showsFolder,
 }: DocumentRowProps): ReactElement {

@@ -50,7 +50,7 @@ export const documents = {
     checkOutOffline: 'Jste offline. Rezervace vyžaduje připojení.',
     pending: 'Tato verze je uložená v telefonu a odešle se při příští synchronizaci.',
     failed: 'Tato verze se neodeslala. V telefonu zůstává uložená.',
-    showProblem: 'Zobrazit důvod',
+    showProblem: 'Zobrazit',
     checkOutLost: 'Rezervace byla uvolněna, a vaše verze se proto neodeslala. Zůstává v telefonu.',
     sendAgain: 'Odeslat znovu',
   },

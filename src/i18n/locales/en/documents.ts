@@ -39,7 +39,7 @@ export const documents = {
     checkOutOffline: 'You are offline. Checking out needs a connection.',
     pending: 'This version is saved on your phone and is sent with the next sync.',
     failed: 'This version was not sent. It is safe on your phone.',
-    showProblem: 'Show why',
+    showProblem: 'Review',
     checkOutLost:
       'Your check-out was released, so your version was not sent. It is safe on this phone.',
     sendAgain: 'Send again',
