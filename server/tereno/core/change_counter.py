@@ -31,7 +31,7 @@ async def take_change_sequence(
     """Return the next sequence number, and notify the subscribers of `topics` on commit."""
     connection = await session.connection()
     result = await connection.execute(INCREMENT_SEQUENCE, {"topics": list(topics)})
-    change_sequence, _ = result.one()
+    change_sequence: int = result.scalar_one()
     return change_sequence
 
 
