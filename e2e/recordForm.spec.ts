@@ -88,6 +88,8 @@ test('each type of input saves its value', async ({ phone, mainSystem }) => {
   await phone.getButton('Technician').click();
   await getSheet(phone, 'Technician').getByRole('searchbox').fill('tomas kral');
   await phone.app.getByRole('radio', { name: 'Tomáš Král' }).click();
+  // A trial click fails if the themed cover intercepts touches meant for the picker.
+  await phone.getField('Priority').click({ trial: true });
   await phone.getField('Priority').selectOption('Urgent');
   await phone.app.getByRole('switch', { name: 'Under warranty' }).click();
   const recordId = await saveNewRecord(phone);

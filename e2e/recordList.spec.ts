@@ -47,7 +47,7 @@ test.describe('with three records', () => {
     await phone.getButton('Status').click();
     await phone.app.getByRole('checkbox', { name: 'Prospect' }).click();
     await phone.app.getByRole('checkbox', { name: 'Inactive' }).click();
-    await phone.getButton('Done').click();
+    await phone.getButton('Show records').click();
 
     await expectRows(phone, ['Dílna', 'Čerpadla']);
   });
@@ -67,6 +67,17 @@ test.describe('with three records', () => {
     await phone.getButton('Last 7 days').click();
 
     await expectRows(phone, ['Žádost o převod', 'Dílna']);
+  });
+
+  test('filters that match nothing can be cleared at once', async ({ phone }) => {
+    await phone.getButton('Date').click();
+    await phone.getButton('From').click();
+    await getSheet(phone, 'From').getByRole('button', { name: 'Today', exact: true }).click();
+    await phone.getButton('Show records').click();
+
+    await phone.getButton('Clear filters').click();
+
+    await expectRows(phone, ['Žádost o převod', 'Dílna', 'Čerpadla']);
   });
 
   test('sorting by title orders accented letters with their base letters', async ({ phone }) => {

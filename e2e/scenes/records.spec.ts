@@ -65,7 +65,7 @@ test('record list scenes', async ({ phone, captureScene }) => {
   await phone.getButton('Status').click();
   await phone.app.getByRole('checkbox', { name: 'Cancelled' }).click();
   await captureScene('record-list-status-filter');
-  await phone.getButton('Done').click();
+  await phone.getButton('Show records').click();
   await phone.getButton('Date').click();
   await captureScene('record-list-date-filter');
   await phone.getButton('Today').click();

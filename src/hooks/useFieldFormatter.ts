@@ -6,7 +6,7 @@ import { isEmptyValue, locationSchema } from '../utils/fieldValidation';
 import { useFormatters } from './useFormatters';
 import { useUserName } from './useUsers';
 
-export interface FieldFormatOptions {
+interface FieldFormatOptions {
   referenceTitles?: Record<string, string>;
   /** Formats the field with the key `amount` in this currency. */
   currency?: string;

@@ -9,7 +9,9 @@ const formattersByLanguage = new Map<string, Formatters>();
 export function useFormatters(): Formatters {
   const { i18n } = useTranslation();
   const { language } = i18n;
-  const formatters = formattersByLanguage.get(language) ?? createFormatters(language, i18n.getFixedT(language, 'formats'));
+  const formatters =
+    formattersByLanguage.get(language) ??
+    createFormatters(language, i18n.getFixedT(language, 'formats'));
   formattersByLanguage.set(language, formatters);
   return formatters;
 }

@@ -31,5 +31,7 @@ export function getStartOfDay(date: Date, dayOffset = 0): Date {
 
 /** Counts the local midnights between two instants; negative when `to` is on an earlier day. */
 export function countCalendarDays(from: Date, to: Date): number {
-  return Math.round((getStartOfDay(to).getTime() - getStartOfDay(from).getTime()) / MILLISECONDS_PER_DAY);
+  return Math.round(
+    (getStartOfDay(to).getTime() - getStartOfDay(from).getTime()) / MILLISECONDS_PER_DAY,
+  );
 }

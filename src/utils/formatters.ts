@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { countCalendarDays, isDateOnly, parseDateOnly } from './dateOnly';
 
 /** An ISO timestamp, epoch milliseconds, a Date, or a YYYY-MM-DD local day. */
-export type Instant = string | number | Date;
+type Instant = string | number | Date;
 
 interface DateFormatters {
   /** "23 January 2027" */

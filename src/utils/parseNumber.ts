@@ -1,4 +1,4 @@
-export type NumberParseResult = { value: number } | { error: 'invalid_number' | 'ambiguous_number' };
+type NumberParseResult = { value: number } | { error: 'invalid_number' | 'ambiguous_number' };
 
 const MAX_SIGNIFICANT_DIGITS = 15;
 
@@ -43,5 +43,8 @@ export function parseNumber(text: string, locale: string): NumberParseResult {
 
 /** Returns editable text that `parseNumber` reads back as `value`. */
 export function toNumberInput(value: number, locale: string): string {
-  return value.toLocaleString(locale, { useGrouping: false, maximumSignificantDigits: MAX_SIGNIFICANT_DIGITS });
+  return value.toLocaleString(locale, {
+    useGrouping: false,
+    maximumSignificantDigits: MAX_SIGNIFICANT_DIGITS,
+  });
 }

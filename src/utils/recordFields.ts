@@ -3,7 +3,7 @@ import { isEmptyValue, TITLE_RULES } from './fieldValidation';
 
 export type FieldValues = Record<string, unknown>;
 
-export interface FieldSection {
+interface FieldSection {
   title: string | null;
   fields: FieldDef[];
 }

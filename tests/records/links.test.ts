@@ -11,7 +11,9 @@ test('a mailto URL percent-encodes the subject', () => {
 });
 
 test('an address cannot add header fields to a mailto URL', () => {
-  expect(buildMailtoUrl('info@example.test?body=text', 'Order')).toBe('mailto:info@example.test%3Fbody%3Dtext?subject=Order');
+  expect(buildMailtoUrl('info@example.test?body=text', 'Order')).toBe(
+    'mailto:info@example.test%3Fbody%3Dtext?subject=Order',
+  );
 });
 
 test('a web URL has a lowercase scheme and keeps the case of its path', () => {

@@ -17,9 +17,12 @@ test.each([
   expect(parseNumber(text, locale)).toEqual({ value: expected });
 });
 
-test.each(['1,2,3', '1 2', '12 kg', '1e3', '0x10', '-', ',', '1234567890123456'])('rejects "%s"', text => {
-  expect(parseNumber(text, 'cs')).toEqual({ error: 'invalid_number' });
-});
+test.each(['1,2,3', '1 2', '12 kg', '1e3', '0x10', '-', ',', '1234567890123456'])(
+  'rejects "%s"',
+  text => {
+    expect(parseNumber(text, 'cs')).toEqual({ error: 'invalid_number' });
+  },
+);
 
 test.each([
   ['1,234', 'en'],

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
-import { ListRow } from '../ui';
+import { ListRow, Text } from '../ui';
 import type { RecordSlotProps } from './recordSlotProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
 import { PendingIcon, SyncProblem } from './SyncIndicators';
@@ -12,6 +13,25 @@ interface RecordRowProps extends RecordSlotProps {
   /** `withAgenda` names the agenda in place of the summary, for lists that mix agendas. */
   variant?: 'summary' | 'withAgenda';
   onPress: (recordId: string) => void;
+}
+
+/** Wraps between `parts`, so that a key or a date is not split across lines. */
+function CaptionLine({ parts }: { parts: string[] }): ReactElement {
+  return (
+    <View style={styles.captionLine}>
+      {parts.map((part, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          style={styles.captionPart}
+        >
+          {index < parts.length - 1 ? `${part} · ` : part}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 export const RecordRow = memo(function RecordRowView({
@@ -31,7 +51,6 @@ export const RecordRow = memo(function RecordRowView({
   return (
     <ListRow
       title={record.title}
-      subtitle={lines.map(parts => parts.join(' · ')).filter(Boolean)}
       trailing={
         <>
           {syncState === 'pending' && <PendingIcon />}
@@ -39,11 +58,21 @@ export const RecordRow = memo(function RecordRowView({
         </>
       }
       footer={
-        (syncState === 'conflict' || syncState === 'failed') && (
-          <SyncProblem message={t(`syncState.${syncState}`)} />
-        )
+        <>
+          {lines.map((parts, index) => (
+            <CaptionLine key={index} parts={parts} />
+          ))}
+          {(syncState === 'conflict' || syncState === 'failed') && (
+            <SyncProblem message={t(`syncState.${syncState}`)} />
+          )}
+        </>
       }
       onPress={() => onPress(record.id)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  captionLine: { flexDirection: 'row', flexWrap: 'wrap' },
+  captionPart: { flexShrink: 1 },
 });

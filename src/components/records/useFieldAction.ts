@@ -8,7 +8,7 @@ import { buildMailtoUrl, buildTelUrl, buildWebUrl, isWebUrl } from '../../utils/
 import type { IconName } from '../ui';
 import { useOpenLink } from './useOpenLink';
 
-export interface FieldAction {
+interface FieldAction {
   icon: IconName;
   label: string;
   onPress: () => void;

@@ -18,7 +18,7 @@ interface DateFilterProps {
 
 /** Filters by the day of the last change: a preset or a custom range. */
 export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation('records');
   const { formatShortDate } = useFormatters();
   const sheet = useDisclosure();
   const { from, to } = getDateRange(value);
@@ -75,7 +75,7 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
           error={from && to && to < from ? t('filters.reversedRange') : undefined}
           onChange={date => selectRange({ from, to: date })}
         />
-        <Button label={t('common:done')} onPress={sheet.close} />
+        <Button label={t('filters.showRecords')} onPress={sheet.close} />
       </Sheet>
     </>
   );

@@ -23,7 +23,7 @@ interface StatusFilterProps {
 }
 
 export function StatusFilter({ agenda, value, onChange }: StatusFilterProps): ReactElement {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation('records');
   const sheet = useDisclosure();
   const [firstStatus, ...otherStatuses] = value;
   const labelSuffix = otherStatuses.length > 0 ? ` +${otherStatuses.length}` : '';
@@ -68,7 +68,7 @@ export function StatusFilter({ agenda, value, onChange }: StatusFilterProps): Re
             );
           })}
         </Card>
-        <Button label={t('common:done')} onPress={sheet.close} />
+        <Button label={t('filters.showRecords')} onPress={sheet.close} />
       </Sheet>
     </>
   );

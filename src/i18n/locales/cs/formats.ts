@@ -4,6 +4,6 @@ export const formats = {
   hoursAgo: 'před {{hours}} h',
   yesterday: 'včera',
   daysAgo: 'před {{days}} dny',
-  atTime: 'v {{time}}',
-  onDateAtTime: '{{date}} v {{time}}',
+  atTime: 'v\u00a0{{time}}',
+  onDateAtTime: '{{date}} v\u00a0{{time}}',
 } as const;

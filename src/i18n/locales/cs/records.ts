@@ -63,6 +63,7 @@ export const records = {
     key: 'Podle čísla',
   },
   filters: {
+    showRecords: 'Zobrazit záznamy',
     me: 'Já',
     date: 'Datum',
     lastChanged: 'Poslední změna',

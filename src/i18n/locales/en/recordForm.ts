@@ -6,7 +6,7 @@ export const recordForm = {
   refused: 'The server did not accept this change. Correct it and save again.',
   agendaChanged: 'This agenda’s fields have changed. Keep the draft and open it again.',
   saved: 'Record saved',
-  savedOffline: 'Saved on this phone. It syncs when you are back online.',
+  savedOffline: 'Saved on this phone. It will sync later.',
   leave: {
     title: 'Leave without saving?',
     message: 'A draft stays on this phone only. You will find it under Drafts in Agendas.',

@@ -57,6 +57,7 @@ export const records = {
     key: 'By number',
   },
   filters: {
+    showRecords: 'Show records',
     me: 'Me',
     date: 'Date',
     lastChanged: 'Last changed',
