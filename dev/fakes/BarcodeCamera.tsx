@@ -46,10 +46,10 @@ function Label({ text }: { text: string }): ReactElement {
       JsBarcode(element, text, { background: '#f3f3ec', height: 70, margin: 14 });
     }
   }
-  return (
-    <svg ref={drawBars} style={{ width: '50%', maxWidth: 200, height: 'auto', borderRadius: 6 }} />
-  );
+  return <svg ref={drawBars} style={LABEL_STYLE} />;
 }
+
+const LABEL_STYLE: CSSProperties = { width: '50%', maxWidth: 200, height: 'auto', borderRadius: 6 };
 
 const SCENE_STYLE: CSSProperties = {
   position: 'absolute',

@@ -86,6 +86,15 @@ export function PinMap({
     ? [{ key: 'ownPosition', coordinates: ownPosition, element: <OwnPositionMarker /> }]
     : [];
 
+  function showAllPins(): void {
+    if (pins.length > 1) {
+      setSelection(null);
+    }
+    // A single pin is fitted together with the user, which shows the direction to it.
+    const locations = ownPosition && pins.length === 1 ? [...pins, ownPosition] : pins;
+    moveCamera(fitCamera(locations, viewport));
+  }
+
   return (
     <>
       <MapSurface
@@ -107,11 +116,7 @@ export function PinMap({
         onZoom={zoomChange =>
           moveCamera({ ...camera, zoom: clampValue(camera.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM) })
         }
-        onShowAllPins={() =>
-          moveCamera(
-            fitCamera(ownPosition && pins.length === 1 ? [...pins, ownPosition] : pins, viewport),
-          )
-        }
+        onShowAllPins={showAllPins}
         onShowOwnPosition={ownPosition ? () => showPosition(ownPosition) : capture.startCapture}
       />
       <View style={styles.card} onLayout={event => setCardHeight(event.nativeEvent.layout.height)}>

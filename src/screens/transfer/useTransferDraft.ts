@@ -13,7 +13,7 @@ interface TransferDraftEditor {
 
 /** Holds the form's input and stores each change, so that it survives the app being killed. */
 export function useTransferDraft(
-  { restoredDraft, saveDraft }: DraftControls<TransferDraft>,
+  { restoredDraft, saveDraft, flushDraft }: DraftControls<TransferDraft>,
   firstRecordId: string | undefined,
 ): TransferDraftEditor {
   const [initialDraft] = useState<TransferDraft>(
@@ -31,6 +31,11 @@ export function useTransferDraft(
       saveDraft(draft);
     }
   }, [draft, isChanged, saveDraft]);
+
+  // A scanned asset is stored at once. Only typed text waits for the draft's debounce.
+  useEffect(() => {
+    void flushDraft();
+  }, [draft.recordIds, flushDraft]);
 
   function updateRecordIds(update: (recordIds: string[]) => string[]): void {
     setDraft(current => ({ ...current, recordIds: update(current.recordIds) }));

@@ -41,7 +41,7 @@ export const transfers = {
     count_many: '{{count, number}} položky',
     count_other: '{{count, number}} položek',
     emptyTitle: 'Zatím žádný majetek',
-    emptyMessage: 'Skenujte štítky jeden po druhém, nebo hledejte podle názvu či kódu.',
+    emptyMessage: 'Naskenujte štítky nebo použijte hledání.',
     remove: 'Odebrat {{title}}',
     add: 'Přidat majetek',
     chooseAgenda: 'Hledat v agendě',
@@ -50,7 +50,7 @@ export const transfers = {
     added: 'Přidáno',
     repeated: 'Už je v seznamu',
     unknown: 'Neznámý kód',
-    ambiguous: 'Tento kód má více položek. Správnou přidejte přes Hledat.',
+    ambiguous: 'Odpovídá více položek. Použijte hledání.',
     alreadyThere: 'Už je v cíli',
     notAnAsset: 'Není to majetek',
     noRights: 'K převodu nemáte oprávnění',
@@ -60,7 +60,7 @@ export const transfers = {
   scanner: {
     title: 'Skenování majetku',
     ready: 'Naskenujte první štítek',
-    readyMessage: 'Jedna vibrace znamená přidáno, dvě problém.',
+    readyMessage: 'Dvě vibrace znamenají problém.',
     done: 'Hotovo · {{assetCount}}',
   },
   discard: {

@@ -33,7 +33,7 @@ export const transfers = {
     count_one: '{{count, number}} asset',
     count_other: '{{count, number}} assets',
     emptyTitle: 'No assets yet',
-    emptyMessage: 'Scan their labels one after another, or search by name or code.',
+    emptyMessage: 'Scan their labels or search for them.',
     remove: 'Remove {{title}}',
     add: 'Add an asset',
     chooseAgenda: 'Search in',
@@ -42,7 +42,7 @@ export const transfers = {
     added: 'Added',
     repeated: 'Already on the list',
     unknown: 'Unknown code',
-    ambiguous: 'Several assets have this code. Add the right one with Search.',
+    ambiguous: 'Several assets match. Use Search.',
     alreadyThere: 'Already there',
     notAnAsset: 'Not an asset',
     noRights: 'You may not transfer it',
@@ -52,7 +52,7 @@ export const transfers = {
   scanner: {
     title: 'Scan assets',
     ready: 'Ready for the first label',
-    readyMessage: 'One vibration adds an asset, two mean a problem.',
+    readyMessage: 'Two vibrations mean a problem.',
     done: 'Done · {{assetCount}}',
   },
   discard: {
