@@ -11,7 +11,7 @@ function getStorageName({ serverUrl, userId }: Identity): string {
   return `account-${createNameUuid(`${serverUrl}#${userId}`, createNameUuid.URL)}`;
 }
 
-export async function closeAccount(runtime: Runtime): Promise<void> {
+async function closeAccount(runtime: Runtime): Promise<void> {
   const account = runtime.openAccount;
   runtime.openAccount = null;
   await account?.sync.close();

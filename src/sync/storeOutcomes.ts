@@ -7,7 +7,7 @@ import { getDeliveryAfterFailure, type Outcome } from './outcomes';
 import { updateDelivery } from './queue';
 import { refreshRecords, storeServerRecords } from './recordCache';
 
-export interface SentChange {
+interface SentChange {
   change: PendingChange;
   outcome: Outcome;
 }

@@ -11,13 +11,13 @@ import { getStoredSession, type Identity, saveStoredSession } from '../session/s
 import { writeTokens } from '../session/tokenStore';
 import { fetchMetadata, type Metadata, storeMetadata } from '../sync/metadata';
 
-export interface SignInInput {
+interface SignInInput {
   serverUrl: string;
   systemLogin: string;
   password: string;
 }
 
-export type SignInFailure =
+type SignInFailure =
   | ServerUrlError
   | 'wrong_credentials'
   | 'too_many_attempts'

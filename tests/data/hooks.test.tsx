@@ -1,11 +1,12 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { AccountProvider } from '../../src/context/AccountContext';
 import { RuntimeProvider } from '../../src/context/RuntimeContext';
 import { useDatabaseQuery } from '../../src/hooks/useDatabaseQuery';
 import { useDraft } from '../../src/hooks/useDraft';
 import { useRecordList } from '../../src/hooks/useRecords';
+import { useSettings } from '../../src/hooks/useSettings';
 import { deleteDraft, getDraft, saveDraft } from '../../src/repositories/drafts';
 import { openAccount } from '../../src/session/accounts';
 import { getRuntime } from '../../src/session/runtime';
@@ -17,6 +18,7 @@ let device: TestDevice;
 let account: Account;
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   device = new TestDevice();
   device.setConnection('offline');
   account = await openAccount(getRuntime(device.startProcess()), {
@@ -25,6 +27,12 @@ beforeEach(async () => {
     systemLogin: 'jana',
   });
 });
+
+function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  return act(() => subscriptions.forEach(([, listener]) => listener(state)));
+}
 
 function Providers({ children }: { children: ReactNode }) {
   return (
@@ -47,6 +55,44 @@ test('useDatabaseQuery reads again when a commit overtakes its first read', asyn
   );
 
   await waitFor(() => expect(result.current).toBe('Current'));
+});
+
+describe('AccountProvider', () => {
+  async function renderAccount() {
+    const requestCycle = jest.spyOn(account.sync, 'requestCycle').mockResolvedValue();
+    const { result } = await renderHook(useSettings, { wrapper: Providers });
+    await waitFor(() => expect(result.current).toBeTruthy());
+    return { requestCycle, updateSettings: result.current.updateSettings };
+  }
+
+  test('syncs on reconnect', async () => {
+    const { requestCycle } = await renderAccount();
+
+    await act(() => device.setConnection('wifi'));
+
+    expect(requestCycle).toHaveBeenCalledTimes(1);
+  });
+
+  test('syncs on launch and on each return to the foreground', async () => {
+    device.setConnection('wifi');
+    const { requestCycle } = await renderAccount();
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(requestCycle).toHaveBeenCalledTimes(2);
+  });
+
+  test('syncs on mobile data only once "Wi-Fi only" is off', async () => {
+    const { requestCycle, updateSettings } = await renderAccount();
+    await act(() => updateSettings({ isWifiOnly: true }));
+
+    await act(() => device.setConnection('cellular'));
+    expect(requestCycle).not.toHaveBeenCalled();
+
+    await act(() => updateSettings({ isWifiOnly: false }));
+    expect(requestCycle).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('useRecordList', () => {
@@ -122,11 +168,7 @@ describe('useDraft', () => {
     const { result } = await renderDraft();
 
     result.current.saveDraft('Pump');
-    await act(() =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('background')),
-    );
+    await setAppState('background');
 
     expect(await getDraft(account.database, 'form')).toMatchObject({ content: 'Pump' });
   });

@@ -6,7 +6,7 @@ function bindValue(value: SqlValue) {
   return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
 }
 
-function runStatement(statement: BetterSqlite.Statement, parameters: readonly SqlValue[]) {
+export function runStatement(statement: BetterSqlite.Statement, parameters: readonly SqlValue[]) {
   const values = parameters.map(bindValue);
   if (statement.reader) {
     return statement.all(values);

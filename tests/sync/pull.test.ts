@@ -60,12 +60,8 @@ describe('the feed', () => {
   test('does not bring back a record with a pending delete', async () => {
     const { client, agendaId, transport } = await setUpSyncedRecord(company);
     const recordId = await client.createRecord(agendaId, 'Boiler');
-    transport.runBeforeNextResponse('GET /changes', async () => {
-      await client.deleteRecord(recordId);
-      transport.failNext('POST /sync', 'dropRequest');
-    });
+    transport.runBeforeNextResponse('GET /changes', () => client.deleteRecord(recordId));
 
-    await client.sync();
     await client.sync();
     expect(await client.getRecord(recordId)).toBeNull();
 

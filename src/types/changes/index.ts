@@ -10,7 +10,7 @@ export interface RecordPatch {
   values?: Record<string, unknown>;
 }
 
-export interface ChangePayloads extends AssetPayloads, FilePayloads, WorkflowPayloads {
+interface ChangePayloads extends AssetPayloads, FilePayloads, WorkflowPayloads {
   createRecord: RecordPatch & { agendaId: string; title: string; values: Record<string, unknown> };
   updateRecord: RecordPatch;
   deleteRecord: Record<string, never>;
