@@ -56,6 +56,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A browser scrolls a clipping view to reveal a focused input, as in a sheet that is opening. */
+#app [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* The delay hides the notice during a normal start. */
 .tab-notice {
   margin: 40vh 24px 0;
