@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,10 +22,10 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
+  const isProblem = tone === 'red' || tone === 'amber';
   return (
-    <View
-      role="status"
-      aria-live="polite"
+    <LiveRegion
+      announcement={isProblem ? (title ?? message) : undefined}
       style={[styles.banner, { backgroundColor: tones[tone].background }]}
     >
       <Icon name={icon} color={tone} />
@@ -47,7 +48,7 @@ export function Banner({
           </Touchable>
         )}
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

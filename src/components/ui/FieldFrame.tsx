@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes } from '../../theme';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -44,9 +45,11 @@ export function FieldFrame({
         {children}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="red">
-          {error}
-        </Text>
+        <LiveRegion role="alert" announcement={error}>
+          <Text variant="caption" color="red">
+            {error}
+          </Text>
+        </LiveRegion>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted">

@@ -18,7 +18,12 @@ export function RowFrame({
   children,
 }: RowFrameProps): ReactElement {
   if (!onPress) {
-    return <View style={[rowStyles.row, style]}>{children}</View>;
+    // `accessible` makes a screen reader read a label and its value as one element.
+    return (
+      <View accessible style={[rowStyles.row, style]}>
+        {children}
+      </View>
+    );
   }
   return (
     <Touchable

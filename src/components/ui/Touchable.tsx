@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { createThemedStyles } from '../../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -10,13 +16,15 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 export function Touchable({
   feedback = 'opacity',
+  role = 'button',
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not say that it can be activated.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
       {...pressableProps}
     />

@@ -20,6 +20,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Column, listContentStyle, Row, Toolbar } from './Layout';
 export { ListRow } from './ListRow';
+export { LiveRegion } from './LiveRegion';
 export { MenuRow } from './MenuRow';
 export type { SheetOption } from './OptionRow';
 export { OptionSheet } from './OptionSheet';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Row, Text, Touchable } from '../../components/ui';
+import { Icon, LiveRegion, Row, Text, Touchable } from '../../components/ui';
 import type { FlashMode } from '../../services/mediaServices';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
@@ -42,13 +42,16 @@ export function ShutterBar({ savedCount, disabled, onShutter }: ShutterBarProps)
   const styles = useStyles();
   const navigation = useNavigation();
   const hasSavedPhotos = savedCount > 0;
+  const savedText = t('camera.savedCount', { count: savedCount });
   return (
     <Row style={styles.bar}>
       <View style={styles.side}>
         {hasSavedPhotos && (
-          <Text variant="label" color="onCamera" align="center" aria-live="polite">
-            {t('camera.savedCount', { count: savedCount })}
-          </Text>
+          <LiveRegion announcement={savedText}>
+            <Text variant="label" color="onCamera" align="center">
+              {savedText}
+            </Text>
+          </LiveRegion>
         )}
       </View>
       <Touchable

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { Agenda } from '../../api/generated';
 import { useDistanceFormatter } from '../../components/location/useDistanceFormatter';
 import { RecordStatusBadge } from '../../components/records/RecordStatusBadge';
 import { useOpenLink } from '../../components/records/useOpenLink';
-import { BottomPanel, Button, IconButton, Row, Text } from '../../components/ui';
+import { BottomPanel, Button, IconButton, LiveRegion, Row, Text } from '../../components/ui';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getRecord } from '../../repositories/records';
 import { spacing } from '../../theme';
@@ -53,14 +53,14 @@ export function PinCard({
     <BottomPanel>
       {selection.pins.length > 1 && <PinPager selection={selection} onSelect={onSelect} />}
       <Row>
-        <View role="status" aria-live="polite" style={styles.texts}>
+        <LiveRegion announcement={record.title} style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {record.title}
           </Text>
           <Text variant="caption" color="textMuted">
             {[record.key, distanceText].filter(Boolean).join(' · ')}
           </Text>
-        </View>
+        </LiveRegion>
         <RecordStatusBadge agenda={agenda} status={record.status} />
       </Row>
       <Row wrap>

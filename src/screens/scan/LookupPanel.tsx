@@ -1,8 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { RecordCard } from '../../components/records/RecordCard';
-import { Banner, BottomPanel, Button, IconTile, Row, Spinner, Text } from '../../components/ui';
+import {
+  Banner,
+  BottomPanel,
+  Button,
+  IconTile,
+  LiveRegion,
+  Row,
+  Spinner,
+  Text,
+} from '../../components/ui';
 import { CreateRecordButton } from './CreateRecordButton';
 import type { CodeLookup } from './useCodeLookup';
 
@@ -74,12 +83,12 @@ function LookupHeader({
   return (
     <Row gap="md">
       {leading}
-      <View role="status" aria-live="polite" style={styles.headerTexts}>
+      <LiveRegion announcement={title} style={styles.headerTexts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted" numberOfLines={2} selectable>
           {format ? `${format} · ${code}` : code}
         </Text>
-      </View>
+      </LiveRegion>
     </Row>
   );
 }

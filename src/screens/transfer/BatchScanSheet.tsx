@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
 import type { User } from '../../api/generated';
 import { ScannerSheet } from '../../components/scan/ScannerSheet';
-import { Button, Card, IconTile, ListRow, useToast } from '../../components/ui';
+import { Button, Card, IconTile, ListRow, LiveRegion, useToast } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import type { TransferDraft } from '../../hooks/useTransfers';
 import { getAssets } from '../../repositories/assets';
@@ -68,7 +68,7 @@ export function BatchScanSheet({
       onCode={({ rawCode }) => scan.mutate(rawCode)}
       onClose={closeSheet}
     >
-      <View role="status" aria-live="polite">
+      <LiveRegion announcement={scan.data && t(`statuses.${scan.data.status}`)}>
         <Card>
           {scan.isPending || scan.isSuccess ? (
             <LastScanRow
@@ -83,7 +83,7 @@ export function BatchScanSheet({
             />
           )}
         </Card>
-      </View>
+      </LiveRegion>
       <Button label={t('scanner.done', { assetCount })} onPress={closeSheet} />
     </ScannerSheet>
   );
