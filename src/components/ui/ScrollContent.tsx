@@ -26,7 +26,7 @@ interface Viewport {
 
 const IsInScrollContentContext = createContext(false);
 
-/** iOS can leave the focused input behind the action bar when the keyboard shrinks the viewport. */
+/** Reveals the focused input with its error line, which the keyboard or the action bar may cover. */
 function scrollToFocusedInput(scrollView: ScrollView | null, viewport: Viewport): void {
   const container = scrollView?.getNativeScrollRef();
   if (!scrollView || !container) {
@@ -73,6 +73,10 @@ export function ScrollContent({
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => {
           viewportRef.current.height = nativeEvent.layout.height;
+          // On Android the viewport shrinks only after `keyboardDidShow`.
+          if (Keyboard.isVisible()) {
+            scrollToFocusedInput(scrollViewRef.current, viewportRef.current);
+          }
         }}
         onScroll={({ nativeEvent }) => {
           viewportRef.current.offset = nativeEvent.contentOffset.y;

@@ -4,10 +4,11 @@ import {
   useContext,
   useEffect,
   useState,
+  useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { FadeIn } from './FadeIn';
@@ -33,11 +34,27 @@ const ToastContext = createContext<ShowToast>(() => {
   throw new Error('useToast requires a ToastProvider ancestor');
 });
 
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+/** Returns the height that the keyboard and the system's bottom bar cover together. */
+function useCoveredHeight(): number {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useSyncExternalStore(subscribeToKeyboard, () =>
+    Keyboard.isVisible() ? Keyboard.metrics()!.height : 0,
+  );
+  // Android reports the keyboard's height without the bar under it.
+  return Platform.OS === 'android' ? keyboardHeight + bottom : Math.max(keyboardHeight, bottom);
+}
+
 function Toast({ message, kind }: ToastContent): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const bottom =
-    (Keyboard.isVisible() ? Keyboard.metrics()!.height : insets.bottom) + ACTION_BAR_CLEARANCE;
+  const bottom = useCoveredHeight() + ACTION_BAR_CLEARANCE;
   return (
     <FadeIn style={[styles.container, { bottom }]}>
       <View role="alert" style={styles.toast}>
