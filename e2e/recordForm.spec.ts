@@ -126,6 +126,7 @@ for (const timezoneId of ['Europe/Prague', 'America/New_York']) {
       await phone.getButton('Edit').click();
       await phone.getButton('Customer since').click();
       await phone.getButton(/Monday,? 1 March 2027/).click();
+      await phone.getButton('Done').click();
       await phone.getButton('Save').click();
 
       await editRecord(phone, { Title: 'First edit' });

@@ -44,3 +44,11 @@ test('choosing None clears the value', async () => {
 
   expect(onChange).toHaveBeenCalledWith(null);
 });
+
+test('the wheel keeps its row until the new value arrives', async () => {
+  const { wheel } = await openWheel('low');
+
+  await fireEvent(wheel, 'change', { nativeEvent: { newValue: 'urgent', newIndex: 2 } });
+
+  expect(wheel.props.selectedIndex).toBe(2);
+});

@@ -2,10 +2,10 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { Button, FieldFrame, Icon, SelectField, Sheet, Text, useDisclosure } from '../ui';
+import { ChoiceWheel } from './ChoiceWheel';
 import type { FieldInputProps } from './fieldInputProps';
 
 interface ChoiceInputProps extends FieldInputProps<string> {
@@ -22,11 +22,9 @@ export function ChoiceInput({
   error,
 }: ChoiceInputProps): ReactElement {
   const { t } = useTranslation(['common', 'records']);
-  const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useDisclosure();
   const [isFocused, setIsFocused] = useState(false);
-  const isWheel = Platform.OS === 'ios';
   const selectedOption = options.find(option => option.value === value);
   const selectedLabel = selectedOption?.label ?? value;
   const placeholder = t('records:picker.chooseOption');
@@ -37,25 +35,10 @@ export function ChoiceInput({
     ...(!value || !isRequired ? [{ value: '', label: t('none') }] : []),
     ...(value && !selectedOption ? [{ value, label: value }] : []),
     ...options,
-  ];
-  const picker = (
-    <Picker
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={value ?? ''}
-      onValueChange={selectedValue => onChange(selectedValue || null)}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={!isWheel && styles.spinner}
-      itemStyle={{ color: colors.text }}
-    >
-      {items.map(item => (
-        <Picker.Item key={item.value} value={item.value} label={item.label} />
-      ))}
-    </Picker>
-  );
+  ].map(item => <Picker.Item key={item.value} value={item.value} label={item.label} />);
+  const selectValue = (itemValue: string): void => onChange(itemValue || null);
 
-  if (isWheel) {
+  if (Platform.OS === 'ios') {
     return (
       <>
         <SelectField
@@ -65,8 +48,12 @@ export function ChoiceInput({
           onPress={sheet.open}
         />
         <Sheet isOpen={sheet.isOpen} title={label} onClose={sheet.close}>
-          {/* Keeps the sheet's pan gesture from cancelling a turn of the wheel. */}
-          <NativeViewGestureHandler disallowInterruption>{picker}</NativeViewGestureHandler>
+          <ChoiceWheel
+            label={label}
+            initialItems={items}
+            initialValue={value ?? ''}
+            onChange={selectValue}
+          />
           <Button label={t('done')} onPress={sheet.close} />
         </Sheet>
       </>
@@ -74,7 +61,19 @@ export function ChoiceInput({
   }
   return (
     <FieldFrame {...frameProps} isFocused={isFocused}>
-      <View style={styles.spinnerContainer}>{picker}</View>
+      <View style={styles.spinnerContainer}>
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          selectedValue={value ?? ''}
+          onValueChange={selectValue}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.spinner}
+        >
+          {items}
+        </Picker>
+      </View>
       <View aria-hidden style={styles.cover}>
         <Text color={selectedLabel ? 'text' : 'textMuted'} style={styles.value}>
           {selectedLabel || placeholder}

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/RuntimeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../i18n';
+import type { DatePickerProps } from '../../services/datePicker';
 import { useTheme } from '../../theme';
 import { parseDateOnly, toDateOnly } from '../../utils/dateOnly';
 import { Button } from './Button';
 import type { FieldProps } from './FieldFrame';
+import { Row } from './Layout';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';
 import { useDisclosure } from './useDisclosure';
@@ -16,6 +18,32 @@ interface DateFieldProps extends FieldProps {
   value: string | null;
   onChange: (value: string | null) => void;
   disabled?: boolean;
+}
+
+interface CalendarProps extends DatePickerProps {
+  onChange: (date: Date) => void;
+}
+
+/** Stays open after a change, because the iOS calendar also reports each turn of its year wheel. */
+function Calendar({ value, onChange, onSelect, ...pickerProps }: CalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const [selectedDate, setSelectedDate] = useState(value);
+
+  function changeDate(date: Date): void {
+    setSelectedDate(date);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <DatePicker {...pickerProps} value={selectedDate} onSelect={changeDate} />
+      <Row wrap>
+        <Button grow variant="secondary" label={t('today')} onPress={() => onSelect(new Date())} />
+        <Button grow label={t('done')} onPress={() => onSelect(selectedDate)} />
+      </Row>
+    </>
+  );
 }
 
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactElement {
@@ -31,16 +59,14 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
     onChange(toDateOnly(date));
   }
 
-  const picker = (
-    <DatePicker
-      value={parseDateOnly(value ?? toDateOnly(new Date()))}
-      locale={language}
-      colorScheme={colorScheme}
-      accentColor={colors.link}
-      onSelect={selectDate}
-      onDismiss={close}
-    />
-  );
+  const pickerProps: DatePickerProps = {
+    value: parseDateOnly(value ?? toDateOnly(new Date())),
+    locale: language,
+    colorScheme,
+    accentColor: colors.link,
+    onSelect: selectDate,
+    onDismiss: close,
+  };
   return (
     <>
       <SelectField
@@ -52,12 +78,10 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         onClear={fieldProps.required ? undefined : () => onChange(null)}
       />
       {datePickerPresentation === 'dialog' ? (
-        isOpen && picker
+        isOpen && <DatePicker {...pickerProps} />
       ) : (
         <Sheet isOpen={isOpen} onClose={close} title={fieldProps.label}>
-          {picker}
-          {/* The iOS calendar reports no event for a tap on the preselected day. */}
-          <Button variant="secondary" label={t('today')} onPress={() => selectDate(new Date())} />
+          <Calendar {...pickerProps} onChange={date => onChange(toDateOnly(date))} />
         </Sheet>
       )}
     </>
