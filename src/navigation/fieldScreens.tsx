@@ -1,7 +1,7 @@
 import { RecordMapScreen } from '../screens/map/RecordMapScreen';
 import { AssetTransferScreen } from '../screens/transfer/AssetTransferScreen';
 import { StoppedTransferScreen } from '../screens/transfer/StoppedTransferScreen';
-import { formScreenOptions, RootStack } from './RootStack';
+import { edgeSwipeOptions, formScreenOptions, RootStack } from './RootStack';
 
 export const fieldScreens = (
   <>
@@ -15,6 +15,6 @@ export const fieldScreens = (
       component={StoppedTransferScreen}
       options={formScreenOptions}
     />
-    <RootStack.Screen name="RecordMap" component={RecordMapScreen} />
+    <RootStack.Screen name="RecordMap" component={RecordMapScreen} options={edgeSwipeOptions} />
   </>
 );
