@@ -39,7 +39,7 @@ export function useFieldFormatter(): FieldFormatter {
         : formatters.formatDate(value);
     }
     if (type === 'user') {
-      return getUserName(value) ?? t('common:unknownUser');
+      return getUserName(value);
     }
     return type === 'reference'
       ? (options.referenceTitles?.[value] ?? t('unavailableRecord'))

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { DirectoryUser, User } from '../api/generated';
 import { getCurrentUser, getUserDirectory } from '../repositories/users';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -20,13 +20,14 @@ export function useUserDirectory(): UseQueryResult<DirectoryUser[]> {
   });
 }
 
-/** Returns a function that looks up a user's display name. */
-export function useUserName(): (userId: string | null | undefined) => string | undefined {
+/** Returns a function that gives a user's display name, or '' while the directory loads. */
+export function useUserName(): (userId: string) => string {
+  const { t } = useTranslation();
   const { data: names } = useDatabaseQuery({
     queryKey: ['userNames'],
     tables: ['directory_users'],
     read: async database =>
       new Map((await getUserDirectory(database)).map(user => [user.id, user.displayName])),
   });
-  return useCallback(userId => (userId ? names?.get(userId) : undefined), [names]);
+  return userId => (names ? (names.get(userId) ?? t('unknownUser')) : '');
 }

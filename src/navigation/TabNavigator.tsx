@@ -9,8 +9,7 @@ import { MoreScreen } from '../screens/more/MoreScreen';
 import { RecordListScreen } from '../screens/recordList/RecordListScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
-import type { TabParamList } from '../types/navigation';
-import type { AgendasStackParamList } from '../types/routes/records';
+import type { AgendasStackParamList, TabParamList } from '../types/navigation';
 import { renderStackScreen, renderTabScreen } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 

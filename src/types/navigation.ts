@@ -1,12 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FieldRoutes } from './routes/field';
-import type { FileRoutes } from './routes/files';
-import type { MoreRoutes } from './routes/more';
-import type { PaymentRoutes } from './routes/payments';
-import type { AgendasStackParamList, RecordRoutes } from './routes/records';
-import type { WorkflowRoutes } from './routes/workflow';
+import type { Attachment } from '../api/generated';
+import type { FileTarget } from './files';
+import type { RecordFilter } from './records';
+
+export type AgendasStackParamList = {
+  Agendas: undefined;
+  RecordList: { agendaId: string };
+};
+
+export type RecordDetailTab = 'details' | 'attachments' | 'history';
 
 export type TabParamList = {
   AgendasTab: NavigatorScreenParams<AgendasStackParamList> | undefined;
@@ -18,12 +22,25 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & RecordRoutes &
-  FileRoutes &
-  FieldRoutes &
-  WorkflowRoutes &
-  PaymentRoutes &
-  MoreRoutes;
+  RecordDetail: { recordId: string; tab?: RecordDetailTab };
+  /** `recordId` names a record or a draft. Without it the form starts a new record, with `barcode` filled in. */
+  RecordForm: { agendaId: string; recordId?: string; barcode?: string };
+  ConflictResolver: { recordId: string };
+  Camera: { target: FileTarget };
+  DocumentDetail: { documentId: string };
+  /** `attachments` are the files to page through. Without them, the file must be on the phone. */
+  FileViewer: { attachmentId: string; attachments?: Attachment[] };
+  Storage: undefined;
+  /** Without `recordId`, the list of assets starts empty. */
+  AssetTransfer: { recordId?: string };
+  StoppedTransfer: { changeId: string };
+  RecordMap: { recordId: string; fieldKey: string } | { agendaId: string; filter?: RecordFilter };
+  TaskDetail: { taskId: string };
+  Payment: { recordId: string; paymentId?: string };
+  SyncStatus: undefined;
+  Profile: undefined;
+  Diagnostics: undefined;
+};
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

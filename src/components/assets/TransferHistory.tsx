@@ -5,11 +5,12 @@ import { useEntityChanges } from '../../hooks/useChanges';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
 import type { PendingChange } from '../../types/changes';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
+import { PendingBadge } from '../records/SyncIndicators';
 import { Badge, Card, Section, TimelineRow } from '../ui';
 import { useTransferDescription } from './usePlacementText';
 
-export function TransferHistory({ record }: RecordSlotProps): ReactElement | null {
+export function TransferHistory({ record }: RecordViewProps): ReactElement | null {
   const { t } = useTranslation('transfers');
   const { data: changes } = useEntityChanges(record.id);
   if (record.transfers.length === 0) {
@@ -37,12 +38,12 @@ interface TransferRowProps {
 }
 
 function TransferRow({ transfer, change }: TransferRowProps): ReactElement {
-  const { t } = useTranslation(['transfers', 'common']);
+  const { t } = useTranslation('transfers');
   const { formatShortDate } = useFormatters();
   const getUserName = useUserName();
   const describeTransfer = useTransferDescription();
   const [title, ...otherLines] = describeTransfer(transfer);
-  const name = getUserName(transfer.createdBy) ?? t('common:unknownUser');
+  const name = getUserName(transfer.createdBy);
   return (
     <TimelineRow
       icon="swap-horizontal-outline"
@@ -57,7 +58,7 @@ function TransferRow({ transfer, change }: TransferRowProps): ReactElement {
       badge={
         change &&
         (change.state === 'waiting' ? (
-          <Badge tone="gray" icon="cloud-upload-outline" label={t('history.waiting')} />
+          <PendingBadge />
         ) : (
           <Badge tone="red" icon="alert-circle" label={t('history.stopped')} />
         ))

@@ -8,12 +8,11 @@ interface PlacementLabels {
 }
 
 export function usePlacementLabels(): PlacementLabels {
-  const { t } = useTranslation(['transfers', 'common']);
+  const { t } = useTranslation('transfers');
   const getUserName = useUserName();
   return {
     formatLocation: location => location || t('noLocation'),
-    formatHolder: holderId =>
-      holderId ? (getUserName(holderId) ?? t('common:unknownUser')) : t('noHolder'),
+    formatHolder: holderId => (holderId ? getUserName(holderId) : t('noHolder')),
   };
 }
 

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../api/generated';
-import { useAccount } from '../../context/AccountContext';
 import { spacing } from '../../theme';
 import { retryChanges } from '../../usecases/retryChanges';
-import type { RecordSlotProps } from '../records/recordSlotProps';
-import { Button, Text, Touchable, useToast } from '../ui';
+import type { RecordViewProps } from '../records/recordViewProps';
+import { Button, Text, Touchable } from '../ui';
 import { useCardStyles } from '../ui/Card';
+import { useLocalWrite } from '../useLocalWrite';
 import { FileThumbnail } from './FileThumbnail';
 import { UploadStatus } from './UploadStatus';
 
@@ -18,12 +17,7 @@ const TILES_PER_STEP = 12;
 
 function RetryUploadButton({ attachment }: { attachment: Attachment }): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const showToast = useToast();
-  const retry = useMutation({
-    mutationFn: () => retryChanges(account, [attachment.id]),
-    onError: () => showToast(t('errors.saveFailed'), 'error'),
-  });
+  const retry = useLocalWrite(account => retryChanges(account, [attachment.id]));
   return (
     <Button
       variant="link"
@@ -71,7 +65,7 @@ function AttachmentTile({
 }
 
 /** Shows the newest attachment first. */
-export function AttachmentGrid({ record }: Pick<RecordSlotProps, 'record'>): ReactElement {
+export function AttachmentGrid({ record }: Pick<RecordViewProps, 'record'>): ReactElement {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const [visibleCount, setVisibleCount] = useState(TILES_PER_STEP);

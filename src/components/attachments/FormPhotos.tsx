@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccount } from '../../context/AccountContext';
 import { useDraftFiles } from '../../hooks/useDraftFiles';
 import type { LocalFile } from '../../repositories/localFiles';
 import { deleteLocalFiles } from '../../sync/localFiles';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, Row, Section, Touchable, useConfirm, useToast } from '../ui';
+import { Icon, Row, Section, Touchable, useConfirm } from '../ui';
+import { useLocalWrite } from '../useLocalWrite';
 import { AddFileButtons } from './AddFileButtons';
 import { FileThumbnail } from './FileThumbnail';
 
@@ -17,20 +16,15 @@ const TILE_SIZE = 88;
 function DraftFileTile({ file }: { file: LocalFile }): ReactElement {
   const { t } = useTranslation(['files', 'common']);
   const styles = useStyles();
-  const account = useAccount();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
   const { id: attachmentId, fileName } = file.attachment;
 
-  const { mutate: removeFile } = useMutation({
-    mutationFn: async () => {
-      const title = t('form.removeQuestion', { fileName });
-      if (await confirm({ title, confirmLabel: t('common:remove'), isDestructive: true })) {
-        await deleteLocalFiles(account, [file]);
-      }
-    },
-    onError: () => showToast(t('common:errors.unexpected'), 'error'),
+  const { mutate: removeFile } = useLocalWrite(async account => {
+    const title = t('form.removeQuestion', { fileName });
+    if (await confirm({ title, confirmLabel: t('common:remove'), isDestructive: true })) {
+      await deleteLocalFiles(account, [file]);
+    }
   });
 
   return (

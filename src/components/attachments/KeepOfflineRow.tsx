@@ -1,17 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../context/AccountContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getMissingKeptAttachments, isKeptOffline } from '../../repositories/keptParents';
 import type { FileParent } from '../../types/files';
 import { setKeptOffline } from '../../usecases/setKeptOffline';
-import { Banner, Card, SwitchRow, useToast } from '../ui';
+import { Banner, Card, SwitchRow } from '../ui';
+import { useLocalWrite } from '../useLocalWrite';
 
 export function KeepOfflineRow(parent: FileParent): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
-  const account = useAccount();
-  const showToast = useToast();
+  const { t } = useTranslation('files');
   const { data: isKept = false } = useDatabaseQuery({
     queryKey: ['isKeptOffline', parent],
     tables: ['kept_parents'],
@@ -25,10 +22,9 @@ export function KeepOfflineRow(parent: FileParent): ReactElement {
   const missingCount = missingAttachments.filter(
     ({ parentId }) => parentId === parent.parentId,
   ).length;
-  const { mutate: setIsKept } = useMutation({
-    mutationFn: (shouldKeep: boolean) => setKeptOffline(account, parent, shouldKeep),
-    onError: () => showToast(t('common:errors.saveFailed'), 'error'),
-  });
+  const { mutate: setIsKept } = useLocalWrite((account, shouldKeep: boolean) =>
+    setKeptOffline(account, parent, shouldKeep),
+  );
 
   return (
     <>

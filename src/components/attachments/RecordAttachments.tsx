@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { sizes } from '../../theme';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Column, EmptyState, Row } from '../ui';
 import { AddFileButtons } from './AddFileButtons';
 import { AttachmentGrid } from './AttachmentGrid';
 import { KeepOfflineRow } from './KeepOfflineRow';
 
-export function RecordAttachments({ record, agenda }: RecordSlotProps): ReactElement {
+export function RecordAttachments({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation('files');
   const { userId } = useAccount();
   const canAttach = agenda.canUpdate || (agenda.canCreate && record.ownerId === userId);

@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payment } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useUserName } from '../../hooks/useUsers';
 import { getPaymentAmount, getPaymentStatus } from '../../utils/payments';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Card, Section, TimelineRow } from '../ui';
 import { STAGE_APPEARANCE } from './stageAppearance';
 
 function PaymentRow({ payment }: { payment: Payment }): ReactElement {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const { formatTimeOrDate } = useFormatters();
-  const formatMoney = useMoneyFormatter();
+  const { formatTimeOrDate, formatMoney } = useFormatters();
   const getUserName = useUserName();
   const status = getPaymentStatus(payment);
-  const userName = getUserName(payment.createdBy) ?? t('common:unknownUser');
+  const userName = getUserName(payment.createdBy);
   return (
     <TimelineRow
       {...STAGE_APPEARANCE[status]}
@@ -31,7 +29,7 @@ function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
-export function PaymentHistory({ record }: RecordSlotProps): ReactElement | null {
+export function PaymentHistory({ record }: RecordViewProps): ReactElement | null {
   const { t } = useTranslation('payments');
   if (record.payments.length === 0) {
     return null;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useNetwork';
 import { useCurrentUser } from '../../hooks/useUsers';
 import { canTakePayment } from '../../utils/payments';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Banner } from '../ui';
 
 /** Says why a payment cannot be taken while the phone is offline. */
-export function PaymentNotice({ record, agenda }: RecordSlotProps): ReactElement | null {
+export function PaymentNotice({ record, agenda }: RecordViewProps): ReactElement | null {
   const { t } = useTranslation('payments');
   const isOnline = useIsOnline();
   const { data: user } = useCurrentUser();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useNetwork';
 import { usePaymentAttempt } from '../../hooks/usePayments';
 import { findBlockingPayment } from '../../utils/payments';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Button } from '../ui';
 
-export function TakePaymentButton({ record }: RecordSlotProps): ReactElement {
+export function TakePaymentButton({ record }: RecordViewProps): ReactElement {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const isOnline = useIsOnline();

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useAgendas } from '../../hooks/useAgendas';
 import { useRecordCount, useRecordList } from '../../hooks/useRecords';
 import type { RecordFilter, RecordSort, RecordWithTitles } from '../../types/records';
-import { CardItem, Column, listContentStyle, QueryState, SectionHeader } from '../ui';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { SyncedList } from '../sync/SyncedList';
+import { CardItem, Column, QueryState, SectionHeader } from '../ui';
 import { RecordRow } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
@@ -32,7 +32,6 @@ function RecordCount({ filter }: { filter: RecordFilter }): ReactElement {
 export function RecordPages({ filter, sort, header, emptyState }: RecordPagesProps): ReactElement {
   const query = useRecordList(filter, sort);
   const { data: agendas } = useAgendas();
-  const refreshControl = useSyncRefreshControl();
   const openRecord = useOpenRecord();
   const records = query.data ?? [];
   const listRef = useRef<FlashListRef<RecordWithTitles>>(null);
@@ -66,7 +65,7 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
     return <QueryState query={query}>{() => emptyState}</QueryState>;
   }
   return (
-    <FlashList
+    <SyncedList
       ref={listRef}
       data={records}
       keyExtractor={record => record.id}
@@ -77,14 +76,7 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
           <RecordCount filter={filter} />
         </Column>
       }
-      contentContainerStyle={listContentStyle}
-      refreshControl={refreshControl}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-      onEndReachedThreshold={2}
-      // The default would keep a record that was just saved above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      pagedQuery={query}
     />
   );
 }

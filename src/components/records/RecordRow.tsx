@@ -1,36 +1,48 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
-import { ListRow, Text } from '../ui';
-import type { RecordSlotProps } from './recordSlotProps';
+import { PaidBadge } from '../payments/PaidBadge';
+import { CaptionLine, ListRow } from '../ui';
+import type { RecordViewProps } from './recordViewProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
 import { PendingIcon, SyncProblem } from './SyncIndicators';
 import { formatRecordSummary } from './useRecordSummary';
 
-interface RecordRowProps extends RecordSlotProps {
+interface RecordRowProps extends RecordViewProps {
   /** `withAgenda` names the agenda in place of the summary, for lists that mix agendas. */
   variant?: 'summary' | 'withAgenda';
   onPress: (recordId: string) => void;
 }
 
-/** Wraps between `parts`, so that a key or a date is not split across lines. */
-function CaptionLine({ parts }: { parts: string[] }): ReactElement {
+interface SummaryLinesProps extends RecordViewProps {
+  recordKey: string;
+}
+
+function SummaryLines({ record, agenda, recordKey }: SummaryLinesProps): ReactElement {
+  const formatValue = useFieldFormatter();
+  const dates = formatRecordSummary(formatValue, record, agenda, field => field.type === 'date');
+  const details = formatRecordSummary(formatValue, record, agenda, field => field.type !== 'date');
   return (
-    <View style={styles.captionLine}>
-      {parts.map((part, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          color="textMuted"
-          numberOfLines={2}
-          style={styles.captionPart}
-        >
-          {index < parts.length - 1 ? `${part} · ` : part}
-        </Text>
-      ))}
-    </View>
+    <>
+      <CaptionLine
+        text={[recordKey, ...dates].join(' · ')}
+        numberOfLines={1}
+        trailing={
+          <>
+            {record.syncState === 'pending' && <PendingIcon />}
+            <RecordStatusBadge agenda={agenda} status={record.status} />
+          </>
+        }
+      />
+      {(details.length > 0 || agenda.payable) && (
+        <CaptionLine
+          text={details.join(' · ')}
+          numberOfLines={1}
+          trailing={agenda.payable && <PaidBadge record={record} agenda={agenda} />}
+        />
+      )}
+    </>
   );
 }
 
@@ -41,27 +53,29 @@ export const RecordRow = memo(function RecordRowView({
   onPress,
 }: RecordRowProps): ReactElement {
   const { t } = useTranslation('records');
-  const formatValue = useFieldFormatter();
-  const dates = formatRecordSummary(formatValue, record, agenda, field => field.type === 'date');
-  const details = formatRecordSummary(formatValue, record, agenda, field => field.type !== 'date');
   const { syncState } = record;
-  const key = record.key || t('newRecord');
-  const lines = variant === 'summary' ? [[key, ...dates], details] : [[agenda.name, key]];
+  const recordKey = record.key || t('newRecord');
+  const hasSummary = variant === 'summary';
 
   return (
     <ListRow
       title={record.title}
+      subtitle={hasSummary ? undefined : `${agenda.name} · ${recordKey}`}
       trailing={
-        <>
-          {syncState === 'pending' && <PendingIcon />}
-          <RecordStatusBadge agenda={agenda} status={record.status} />
-        </>
+        !hasSummary && (
+          <>
+            {syncState === 'pending' && <PendingIcon />}
+            {agenda.payable ? (
+              <PaidBadge record={record} agenda={agenda} />
+            ) : (
+              <RecordStatusBadge agenda={agenda} status={record.status} />
+            )}
+          </>
+        )
       }
       footer={
         <>
-          {lines.map((parts, index) => (
-            <CaptionLine key={index} parts={parts} />
-          ))}
+          {hasSummary && <SummaryLines record={record} agenda={agenda} recordKey={recordKey} />}
           {(syncState === 'conflict' || syncState === 'failed') && (
             <SyncProblem message={t(`syncState.${syncState}`)} />
           )}
@@ -70,9 +84,4 @@ export const RecordRow = memo(function RecordRowView({
       onPress={() => onPress(record.id)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  captionLine: { flexDirection: 'row', flexWrap: 'wrap' },
-  captionPart: { flexShrink: 1 },
 });

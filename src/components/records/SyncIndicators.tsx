@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text } from '../ui';
+import { Badge, Icon, Row, Text } from '../ui';
 
 /** Marks a list row whose change waits to be sent. */
 export function PendingIcon(): ReactElement {
@@ -12,6 +12,11 @@ export function PendingIcon(): ReactElement {
       <Icon name="cloud-upload-outline" color="textMuted" />
     </View>
   );
+}
+
+export function PendingBadge(): ReactElement {
+  const { t } = useTranslation('records');
+  return <Badge icon="cloud-upload-outline" label={t('syncState.pending')} />;
 }
 
 /** The last line of a list row whose change has stopped. */

@@ -10,22 +10,14 @@ interface ChoiceTileProps {
   value: string;
   isSelected: boolean;
   onPress: () => void;
-  accessibilityLabel?: string;
 }
 
-export function ChoiceTile({
-  label,
-  value,
-  isSelected,
-  onPress,
-  accessibilityLabel,
-}: ChoiceTileProps): ReactElement {
+export function ChoiceTile({ label, value, isSelected, onPress }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >

@@ -15,8 +15,6 @@ interface TabHeaderProps {
 
 interface ScreenHeaderProps extends TabHeaderProps {
   leading?: 'back' | 'close';
-  /** Replaces the default of going back one screen. */
-  onBack?: () => void;
 }
 
 interface ObjectHeaderProps {
@@ -50,7 +48,6 @@ export function TabHeader({ title, right, isOnCamera }: TabHeaderProps): ReactEl
 export function ScreenHeader({
   title,
   leading = 'back',
-  onBack,
   right,
   isOnCamera,
 }: ScreenHeaderProps): ReactElement {
@@ -65,7 +62,7 @@ export function ScreenHeader({
         iconSize={26}
         color={color}
         label={t(leading)}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={navigation.goBack}
       />
       <Text
         role="heading"

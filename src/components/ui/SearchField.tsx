@@ -13,7 +13,6 @@ interface SearchFieldProps {
   /** Also the accessible name. */
   placeholder: string;
   trailing?: ReactNode;
-  autoFocus?: boolean;
 }
 
 // The server refuses longer search text.

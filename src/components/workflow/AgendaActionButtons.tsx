@@ -8,15 +8,15 @@ import { useAccount } from '../../context/AccountContext';
 import { useEntityChanges } from '../../hooks/useChanges';
 import { ActionNotAvailableError, runAgendaAction } from '../../usecases/runAgendaAction';
 import { getStatusLabel } from '../../utils/recordFields';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Button, resolveIconName, Row, useConfirm, useToast } from '../ui';
 
-interface AgendaActionButtonProps extends RecordSlotProps {
+interface AgendaActionButtonProps extends RecordViewProps {
   action: AgendaAction;
 }
 
 function AgendaActionButton({ action, record, agenda }: AgendaActionButtonProps): ReactElement {
-  const { t } = useTranslation(['workflow', 'common']);
+  const { t } = useTranslation(['workflow', 'records', 'common']);
   const account = useAccount();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -58,10 +58,12 @@ function AgendaActionButton({ action, record, agenda }: AgendaActionButtonProps)
 
   return (
     <Button
-      variant="secondary"
+      variant="tinted"
       label={action.label}
       icon={isQueued ? 'cloud-upload-outline' : resolveIconName(action.icon)}
-      accessibilityLabel={isQueued ? `${action.label}, ${t('waitingToSync')}` : undefined}
+      accessibilityLabel={
+        isQueued ? `${action.label}, ${t('records:syncState.pending')}` : undefined
+      }
       disabled={isQueued}
       isBusy={mutation.isPending}
       onPress={() => void confirmAction()}
@@ -69,7 +71,7 @@ function AgendaActionButton({ action, record, agenda }: AgendaActionButtonProps)
   );
 }
 
-export function AgendaActionButtons({ record, agenda }: RecordSlotProps): ReactElement | null {
+export function AgendaActionButtons({ record, agenda }: RecordViewProps): ReactElement | null {
   // The server sends only the actions that the user's rights allow.
   const actions = agenda.actions.filter(action => action.fromStatuses.includes(record.status));
   if (actions.length === 0) {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../context/AccountContext';
-import type { RecordSlotProps } from '../records/recordSlotProps';
+import type { RecordViewProps } from '../records/recordViewProps';
 import { Banner } from '../ui';
 
 /** Links to each of the user's open tasks on the record. */
-export function OpenTaskNotice({ record }: Pick<RecordSlotProps, 'record'>): ReactElement[] {
+export function OpenTaskNotice({ record }: Pick<RecordViewProps, 'record'>): ReactElement[] {
   const { t } = useTranslation('workflow');
   const { userId } = useAccount();
   const navigation = useNavigation();

@@ -6,10 +6,11 @@ import { useEntityChanges } from '../../hooks/useChanges';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
 import { sortTaskHistory } from '../../utils/taskDates';
-import type { RecordSlotProps } from '../records/recordSlotProps';
-import { Badge, Card, Section, TimelineRow } from '../ui';
+import type { RecordViewProps } from '../records/recordViewProps';
+import { PendingBadge } from '../records/SyncIndicators';
+import { Card, Section, TimelineRow } from '../ui';
 
-interface WorkflowHistoryProps extends Pick<RecordSlotProps, 'record'> {
+interface WorkflowHistoryProps extends Pick<RecordViewProps, 'record'> {
   /** A task that the screen already shows. */
   excludedTaskId?: string;
 }
@@ -21,12 +22,11 @@ function HistoryEntry({
   task: WorkflowTask;
   isUnsynced: boolean;
 }): ReactElement {
-  const { t } = useTranslation(['workflow', 'common']);
+  const { t } = useTranslation('workflow');
   const { formatTimeOrDate } = useFormatters();
   const getUserName = useUserName();
-  const name = getUserName(task.assigneeId) ?? t('common:unknownUser');
-  const targetName =
-    task.targetUserId && (getUserName(task.targetUserId) ?? t('common:unknownUser'));
+  const name = getUserName(task.assigneeId);
+  const targetName = task.targetUserId && getUserName(task.targetUserId);
   const isDecided = task.state !== 'open' && task.state !== 'withdrawn';
   const details = [
     task.step,
@@ -45,7 +45,7 @@ function HistoryEntry({
       personName={isDecided ? name : undefined}
       icon={task.state === 'open' ? 'hourglass-outline' : 'arrow-undo-outline'}
       tone={isDecided ? undefined : 'gray'}
-      badge={isUnsynced && <Badge icon="cloud-upload-outline" label={t('waitingToSync')} />}
+      badge={isUnsynced && <PendingBadge />}
     />
   );
 }

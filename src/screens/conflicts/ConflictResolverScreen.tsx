@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useAgenda } from '../../hooks/useAgendas';
 import { useConflict } from '../../hooks/useChanges';
 import type { RootScreenProps } from '../../types/navigation';
@@ -10,9 +11,8 @@ import { FieldConflicts } from './FieldConflicts';
 
 export function ConflictResolverScreen({
   route,
-  navigation,
 }: RootScreenProps<'ConflictResolver'>): ReactElement {
-  const { t } = useTranslation(['conflicts', 'records']);
+  const { t } = useTranslation('conflicts');
   const conflictQuery = useConflict(route.params.recordId);
   const conflict = conflictQuery.data;
   const agendaQuery = useAgenda(conflict?.record.agendaId ?? null);
@@ -28,12 +28,11 @@ export function ConflictResolverScreen({
         skeleton={<SkeletonDetail />}
       >
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="checkmark"
             tone="green"
             title={t('noConflictTitle')}
             message={t('noConflictMessage')}
-            action={{ label: t('records:goBack'), onPress: () => navigation.goBack() }}
           />
         )}
       </QueryState>

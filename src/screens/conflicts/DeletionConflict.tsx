@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, ChoiceTile, Section, Text, useToast, ValueRow } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import { spacing } from '../../theme';
 import type { ConflictSide } from '../../types/conflicts';
 import type { RootScreenProps } from '../../types/navigation';
@@ -15,9 +14,8 @@ import { useFieldComparisons } from './useFieldComparisons';
 
 /** Resolves an edit against a delete, whichever side deleted. */
 export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElement {
-  const { t } = useTranslation(['conflicts', 'common']);
+  const { t } = useTranslation('conflicts');
   const navigation = useNavigation<RootScreenProps<'ConflictResolver'>['navigation']>();
-  const account = useAccount();
   const showToast = useToast();
   const [side, setSide] = useState<ConflictSide | null>(null);
   const type = conflict.type === 'deletedByMe' ? 'deletedByMe' : 'deletedByThem';
@@ -37,15 +35,13 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
     }
   }
 
-  const save = useMutation({
-    mutationFn: (chosenSide: ConflictSide) =>
-      resolveDeletionConflict(account, conflict, chosenSide),
-    onSuccess: keptRecordId => {
+  const save = useLocalWrite(
+    (account, chosenSide: ConflictSide) => resolveDeletionConflict(account, conflict, chosenSide),
+    keptRecordId => {
       leaveResolver(keptRecordId);
       showToast(t('resolved'));
     },
-    onError: () => showToast(t('common:errors.saveFailed'), 'error'),
-  });
+  );
 
   return (
     <ResolverLayout

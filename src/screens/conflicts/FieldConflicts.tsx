@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Row, Section, Text, useToast } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { ConflictSide } from '../../types/conflicts';
 import { resolveConflict } from '../../usecases/resolveConflict';
 import { PreselectedField } from './PreselectedField';
@@ -18,9 +17,8 @@ function getChoiceKey(field: FieldComparison): string {
 }
 
 export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElement {
-  const { t } = useTranslation(['conflicts', 'common']);
+  const { t } = useTranslation('conflicts');
   const navigation = useNavigation();
-  const account = useAccount();
   const showToast = useToast();
   const fields = useFieldComparisons(conflict, agenda);
   const [choices, setChoices] = useState<Partial<Record<string, ConflictSide>>>({});
@@ -42,19 +40,14 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
     });
   }
 
-  const save = useMutation({
-    mutationFn: () =>
-      resolveConflict(
-        account,
-        conflict,
-        Object.fromEntries(fields.map(field => [field.key, getFinalSide(field)])),
-      ),
-    onSuccess: () => {
+  const finalSides = Object.fromEntries(fields.map(field => [field.key, getFinalSide(field)]));
+  const save = useLocalWrite(
+    account => resolveConflict(account, conflict, finalSides),
+    () => {
       navigation.goBack();
       showToast(t('resolved'));
     },
-    onError: () => showToast(t('common:errors.saveFailed'), 'error'),
-  });
+  );
   const undecidedCount = contestedFields.filter(field => getSide(field) === null).length;
   const saveLabel = undecidedCount > 0 ? t('undecidedCount', { count: undecidedCount }) : t('save');
 

@@ -10,7 +10,6 @@ import { ShareButton } from '../../components/attachments/ShareButton';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
 import {
   Badge,
-  EmptyState,
   ObjectHeader,
   QueryState,
   Screen,
@@ -19,6 +18,7 @@ import {
   SkeletonDetail,
   Touchable,
 } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useDocument, useFolderPath } from '../../hooks/useDocuments';
 import type { DisplayedDocument } from '../../types/files';
 import type { RootScreenProps } from '../../types/navigation';
@@ -90,9 +90,8 @@ export function DocumentDetailScreen({ route }: RootScreenProps<'DocumentDetail'
     <Screen header={<ScreenHeader title={t('detail.title')} />}>
       <QueryState query={query} skeleton={<SkeletonDetail />}>
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="document-outline"
-            tone="gray"
             title={t('detail.goneTitle')}
             message={t('detail.goneMessage')}
           />

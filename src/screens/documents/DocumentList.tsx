@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SyncedList } from '../../components/sync/SyncedList';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
 import {
   CardItem,
   EmptyState,
-  listContentStyle,
   NoResults,
   QueryState,
   ScrollContent,
@@ -76,7 +75,6 @@ function EmptyList({ folderId, search }: Omit<DocumentListProps, 'onOpenFolder'>
 export function DocumentList({ folderId, search, onOpenFolder }: DocumentListProps): ReactElement {
   const { t } = useTranslation('documents');
   const { userId } = useAccount();
-  const refreshControl = useSyncRefreshControl();
   const browseFilter = folderId ? { folderId } : { holderId: userId };
   const documentList = useDocumentList(search ? { search } : browseFilter);
   const subfolders = useSubfolders(folderId);
@@ -120,21 +118,13 @@ export function DocumentList({ folderId, search, onOpenFolder }: DocumentListPro
   }
 
   return (
-    <FlashList
+    <SyncedList
       key={folderId}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => `${item.type}:${item.id}`}
       getItemType={item => item.type}
-      contentContainerStyle={listContentStyle}
-      // A new document is inserted at the top, where the default would keep it out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={refreshControl}
-      onEndReached={() =>
-        documentList.hasNextPage && void documentList.fetchNextPage({ cancelRefetch: false })
-      }
+      pagedQuery={documentList}
     />
   );
 }

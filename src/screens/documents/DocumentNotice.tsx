@@ -56,7 +56,7 @@ export function SyncNotice({ document }: NoticeProps): ReactElement | null {
 }
 
 export function CheckOutNotice({ document }: NoticeProps): ReactElement | null {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { userId } = useAccount();
   const { formatTimePhrase } = useFormatters();
   const getUserName = useUserName();
@@ -65,7 +65,7 @@ export function CheckOutNotice({ document }: NoticeProps): ReactElement | null {
   const { checkedOutBy, checkedOutAt, syncState } = document;
 
   if (checkedOutBy !== null && checkedOutBy !== userId) {
-    const name = getUserName(checkedOutBy) ?? t('common:unknownUser');
+    const name = getUserName(checkedOutBy);
     return (
       <Banner
         tone="amber"

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getFileType } from '../../components/attachments/fileTypes';
+import { PendingIcon } from '../../components/records/SyncIndicators';
 import { Badge, Icon, IconTile, ListRow, Row } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useFolderPath } from '../../hooks/useDocuments';
@@ -18,9 +19,10 @@ interface DocumentRowProps {
 }
 
 function HolderBadge({ holderId }: { holderId: string }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { userId } = useAccount();
-  const name = useUserName()(holderId) ?? t('common:unknownUser');
+  const getUserName = useUserName();
+  const name = getUserName(holderId);
   return holderId === userId ? (
     <Badge tone="blue" icon="create" label={t('heldByYou')} />
   ) : (
@@ -31,11 +33,7 @@ function HolderBadge({ holderId }: { holderId: string }): ReactElement {
 function AvailabilityIcon({ document }: { document: DisplayedDocument }): ReactElement | null {
   const { t } = useTranslation('documents');
   if (document.syncState === 'pending') {
-    return (
-      <View role="img" aria-label={t('syncState.pending')}>
-        <Icon name="cloud-upload-outline" />
-      </View>
-    );
+    return <PendingIcon />;
   }
   return document.syncState === 'synced' && document.isDownloaded ? (
     <View role="img" aria-label={t('downloaded')}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/attachments/ShareButton';
-import { EmptyState, QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getLocalFile } from '../../repositories/localFiles';
 import type { RootScreenProps } from '../../types/navigation';
@@ -35,9 +36,8 @@ export function FileViewerScreen({
       <Screen header={<ScreenHeader title={t('viewer.title')} />}>
         <QueryState query={localFile} skeleton={null}>
           {() => (
-            <EmptyState
+            <UnavailableState
               icon="document-outline"
-              tone="gray"
               title={t('viewer.goneTitle')}
               message={t('viewer.goneMessage')}
             />

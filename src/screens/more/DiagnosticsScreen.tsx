@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,22 +7,16 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
-  useToast,
 } from '../../components/ui';
-import { useServices } from '../../context/RuntimeContext';
+import { useShareText } from '../../components/useShareText';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { formatDiagnostics } from '../../usecases/collectDiagnostics';
 import { DiagnosticsReport } from './DiagnosticsReport';
 
 export function DiagnosticsScreen(): ReactElement {
-  const { t } = useTranslation(['more', 'common']);
-  const { links } = useServices();
-  const showToast = useToast();
+  const { t } = useTranslation('more');
   const diagnosticsQuery = useDiagnostics();
-  const sharing = useMutation({
-    mutationFn: (text: string) => links.shareText({ title: t('diagnostics.shareTitle'), text }),
-    onError: () => showToast(t('common:errors.unexpected'), 'error'),
-  });
+  const sharing = useShareText();
 
   const { data } = diagnosticsQuery;
   const footer = data && (
@@ -32,7 +25,9 @@ export function DiagnosticsScreen(): ReactElement {
       icon="share-outline"
       label={t('diagnostics.share')}
       isBusy={sharing.isPending}
-      onPress={() => sharing.mutate(formatDiagnostics(data))}
+      onPress={() =>
+        sharing.mutate({ title: t('diagnostics.shareTitle'), text: formatDiagnostics(data) })
+      }
     />
   );
   return (

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSyncBadge } from '../../components/sync/getSyncBadge';
 import { Badge, IconTile, ListRow } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMinuteRerender } from '../../hooks/useMinuteRerender';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 export function SyncStatusRow(): ReactElement {
@@ -12,7 +12,8 @@ export function SyncStatusRow(): ReactElement {
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();
   const status = useSyncStatus();
-  useMinuteRerender();
+  // Keeps the relative time current.
+  useCurrentTime();
 
   const { lastSyncAt, waitingCount } = status;
   const { label, tone } = getSyncBadge(status, t);

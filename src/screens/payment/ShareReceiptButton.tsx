@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useToast } from '../../components/ui';
-import { useServices } from '../../context/RuntimeContext';
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { Button } from '../../components/ui';
+import { useShareText } from '../../components/useShareText';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { Money } from '../../utils/money';
 import { usePaymentDetails } from './usePaymentDetails';
 import type { PaymentFlow } from './usePaymentFlow';
@@ -16,9 +15,7 @@ export function ShareReceiptButton({
   amount: Money;
 }): ReactElement {
   const { t } = useTranslation('payments');
-  const { links } = useServices();
-  const showToast = useToast();
-  const formatMoney = useMoneyFormatter();
+  const { formatMoney } = useFormatters();
   const details = usePaymentDetails(flow);
 
   const title = t('receiptTitle', { recordKey: flow.record.key });
@@ -29,10 +26,7 @@ export function ShareReceiptButton({
     `${t('titles.approved')}: ${formatMoney(amount)}`,
     ...details.map(({ label, value }) => `${label}: ${value}`),
   ];
-  const sharing = useMutation({
-    mutationFn: () => links.shareText({ title, text: lines.join('\n') }),
-    onError: () => showToast(t('shareFailed'), 'error'),
-  });
+  const sharing = useShareText();
 
   return (
     <Button
@@ -40,7 +34,7 @@ export function ShareReceiptButton({
       variant="secondary"
       label={t('shareReceipt')}
       isBusy={sharing.isPending}
-      onPress={sharing.mutate}
+      onPress={() => sharing.mutate({ title, text: lines.join('\n') })}
     />
   );
 }

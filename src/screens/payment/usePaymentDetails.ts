@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useUserName } from '../../hooks/useUsers';
 import { isSameMoney } from '../../utils/money';
 import { findBlockingPayment, getPaymentAmount } from '../../utils/payments';
 import { isConfirmStage, isPendingStage } from '../../utils/paymentStage';
 import type { PaymentFlow } from './usePaymentFlow';
 
-export interface PaymentDetail {
+interface PaymentDetail {
   label: string;
   value: string;
 }
@@ -15,8 +14,7 @@ export interface PaymentDetail {
 /** Returns the rows that both the screen and the receipt list. */
 export function usePaymentDetails(flow: PaymentFlow): PaymentDetail[] {
   const { t } = useTranslation('payments');
-  const { formatDateTime } = useFormatters();
-  const formatMoney = useMoneyFormatter();
+  const { formatDateTime, formatMoney } = useFormatters();
   const getUserName = useUserName();
   const { stage, record, user } = flow;
   const payment = stage === 'alreadyPaid' ? findBlockingPayment(record) : flow.payment;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Payment, User } from '../../api/generated';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { usePaymentPolling } from '../../hooks/usePayments';
 import type { PaymentAttempt, PaymentStage } from '../../types/payments';
 import { getPayableAmount, type Money } from '../../utils/money';
@@ -19,7 +19,7 @@ import {
 } from '../../utils/paymentStage';
 import { usePaymentSubmission, type PaymentSubmission } from './usePaymentSubmission';
 
-export interface PaymentFlowInput extends RecordSlotProps {
+export interface PaymentFlowInput extends RecordViewProps {
   user: User;
   attempt: PaymentAttempt | null;
   /** A payment of the record to show instead of a new one. */

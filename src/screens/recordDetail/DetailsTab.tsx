@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldValueRow } from '../../components/records/FieldValueRow';
 import { LineItems } from '../../components/records/LineItems';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { Card, Section, Text } from '../../components/ui';
 import { getAmountCurrency, getFilledFields, groupFieldsBySection } from '../../utils/recordFields';
 import { ReferringRecords } from './ReferringRecords';
 
-export function DetailsTab({ record, agenda }: RecordSlotProps): ReactElement {
+export function DetailsTab({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation('records');
   const sections = groupFieldsBySection(getFilledFields(agenda, record.values));
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { TransferHistory } from '../../components/assets/TransferHistory';
 import { PaymentHistory } from '../../components/payments/PaymentHistory';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { Card, Section, TimelineRow } from '../../components/ui';
 import { WorkflowHistory } from '../../components/workflow/WorkflowHistory';
 import { useEditorName } from '../../hooks/useEditorName';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export function HistoryTab({ record, agenda }: RecordSlotProps): ReactElement {
+export function HistoryTab({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation('records');
   const { formatDate, formatTime } = useFormatters();
   const getEditorName = useEditorName();

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { useFieldAction } from '../../components/records/useFieldAction';
 import { ActionTile, Row } from '../../components/ui';
 
 const ACTION_FIELD_TYPES = ['phone', 'email', 'url', 'location'];
 
 /** Call, Compose, Web and Map, each for the first filled field of its type. */
-export function QuickActions({ record, agenda }: RecordSlotProps): ReactElement | null {
+export function QuickActions({ record, agenda }: RecordViewProps): ReactElement | null {
   const getAction = useFieldAction(record);
   const actions = ACTION_FIELD_TYPES.flatMap(
     type =>
@@ -23,7 +23,7 @@ export function QuickActions({ record, agenda }: RecordSlotProps): ReactElement 
   return (
     <Row>
       {actions.map(action => (
-        <ActionTile key={action.icon} {...action} />
+        <ActionTile key={action.icon} {...action} isWide={actions.length <= 2} />
       ))}
     </Row>
   );

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordAttachments } from '../../components/attachments/RecordAttachments';
 import { PaymentNotice } from '../../components/payments/PaymentNotice';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
 import { Screen, ScreenHeader, ScrollContent, SegmentedControl } from '../../components/ui';
 import { AgendaActionButtons } from '../../components/workflow/AgendaActionButtons';
 import { OpenTaskNotice } from '../../components/workflow/OpenTaskNotice';
 import { useMarkRecordOpened } from '../../hooks/useRecords';
-import type { RecordDetailTab } from '../../types/routes/records';
+import type { RecordDetailTab } from '../../types/navigation';
 import { DetailsTab } from './DetailsTab';
 import { DraftNotice } from './DraftNotice';
 import { HistoryTab } from './HistoryTab';
@@ -25,7 +25,7 @@ export function RecordDetail({
   record,
   agenda,
   initialTab,
-}: RecordSlotProps & { initialTab: RecordDetailTab }): ReactElement {
+}: RecordViewProps & { initialTab: RecordDetailTab }): ReactElement {
   const { t } = useTranslation('records');
   const [tab, setTab] = useState(initialTab);
   const refreshControl = useSyncRefreshControl();

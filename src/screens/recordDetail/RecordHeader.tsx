@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaidBadge } from '../../components/payments/PaidBadge';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { RecordStatusBadge } from '../../components/records/RecordStatusBadge';
+import { PendingBadge } from '../../components/records/SyncIndicators';
 import { Badge, ObjectHeader } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
 
-export function RecordHeader({ record, agenda }: RecordSlotProps): ReactElement {
+export function RecordHeader({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation('records');
   const { formatRelativeTime } = useFormatters();
   const getUserName = useUserName();
@@ -24,9 +25,7 @@ export function RecordHeader({ record, agenda }: RecordSlotProps): ReactElement 
         <>
           <RecordStatusBadge agenda={agenda} status={record.status} />
           <PaidBadge record={record} agenda={agenda} />
-          {record.syncState === 'pending' && (
-            <Badge icon="cloud-upload-outline" tone="gray" label={t('syncState.pending')} />
-          )}
+          {record.syncState === 'pending' && <PendingBadge />}
           {record.syncState === 'conflict' && (
             <Badge icon="alert-circle" tone="red" label={t('detail.conflict')} />
           )}

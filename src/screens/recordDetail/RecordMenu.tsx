@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import {
   ActionSheet,
   IconButton,
@@ -12,35 +11,33 @@ import {
   useToast,
   type SheetAction,
 } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { useLocalWrite } from '../../components/useLocalWrite';
+import { useShareText } from '../../components/useShareText';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { deleteRecord } from '../../usecases/deleteRecord';
 import { isPaymentLocked } from '../../utils/payments';
 import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
 
-export function RecordMenu({ record, agenda }: RecordSlotProps): ReactElement {
+export function RecordMenu({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
-  const account = useAccount();
   const formatValue = useFieldFormatter();
   const confirm = useConfirm();
   const showToast = useToast();
   const sheet = useDisclosure();
-  const { mutate: runAction } = useMutation({
-    mutationFn: (action: () => Promise<void>) => action(),
-    onError: () => showToast(t('common:errors.unexpected'), 'error'),
+  const sharing = useShareText();
+  const deletion = useLocalWrite(deleteRecord, () => {
+    navigation.goBack();
+    showToast(t('deletion.done'));
   });
 
-  function shareRecord(): Promise<void> {
+  function shareRecord(): void {
     const { title, key, values, referenceTitles } = record;
     const options = { referenceTitles, currency: getAmountCurrency(values) };
     const lines = getFilledFields(agenda, values)
       .filter(field => field.type !== 'table')
       .map(field => `${field.label}: ${formatValue(field, values[field.key], options)}`);
-    return account.services.links.shareText({
-      title,
-      text: [title, key, ...lines].filter(Boolean).join('\n'),
-    });
+    sharing.mutate({ title, text: [title, key, ...lines].filter(Boolean).join('\n') });
   }
 
   async function confirmAndDelete(): Promise<void> {
@@ -51,21 +48,19 @@ export function RecordMenu({ record, agenda }: RecordSlotProps): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteRecord(account, record);
-      navigation.goBack();
-      showToast(t('deletion.done'));
+      deletion.mutate(record);
     }
   }
 
   const actions: SheetAction[] = [
-    { label: t('common:share'), icon: 'share-outline', onPress: () => runAction(shareRecord) },
+    { label: t('common:share'), icon: 'share-outline', onPress: shareRecord },
   ];
   if (agenda.canDelete && record.syncState !== 'conflict' && !isPaymentLocked(record)) {
     actions.push({
       label: t('common:delete'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => runAction(confirmAndDelete),
+      onPress: confirmAndDelete,
     });
   }
   return (

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, useToast } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { Banner } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import { useEntityChanges } from '../../hooks/useChanges';
 import type { DisplayedRecord } from '../../types/records';
 import { retryChanges } from '../../usecases/retryChanges';
@@ -14,14 +13,9 @@ import { findRefusedEdit } from '../../utils/refusedEdits';
 export function StoppedChangeNotice({ record }: { record: DisplayedRecord }): ReactElement | null {
   const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
-  const account = useAccount();
-  const showToast = useToast();
   const { data: changes = [] } = useEntityChanges(record.id);
   const failedIds = changes.filter(change => change.state === 'failed').map(change => change.id);
-  const retry = useMutation({
-    mutationFn: () => retryChanges(account, failedIds),
-    onError: () => showToast(t('common:errors.unexpected'), 'error'),
-  });
+  const retry = useLocalWrite(retryChanges);
 
   function renderError(message: string, label: string, onPress: () => void): ReactElement {
     return (
@@ -43,7 +37,7 @@ export function StoppedChangeNotice({ record }: { record: DisplayedRecord }): Re
     );
   }
   if (failedIds.length > 0) {
-    return renderError(t('notices.failed'), t('common:retry'), () => retry.mutate());
+    return renderError(t('notices.failed'), t('common:retry'), () => retry.mutate(failedIds));
   }
   if (record.syncState === 'failed') {
     return renderError(t('notices.refused'), t('notices.review'), () =>

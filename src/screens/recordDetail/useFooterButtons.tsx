@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { TransferButton } from '../../components/assets/TransferButton';
 import { TakePaymentButton } from '../../components/payments/TakePaymentButton';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { Button } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useUsers';
 import { canTakePayment } from '../../utils/payments';
 import { canTransferAssets } from '../../utils/transferRules';
 
 /** Returns the buttons of the bottom bar, exactly one of them primary, or null when the user has no action. */
-export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElement | null {
+export function useFooterButtons({ record, agenda }: RecordViewProps): ReactElement | null {
   const { t } = useTranslation(['conflicts', 'common']);
   const navigation = useNavigation();
   const { data: user } = useCurrentUser();
@@ -47,12 +47,12 @@ export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElem
         />
       )}
       {canTransfer && (
-        <View style={styles.slot}>
+        <View style={styles.mainAction}>
           <TransferButton recordId={record.id} isPrimary={!canPay} />
         </View>
       )}
       {canPay && (
-        <View style={styles.slot}>
+        <View style={styles.mainAction}>
           <TakePaymentButton record={record} agenda={agenda} />
         </View>
       )}
@@ -61,5 +61,5 @@ export function useFooterButtons({ record, agenda }: RecordSlotProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  slot: { flex: 1 },
+  mainAction: { flex: 1 },
 });

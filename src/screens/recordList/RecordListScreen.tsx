@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { QueryState, Screen, ScreenHeader } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useAgendas } from '../../hooks/useAgendas';
 import type { AgendasScreenProps } from '../../types/navigation';
 import { AgendaRecords } from './AgendaRecords';
 
-export function RecordListScreen({
-  route,
-  navigation,
-}: AgendasScreenProps<'RecordList'>): ReactElement {
+export function RecordListScreen({ route }: AgendasScreenProps<'RecordList'>): ReactElement {
   const { t } = useTranslation('records');
   const agendasQuery = useAgendas();
   const agenda = agendasQuery.data?.find(({ id }) => id === route.params.agendaId);
@@ -21,12 +19,10 @@ export function RecordListScreen({
     <Screen header={<ScreenHeader title={t('records')} />}>
       <QueryState query={agendasQuery}>
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="lock-closed-outline"
-            tone="gray"
             title={t('list.noAccessTitle')}
             message={t('list.noAccessMessage')}
-            action={{ label: t('goBack'), onPress: () => navigation.goBack() }}
           />
         )}
       </QueryState>

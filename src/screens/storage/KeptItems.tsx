@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,9 +9,8 @@ import {
   ListRow,
   QueryState,
   Section,
-  useToast,
 } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getKeptItems } from '../../repositories/keptParents';
@@ -20,17 +18,12 @@ import type { KeptItem } from '../../types/files';
 import { setKeptOffline } from '../../usecases/setKeptOffline';
 
 function KeptItemRow({ item }: { item: KeptItem }): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
-  const account = useAccount();
+  const { t } = useTranslation('files');
   const navigation = useNavigation();
   const { formatFileSize } = useFormatters();
-  const showToast = useToast();
   const { parentType, parentId, title, sizeBytes } = item;
 
-  const { mutate: stopKeeping } = useMutation({
-    mutationFn: () => setKeptOffline(account, item, false),
-    onError: () => showToast(t('common:errors.saveFailed'), 'error'),
-  });
+  const { mutate: stopKeeping } = useLocalWrite(account => setKeptOffline(account, item, false));
 
   function openItem(): void {
     if (parentType === 'record') {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,16 +9,15 @@ import {
   useConfirm,
   useToast,
 } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStorageUsage } from '../../hooks/useStorageSize';
+import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { freeStorage } from '../../usecases/freeStorage';
 import { KeptItems } from './KeptItems';
 import { UsageCard } from './UsageCard';
 
 function FreeUpButton({ cachedBytes }: { cachedBytes: number }): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
-  const account = useAccount();
+  const { t } = useTranslation('files');
   const { formatFileSize } = useFormatters();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -28,11 +26,7 @@ function FreeUpButton({ cachedBytes }: { cachedBytes: number }): ReactElement {
       ? t('storage.freeUp', { size: formatFileSize(cachedBytes) })
       : t('storage.nothingToFree');
 
-  const freeUp = useMutation({
-    mutationFn: () => freeStorage(account),
-    onSuccess: () => showToast(t('storage.freed')),
-    onError: () => showToast(t('common:errors.unexpected'), 'error'),
-  });
+  const freeUp = useLocalWrite(freeStorage, () => showToast(t('storage.freed')));
 
   async function confirmFreeUp(): Promise<void> {
     if (

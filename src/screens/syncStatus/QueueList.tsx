@@ -1,16 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rejection } from '../../api/generated';
-import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
-import { Button, CardItem, EmptyState, listContentStyle, SectionHeader } from '../../components/ui';
+import { SyncedList } from '../../components/sync/SyncedList';
+import { Button, CardItem, EmptyState, SectionHeader } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { PendingChange } from '../../types/changes';
 import { retryChanges } from '../../usecases/retryChanges';
 import { buildQueueItems, type QueueItem } from './buildQueueItems';
 import { RejectionCard } from './RejectionCard';
 import { StoppedChangeCard } from './StoppedChangeCard';
 import { SyncSummary } from './SyncSummary';
-import { useQueueAction } from './useQueueAction';
 import { WaitingChangeRow } from './WaitingChangeRow';
 
 interface QueueListProps {
@@ -20,7 +19,7 @@ interface QueueListProps {
 
 function AttentionHeader({ failedChangeIds }: { failedChangeIds: string[] }): ReactElement {
   const { t } = useTranslation('sync');
-  const retry = useQueueAction(retryChanges);
+  const retry = useLocalWrite(retryChanges);
   return (
     <SectionHeader
       title={t('sections.attention')}
@@ -61,15 +60,11 @@ function QueueListItem({ item }: { item: QueueItem }): ReactElement {
 export function QueueList({ changes, rejections }: QueueListProps): ReactElement {
   const { t } = useTranslation('sync');
   return (
-    <FlashList
+    <SyncedList
       data={buildQueueItems(changes, rejections)}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={({ item }) => <QueueListItem item={item} />}
-      // A change that stops moves to the top, where it must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={useSyncRefreshControl()}
-      contentContainerStyle={listContentStyle}
       ListHeaderComponent={SyncSummary}
       ListEmptyComponent={
         <EmptyState

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { PendingChange } from '../../types/changes';
 import { retryChanges } from '../../usecases/retryChanges';
-import { useQueueAction } from './useQueueAction';
 
 /** Returns a function that opens the screen where `change` can be corrected, if there is one. */
 function useOpenFixScreen(change: PendingChange): (() => void) | null {
@@ -36,7 +36,7 @@ function useOpenFixScreen(change: PendingChange): (() => void) | null {
 export function RecoveryButton({ change }: { change: PendingChange }): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const { navigate } = useNavigation();
-  const retry = useQueueAction(retryChanges);
+  const retry = useLocalWrite(retryChanges);
   const openFixScreen = useOpenFixScreen(change);
 
   if (change.state === 'conflict') {

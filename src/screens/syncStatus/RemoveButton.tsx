@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { Account } from '../../sync/account';
-import { useQueueAction } from './useQueueAction';
 
 interface RemoveButtonProps {
   /** `discard` reverts a change. `dismiss` removes the notice of one that was already refused. */
@@ -15,7 +15,7 @@ interface RemoveButtonProps {
 export function RemoveButton({ action, id, name, removeItem }: RemoveButtonProps): ReactElement {
   const { t } = useTranslation('sync');
   const confirm = useConfirm();
-  const removal = useQueueAction(removeItem);
+  const removal = useLocalWrite(removeItem);
   const label = t(`${action}.label`);
 
   async function confirmRemoval(): Promise<void> {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, ListRow, ProgressBar, Text } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMinuteRerender } from '../../hooks/useMinuteRerender';
 import { useUploadProgress } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import type { PendingChange } from '../../types/changes';
@@ -18,7 +18,8 @@ export function WaitingChangeRow({ change, isBlocked }: WaitingChangeRowProps): 
   const { t } = useTranslation('sync');
   const { formatFileSize, formatRelativeTime, formatTimePhrase } = useFormatters();
   const sentBytes = useUploadProgress(change.id);
-  useMinuteRerender();
+  // Keeps the relative time current.
+  useCurrentTime();
 
   const { icon, tone, name, title, summary } = describeChange(change, t);
   const leading = <IconTile icon={icon} tone={tone} />;

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, useToast } from '../../components/ui';
-import { useAccount } from '../../context/AccountContext';
+import { Banner } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { PendingChange } from '../../types/changes';
 import type { AssignedTask } from '../../types/tasks';
 import { discardChange } from '../../usecases/discardChange';
@@ -17,11 +16,8 @@ interface StoppedDecisionProps {
 
 function StoppedDecision({ task, change }: StoppedDecisionProps): ReactElement {
   const { t } = useTranslation(['workflow', 'common']);
-  const account = useAccount();
-  const showToast = useToast();
-  const onError = (): void => showToast(t('common:errors.unexpected'), 'error');
-  const retry = useMutation({ mutationFn: () => retryChanges(account, [change.id]), onError });
-  const dismissal = useMutation({ mutationFn: () => discardChange(account, change.id), onError });
+  const retry = useLocalWrite(account => retryChanges(account, [change.id]));
+  const dismissal = useLocalWrite(account => discardChange(account, change.id));
 
   if (change.state === 'failed') {
     return (

@@ -22,8 +22,9 @@ interface ForwardFormProps {
 }
 
 function ForwardForm({ decision, targetUserId, onClose }: ForwardFormProps): ReactElement {
-  const { t } = useTranslation(['workflow', 'common']);
-  const name = useUserName()(targetUserId) ?? t('common:unknownUser');
+  const { t } = useTranslation('workflow');
+  const getUserName = useUserName();
+  const name = getUserName(targetUserId);
   // A value that arrives through the sheet's portal is late, and would move the caret.
   const [comment, setComment] = useState(decision.comment);
 

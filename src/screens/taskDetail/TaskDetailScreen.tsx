@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useAgenda } from '../../hooks/useAgendas';
 import { useAssignedTask } from '../../hooks/useTasks';
 import type { RootScreenProps } from '../../types/navigation';
 import { TaskDetail } from './TaskDetail';
 
-export function TaskDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'TaskDetail'>): ReactElement {
+export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>): ReactElement {
   const { t } = useTranslation('workflow');
   const taskQuery = useAssignedTask(route.params.taskId);
   const task = taskQuery.data;
@@ -23,12 +21,10 @@ export function TaskDetailScreen({
     <Screen header={<ScreenHeader title={t('detail.title')} />}>
       <QueryState<unknown> query={task ? agendaQuery : taskQuery} skeleton={<SkeletonDetail />}>
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="eye-off-outline"
-            tone="gray"
             title={t('unavailable.title')}
             message={t('unavailable.message')}
-            action={{ label: t('unavailable.action'), onPress: () => navigation.goBack() }}
           />
         )}
       </QueryState>

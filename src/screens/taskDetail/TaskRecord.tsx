@@ -3,13 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { FieldValueRow } from '../../components/records/FieldValueRow';
 import { LineItems } from '../../components/records/LineItems';
-import type { RecordSlotProps } from '../../components/records/recordSlotProps';
+import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
 import { Card, ListRow } from '../../components/ui';
 import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
 
 /** What a decision needs from the record: its summary fields and line items. */
-export const TaskRecord = memo(({ record, agenda }: RecordSlotProps): ReactElement => {
+export const TaskRecord = memo(({ record, agenda }: RecordViewProps): ReactElement => {
   const openRecord = useOpenRecord();
   const fields = getFilledFields(agenda, record.values);
   const summaryFields = fields.filter(field => field.showInSummary && field.type !== 'table');
@@ -21,7 +21,7 @@ export const TaskRecord = memo(({ record, agenda }: RecordSlotProps): ReactEleme
         <ListRow
           leading={<AgendaIcon agenda={agenda} />}
           title={record.title}
-          subtitle={`${record.key} · ${agenda.name}`}
+          subtitle={`${agenda.name} · ${record.key}`}
           hasChevron
           onPress={() => openRecord(record.id)}
         />

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshControl';
-import { CardItem, listContentStyle, SectionHeader } from '../../components/ui';
+import { SyncedList } from '../../components/sync/SyncedList';
+import { CardItem, SectionHeader } from '../../components/ui';
 import { useAgendas } from '../../hooks/useAgendas';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme';
@@ -15,13 +15,12 @@ import { TaskRow } from './TaskRow';
 interface TaskListProps {
   /** Sorted so that the tasks of each group are adjacent. */
   tasks: AssignedTask[];
-  onEndReached: () => void;
+  query: UseInfiniteQueryResult;
 }
 
-export function TaskList({ tasks, onEndReached }: TaskListProps): ReactElement {
+export function TaskList({ tasks, query }: TaskListProps): ReactElement {
   const { t } = useTranslation('workflow');
   const { data: agendas } = useAgendas();
-  const refreshControl = useSyncRefreshControl();
   const now = useCurrentTime();
   const groups = tasks.map(task => getTaskGroup(task, now));
 
@@ -46,18 +45,11 @@ export function TaskList({ tasks, onEndReached }: TaskListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <SyncedList
       data={tasks}
       keyExtractor={task => task.id}
       renderItem={renderTask}
-      contentContainerStyle={listContentStyle}
-      refreshControl={refreshControl}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      // The default would keep a new, more urgent task above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      pagedQuery={query}
     />
   );
 }

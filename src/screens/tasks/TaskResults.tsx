@@ -38,14 +38,5 @@ export const TaskResults = memo(({ isOpen, search }: TaskFilter): ReactElement =
       <EmptyTaskList segment={isOpen ? 'open' : 'done'} />
     );
   }
-  return (
-    <QueryState query={query}>
-      {tasks => (
-        <TaskList
-          tasks={tasks}
-          onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-        />
-      )}
-    </QueryState>
-  );
+  return <QueryState query={query}>{tasks => <TaskList tasks={tasks} query={query} />}</QueryState>;
 });

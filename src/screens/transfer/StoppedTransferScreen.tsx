@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useStoppedTransfer } from '../../hooks/useTransfers';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { RootScreenProps } from '../../types/navigation';
@@ -19,7 +20,7 @@ export function StoppedTransferScreen({ route }: RootScreenProps<'StoppedTransfe
       <QueryState query={query} skeleton={<SkeletonDetail />}>
         {transfer =>
           !transfer && (
-            <EmptyState
+            <UnavailableState
               icon="checkmark-done-outline"
               tone="green"
               title={t('stopped.resolved.title')}

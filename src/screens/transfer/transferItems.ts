@@ -14,7 +14,7 @@ export interface TransferItem extends Asset {
   problem: TransferProblem | null;
 }
 
-export type TransferFormError = 'noTarget' | 'noAssets' | 'sameTarget' | 'nothingTransferable';
+type TransferFormError = 'noTarget' | 'noAssets' | 'sameTarget' | 'nothingTransferable';
 
 export function buildTransferItem(asset: Asset, target: TransferTarget, user: User): TransferItem {
   const problem = findTransferProblem(

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 
 interface ClosingAction {
   runAction: () => void;
@@ -11,16 +10,11 @@ interface ClosingAction {
 
 /** Runs a local write, then shows the message that it resolves to and closes the screen. */
 export function useClosingAction(action: () => Promise<string>): ClosingAction {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: action,
-    onSuccess: message => {
-      showToast(message);
-      navigation.goBack();
-    },
-    onError: () => showToast(t('errors.saveFailed'), 'error'),
+  const { mutate, isPending, isSuccess } = useLocalWrite(action, message => {
+    showToast(message);
+    navigation.goBack();
   });
   return { runAction: () => mutate(), isBusy: isPending || isSuccess };
 }

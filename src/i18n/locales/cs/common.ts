@@ -12,10 +12,11 @@ export const common = {
   discard: 'Zahodit',
   done: 'Hotovo',
   edit: 'Upravit',
+  goBack: 'Vrátit se',
   loading: 'Načítání',
   moreActions: 'Další akce',
   no: 'Ne',
-  none: 'Nic',
+  none: 'Nevybráno',
   noOptions: 'Není z čeho vybírat',
   openSettings: 'Otevřít nastavení',
   optional: 'Nepovinné',
@@ -42,7 +43,12 @@ export const common = {
   },
   loadFailure: {
     title: 'Obsah nelze zobrazit',
-    message: 'Vaše uložená práce je v telefonu v bezpečí.',
+    message: 'O uloženou práci jste nepřišli, zůstává v telefonu.',
+  },
+  camera: {
+    failedTitle: 'Fotoaparát se nespustil',
+    failedMessage: 'Možná ho používá jiná aplikace. Zavřete ji a zkuste to znovu.',
+    missingTitle: 'Telefon nemá zadní fotoaparát',
   },
   errors: {
     noRights: 'K této akci už nemáte oprávnění',

@@ -1,6 +1,6 @@
 export const documents = {
   title: 'Dokumenty',
-  search: 'Hledat dokumenty',
+  search: 'Hledat v dokumentech',
   allFolders: 'Všechny složky',
   heldByYou: 'Vaše rezervace',
   add: 'Přidat dokument',
@@ -17,11 +17,11 @@ export const documents = {
   version: 'Verze {{version, number}}',
   downloaded: 'Dostupné offline',
   heldBy: 'Rezervaci má {{name}}',
-  syncState: { pending: 'Čeká na synchronizaci', failed: 'Neodesláno' },
+  syncState: { failed: 'Neodesláno' },
   empty: {
     root: {
       title: 'Zatím žádné složky',
-      message: 'Složky dodává firemní systém. Tažením dolů spustíte synchronizaci.',
+      message: 'Tažením dolů načtete složky z firemního systému.',
     },
     folder: {
       title: 'Složka je prázdná',
@@ -33,7 +33,7 @@ export const documents = {
     },
     noRights: {
       title: 'K dokumentům nemáte přístup',
-      message: 'Váš účet nemůže číst dokumenty. Požádejte o přístup správce.',
+      message: 'Nemáte oprávnění číst dokumenty. Požádejte správce o přístup.',
     },
   },
   detail: {
@@ -51,7 +51,7 @@ export const documents = {
     pending: 'Tato verze je uložená v telefonu a odešle se při příští synchronizaci.',
     failed: 'Tato verze se neodeslala. V telefonu zůstává uložená.',
     showProblem: 'Zobrazit',
-    checkOutLost: 'Rezervace byla uvolněna, a vaše verze se proto neodeslala. Zůstává v telefonu.',
+    checkOutLost: 'Rezervace byla zrušena, proto se vaše verze neodeslala. Zůstává v telefonu.',
     sendAgain: 'Odeslat znovu',
   },
   checkOut: {

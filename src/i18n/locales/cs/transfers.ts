@@ -29,7 +29,7 @@ export const transfers = {
     note: 'Poznámka',
   },
   errors: {
-    noTarget: 'Zvolte nové umístění nebo držitele.',
+    noTarget: 'Vyberte nové umístění nebo držitele.',
     sameTarget: 'Cíl se musí lišit od současného umístění nebo držitele.',
     noAssets: 'Přidejte alespoň jednu položku',
     nothingTransferable: 'Do tohoto cíle nelze převést žádnou položku ze seznamu.',
@@ -51,7 +51,7 @@ export const transfers = {
     repeated: 'Už je v seznamu',
     unknown: 'Neznámý kód',
     ambiguous: 'Odpovídá více položek. Použijte hledání.',
-    alreadyThere: 'Už je v cíli',
+    alreadyThere: 'Už je na místě',
     notAnAsset: 'Není to majetek',
     noRights: 'K převodu nemáte oprávnění',
     invalidLocation: 'Do tohoto umístění převést nelze',
@@ -77,7 +77,7 @@ export const transfers = {
     },
     refused: {
       title: 'Server tento převod odmítl',
-      message: 'Zvolte jiné umístění nebo držitele, nebo převod zahoďte.',
+      message: 'Vyberte jiné umístění či držitele, nebo převod zahoďte.',
     },
     before: 'V době vašeho převodu',
     current: 'Kde je nyní',
@@ -91,7 +91,6 @@ export const transfers = {
     title: 'Převody',
     recordedBy: 'Zapsal(a) {{name}}',
     note: '„{{note}}“',
-    waiting: 'Čeká na odeslání',
     stopped: 'Neprovedeno',
   },
 } as const;

@@ -27,7 +27,7 @@ export const workflow = {
       message: 'Najdete tu úkoly, které schválíte, zamítnete nebo předáte.',
     },
     downloading: {
-      title: 'Stahujeme vaše data',
+      title: 'Stahují se vaše záznamy',
       message: 'Úkoly se tu objeví spolu se svými záznamy.',
     },
   },
@@ -38,16 +38,15 @@ export const workflow = {
     withdrawn: 'Zrušeno',
   },
   late: {
-    minutes: 'Skluz {{count, number}} min',
-    hours: 'Skluz {{count, number}} h',
-    days_one: 'Skluz {{count, number}} den',
-    days_few: 'Skluz {{count, number}} dny',
-    days_many: 'Skluz {{count, number}} dne',
-    days_other: 'Skluz {{count, number}} dní',
+    minutes: '{{count, number}} min po termínu',
+    hours: '{{count, number}} h po termínu',
+    days_one: '{{count, number}} den po termínu',
+    days_few: '{{count, number}} dny po termínu',
+    days_many: '{{count, number}} dne po termínu',
+    days_other: '{{count, number}} dní po termínu',
   },
   dueAt: 'Termín {{time}}',
   quotedComment: '„{{comment}}“',
-  waitingToSync: 'Čeká na odeslání',
   detail: {
     title: 'Úkol',
     due: 'Termín {{dateTime}}',
@@ -57,7 +56,7 @@ export const workflow = {
   },
   comment: {
     label: 'Komentář',
-    placeholder: 'Při zamítnutí je povinný',
+    placeholder: 'Povinný při zamítnutí',
     required: 'Napište, proč úkol zamítáte.',
   },
   forward: {
@@ -75,7 +74,7 @@ export const workflow = {
     lastChange: 'Poslední změna: {{name}}, {{time}}',
   },
   notice: {
-    noRight: 'Úkol si můžete přečíst, ale váš účet nemá právo ho vyřídit. Obraťte se na správce.',
+    noRight: 'Úkol si můžete přečíst, ale nemáte oprávnění ho vyřídit. Obraťte se na správce.',
     failed: 'Vaše rozhodnutí je uložené v telefonu, ale nepodařilo se ho odeslat.',
     dismiss: 'Rozumím',
     notRecorded: {
@@ -96,7 +95,6 @@ export const workflow = {
   unavailable: {
     title: 'Tento úkol už není váš',
     message: 'Dostal ho někdo jiný, nebo už nemáte přístup k jeho záznamu.',
-    action: 'Vrátit se',
   },
   history: {
     title: 'Průběh schvalování',

@@ -12,6 +12,7 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
   moreActions: 'More actions',
   no: 'No',
@@ -43,6 +44,11 @@ export const common = {
   loadFailure: {
     title: 'This could not be shown',
     message: 'Your saved work is safe on this phone.',
+  },
+  camera: {
+    failedTitle: 'The camera did not start',
+    failedMessage: 'Another app may be using it. Close that app and try again.',
+    missingTitle: 'This phone has no back camera',
   },
   errors: {
     noRights: 'You no longer have rights for this action',

@@ -13,7 +13,7 @@ export const documents = {
   version: 'Version {{version, number}}',
   downloaded: 'Available offline',
   heldBy: 'Checked out by {{name}}',
-  syncState: { pending: 'Waiting to sync', failed: 'Not sent' },
+  syncState: { failed: 'Not sent' },
   empty: {
     root: {
       title: 'No folders yet',
@@ -35,10 +35,10 @@ export const documents = {
     goneTitle: 'Document not available',
     goneMessage: 'It was deleted, or you no longer have access to it.',
     heldByYou: 'You checked it out {{time}}. Others can only read it until you check it in.',
-    heldByOther: 'It is read-only until it is checked in.',
+    heldByOther: 'You can read it, but not change it.',
     checkOutOffline: 'You are offline. Checking out needs a connection.',
-    pending: 'This version is saved on your phone and is sent with the next sync.',
-    failed: 'This version was not sent. It is safe on your phone.',
+    pending: 'This version is saved on this phone and will be sent with the next sync.',
+    failed: 'This version was not sent. It is safe on this phone.',
     showProblem: 'Review',
     checkOutLost:
       'Your check-out was released, so your version was not sent. It is safe on this phone.',

@@ -10,7 +10,6 @@ export const payments = {
   history: 'Payments',
   offline: 'You are offline. Card payments need a connection.',
   cancelFailed: 'The request to cancel did not get through. Cancel the payment on the terminal.',
-  shareFailed: 'The receipt could not be shared. Try again.',
   receiptTitle: 'Card payment receipt {{recordKey}}',
   maskedCard: '•••• {{digits}}',
   details: {

@@ -7,7 +7,6 @@ export const records = {
   owner: 'Owner',
   mainSystem: 'Your company’s system',
   unavailableRecord: 'Record not available',
-  goBack: 'Go back',
   showMore: 'Show more',
   recordCount_one: '{{count, number}} record',
   recordCount_other: '{{count, number}} records',
@@ -93,9 +92,9 @@ export const records = {
   },
   actions: { call: 'Call', compose: 'Compose', web: 'Web', map: 'Map' },
   linkFailed: {
-    tel: 'No app on this device can make calls.',
-    mailto: 'No mail app is set up on this device.',
-    other: 'No app on this device can open the link.',
+    tel: 'No app on this phone can make calls.',
+    mailto: 'No mail app is set up on this phone.',
+    other: 'No app on this phone can open the link.',
   },
   deletion: {
     title: 'Delete this record?',

@@ -45,7 +45,7 @@ export const transfers = {
     ambiguous: 'Several assets match. Use Search.',
     alreadyThere: 'Already there',
     notAnAsset: 'Not an asset',
-    noRights: 'You may not transfer it',
+    noRights: 'You have no right to transfer it',
     invalidLocation: 'It cannot go to this location',
     holderRequired: 'It must have a holder',
   },
@@ -83,7 +83,6 @@ export const transfers = {
     title: 'Transfers',
     recordedBy: 'Recorded by {{name}}',
     note: '“{{note}}”',
-    waiting: 'Waiting to sync',
     stopped: 'Not applied',
   },
 } as const;

@@ -27,7 +27,7 @@ export const workflow = {
       message: 'Tasks that you approve, reject or forward appear here.',
     },
     downloading: {
-      title: 'Downloading your data',
+      title: 'Downloading your records',
       message: 'Your tasks appear here as their records arrive.',
     },
   },
@@ -45,7 +45,6 @@ export const workflow = {
   },
   dueAt: 'Due at {{time}}',
   quotedComment: '“{{comment}}”',
-  waitingToSync: 'Waiting to sync',
   detail: {
     title: 'Task',
     due: 'Due {{dateTime}}',
@@ -95,7 +94,6 @@ export const workflow = {
   unavailable: {
     title: 'This task is no longer yours',
     message: 'It was assigned to someone else, or you no longer have access to its record.',
-    action: 'Go back',
   },
   history: {
     title: 'Workflow history',

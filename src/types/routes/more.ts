@@ -1,5 +1,0 @@
-export type MoreRoutes = {
-  SyncStatus: undefined;
-  Profile: undefined;
-  Diagnostics: undefined;
-};

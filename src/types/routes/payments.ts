@@ -1,3 +1,0 @@
-export type PaymentRoutes = {
-  Payment: { recordId: string; paymentId?: string };
-};

@@ -1,3 +1,0 @@
-export type WorkflowRoutes = {
-  TaskDetail: { taskId: string };
-};
