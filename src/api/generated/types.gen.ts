@@ -253,7 +253,7 @@ export type AssetTransfer = {
 /**
  * AssetTransferRequest
  *
- * An empty location means no location, and a null holder means no holder.
+ * An empty location means no location, and a null or empty holder means no holder.
  */
 export type AssetTransferRequest = {
     /**
@@ -612,8 +612,10 @@ export type CheckInRequest = {
     baseVersion: number;
     /**
      * Attachmentid
+     *
+     * Defaults to the last upload since the check-out.
      */
-    attachmentId: string;
+    attachmentId?: string | null;
     /**
      * Comment
      */
@@ -1964,6 +1966,12 @@ export type FetchAgendaRecordsData = {
          */
         owner?: Array<string>;
         /**
+         * Date
+         *
+         * Last changed on this UTC day.
+         */
+        date?: string | null;
+        /**
          * Datefrom
          *
          * Last changed at or after.
@@ -2029,6 +2037,12 @@ export type FetchRecordsData = {
          * Owner
          */
         owner?: Array<string>;
+        /**
+         * Date
+         *
+         * Last changed on this UTC day.
+         */
+        date?: string | null;
         /**
          * Datefrom
          *
@@ -2849,7 +2863,7 @@ export type UpsertDocumentsResponses = {
 
 export type UpsertDocumentsResponse = UpsertDocumentsResponses[keyof UpsertDocumentsResponses];
 
-export type ExportDocumentData = {
+export type FetchStoredDocumentData = {
     body?: never;
     path: {
         /**
@@ -2861,23 +2875,23 @@ export type ExportDocumentData = {
     url: '/integration/documents/{id}';
 };
 
-export type ExportDocumentErrors = {
+export type FetchStoredDocumentErrors = {
     /**
      * Client Error
      */
     '4XX': ErrorBody;
 };
 
-export type ExportDocumentError = ExportDocumentErrors[keyof ExportDocumentErrors];
+export type FetchStoredDocumentError = FetchStoredDocumentErrors[keyof FetchStoredDocumentErrors];
 
-export type ExportDocumentResponses = {
+export type FetchStoredDocumentResponses = {
     /**
      * Successful Response
      */
     200: Document;
 };
 
-export type ExportDocumentResponse = ExportDocumentResponses[keyof ExportDocumentResponses];
+export type FetchStoredDocumentResponse = FetchStoredDocumentResponses[keyof FetchStoredDocumentResponses];
 
 export type ReleaseCheckOutData = {
     body?: never;
@@ -2966,7 +2980,7 @@ export type ImportAttachmentResponses = {
 
 export type ImportAttachmentResponse = ImportAttachmentResponses[keyof ImportAttachmentResponses];
 
-export type ExportAttachmentFileData = {
+export type FetchStoredFileData = {
     body?: never;
     path: {
         /**
@@ -2978,23 +2992,23 @@ export type ExportAttachmentFileData = {
     url: '/integration/attachments/{id}/file';
 };
 
-export type ExportAttachmentFileErrors = {
+export type FetchStoredFileErrors = {
     /**
      * Client Error
      */
     '4XX': ErrorBody;
 };
 
-export type ExportAttachmentFileError = ExportAttachmentFileErrors[keyof ExportAttachmentFileErrors];
+export type FetchStoredFileError = FetchStoredFileErrors[keyof FetchStoredFileErrors];
 
-export type ExportAttachmentFileResponses = {
+export type FetchStoredFileResponses = {
     /**
      * Successful Response
      */
     200: Blob | File;
 };
 
-export type ExportAttachmentFileResponse = ExportAttachmentFileResponses[keyof ExportAttachmentFileResponses];
+export type FetchStoredFileResponse = FetchStoredFileResponses[keyof FetchStoredFileResponses];
 
 export type DeleteAttachmentData = {
     body?: never;

@@ -8,7 +8,7 @@ import * as z from 'zod';
 export const zActionItem = z.object({
     id: z.string().min(1).max(200),
     label: z.string().min(1).max(500),
-    icon: z.string().min(1).max(200).optional().default('play-outline'),
+    icon: z.string().max(200).optional().default('play-outline'),
     fromStatuses: z.array(z.string().min(1).max(200)),
     toStatus: z.string().min(1).max(200).nullish()
 });
@@ -30,7 +30,7 @@ export const zAgendaAction = z.object({
 export const zAgendaActionRequest = z.object({
     id: z.string().min(1).max(200),
     actionId: z.string().min(1).max(200),
-    baseVersion: z.int().gte(0).lt(2147483648)
+    baseVersion: z.int().gte(0).lte(9007199254740991)
 });
 
 /**
@@ -68,7 +68,7 @@ export const zAssetTransfer = z.object({
 /**
  * AssetTransferRequest
  *
- * An empty location means no location, and a null holder means no holder.
+ * An empty location means no location, and a null or empty holder means no holder.
  */
 export const zAssetTransferRequest = z.object({
     id: z.string().min(1).max(200),
@@ -109,8 +109,8 @@ export const zAttachment = z.object({
  */
 export const zCheckInRequest = z.object({
     id: z.string().min(1).max(200),
-    baseVersion: z.int().gte(0).lt(2147483648),
-    attachmentId: z.string().min(1).max(200),
+    baseVersion: z.int().gte(0).lte(9007199254740991),
+    attachmentId: z.string().min(1).max(200).nullish(),
     comment: z.string().max(2000).nullish()
 });
 
@@ -157,7 +157,7 @@ export const zDocumentItem = z.object({
     deleted: z.boolean().nullish(),
     checkedOutBy: z.string().min(1).max(200).nullish(),
     attachmentId: z.string().min(1).max(200).nullish(),
-    baseVersion: z.int().gte(0).lt(2147483648).optional().default(0),
+    baseVersion: z.int().gte(0).lte(9007199254740991).optional().default(0),
     comment: z.string().max(2000).nullish(),
     createdBy: z.string().min(1).max(200).nullish(),
     createdAt: z.iso.datetime({ offset: true }).nullish()
@@ -363,7 +363,7 @@ export const zRecordEdit = z.object({
  */
 export const zRecordItem = z.object({
     id: z.string().min(1).max(200),
-    baseVersion: z.int().gte(0).lt(2147483648).nullish(),
+    baseVersion: z.int().gte(0).lte(9007199254740991).nullish(),
     agendaId: z.string().min(1).max(200).nullish(),
     key: z.string().min(1).max(200).nullish(),
     title: z.string().min(1).max(500).nullish(),
@@ -413,7 +413,7 @@ export const zRecordChange = z.object({
         'update',
         'delete'
     ]),
-    baseVersion: z.int().gte(0).lt(2147483648),
+    baseVersion: z.int().gte(0).lte(9007199254740991),
     payload: zRecordPayload.nullish()
 });
 
@@ -582,7 +582,7 @@ export const zFieldDefItem = z.object({
 export const zAgendaItem = z.object({
     id: z.string().min(1).max(200),
     name: z.string().min(1).max(500).nullish(),
-    icon: z.string().min(1).max(200).optional().default('albums-outline'),
+    icon: z.string().max(200).optional().default('albums-outline'),
     fieldDefs: z.array(zFieldDefItem).max(200).optional(),
     statuses: z.array(zStatusItem).optional(),
     actions: z.array(zActionItem).optional(),
@@ -614,7 +614,7 @@ export const zTaskActionRequest = z.object({
     ]),
     comment: z.string().max(2000).nullish(),
     targetUserId: z.string().min(1).max(200).nullish(),
-    recordVersion: z.int().gte(0).lt(2147483648)
+    recordVersion: z.int().gte(0).lte(9007199254740991)
 });
 
 /**
@@ -991,7 +991,7 @@ export const zUpsertDocumentsResponse = zBatchResults;
 /**
  * Successful Response
  */
-export const zExportDocumentResponse = zDocument;
+export const zFetchStoredDocumentResponse = zDocument;
 
 /**
  * Successful Response
@@ -1006,7 +1006,7 @@ export const zImportAttachmentResponse = zAttachment;
 /**
  * Successful Response
  */
-export const zExportAttachmentFileResponse = z.string();
+export const zFetchStoredFileResponse = z.string();
 
 /**
  * Successful Response
