@@ -26,7 +26,10 @@ async function expireSession(runtime: Runtime, identity: Identity): Promise<void
   }
   runtime.logger.info('session', 'Session expired');
   await saveStoredSession(runtime.services, { ...identity, state: 'expired' });
-  await runtime.services.keychain.deleteSecret();
+  // The server refuses these tokens, so a keychain failure must not keep the user from signing in.
+  await runtime.services.keychain
+    .deleteSecret()
+    .catch((error: unknown) => runtime.logger.warn('session', 'Deleting the tokens failed', error));
   showExpiredSession(runtime, identity);
 }
 

@@ -84,6 +84,7 @@ async function eraseUnneededAccount(
   ) {
     return;
   }
+  runtime.logger.clearLines();
   const { database } = await openAccount(runtime, previous);
   const unsentWork = [...(await getChanges(database)), ...(await getDrafts(database, ''))];
   if (unsentWork.length === 0) {

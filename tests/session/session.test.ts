@@ -156,6 +156,16 @@ describe('a refused refresh', () => {
     expect(client.session.status).toBe('signedOut');
   });
 
+  test('returns to sign-in even when the keychain cannot delete the tokens', async () => {
+    const { client, userId } = await setUpSyncedRecord(company);
+    await company.updateUser(userId, { active: false });
+    client.device.keychain.isLocked = true;
+
+    await client.sync();
+
+    expect(client.session.status).toBe('signedOut');
+  });
+
   test('keeps the queue for the same user', async () => {
     const { client, userId } = await setUpExpiredSession();
 
@@ -171,6 +181,14 @@ describe('a refused refresh', () => {
 
     expect(await client.getChanges()).toEqual([]);
     expect(await client.listTitles()).toEqual([]);
+  });
+
+  test('leaves no log line for another user', async () => {
+    const { client } = await setUpExpiredSession();
+
+    await client.signIn(company.server.url, await company.createUser());
+
+    expect(client.runtime.logger.getLines()).toEqual([expect.stringContaining('Signed in')]);
   });
 
   test('leaves no cache without unsent work once another user signs in', async () => {
