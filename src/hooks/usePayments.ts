@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../context/AccountContext';
-import { getPaymentAttempt } from '../repositories/paymentAttempts';
+import { getPaymentAttempt, listPaymentAttempts } from '../repositories/paymentAttempts';
 import type { PaymentAttempt } from '../types/payments';
 import { followPayment } from '../usecases/followPayment';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -16,6 +16,15 @@ export function usePaymentAttempt(recordId: string): UseQueryResult<PaymentAttem
   });
 }
 
+/** One query that all rows of a list share. An attempt lasts only until its result is dismissed. */
+export function usePaymentAttempts(): UseQueryResult<PaymentAttempt[]> {
+  return useDatabaseQuery({
+    queryKey: ['paymentAttempts'],
+    tables: ['payment_attempts'],
+    read: listPaymentAttempts,
+  });
+}
+
 /** Polls the server for `paymentId` and stores each answer. Null stops the polling. */
 export function usePaymentPolling(
   paymentId: string | null,
@@ -28,8 +37,6 @@ export function usePaymentPolling(
     queryKey: ['paymentPolling', paymentId, isSubmitting, isOnline],
     queryFn: paymentId && isOnline ? () => followPayment(account, paymentId) : skipToken,
     refetchInterval: POLL_INTERVAL_MS,
-    gcTime: 0,
-    retry: false,
   });
   return { isConnected: isOnline && !isError, isNotReceived: data === 'notReceived' };
 }

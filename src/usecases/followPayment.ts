@@ -5,12 +5,13 @@ import {
   getPaymentAttempt,
   savePaymentAttempt,
 } from '../repositories/paymentAttempts';
+import { getRecord } from '../repositories/records';
 import type { Account } from '../sync/account';
 import { fetchAndStoreRecords } from '../sync/lookup';
 import { getLatestPayment } from '../utils/payments';
 
 /** Does not wait for the feed, which "Wi-Fi only" may have paused. Returns whether it succeeded. */
-export async function refreshRecord(account: Account, recordId: string): Promise<boolean> {
+export async function refetchRecord(account: Account, recordId: string): Promise<boolean> {
   try {
     await fetchAndStoreRecords(account, async () => {
       const { data } = await fetchRecord({ client: account.api.client, path: { id: recordId } });
@@ -34,7 +35,7 @@ export async function storePayment(account: Account, payment: Payment): Promise<
     }
   });
   if (payment.state !== 'started') {
-    await refreshRecord(account, payment.recordId);
+    await refetchRecord(account, payment.recordId);
   }
 }
 
@@ -63,6 +64,17 @@ export async function requestPaymentCancellation(
   await storePayment(account, data);
 }
 
+/** Keeps the attempt of a charge that the cached record lacks, or the record would read "unpaid". */
 export function dismissPaymentAttempt({ database }: Account, recordId: string): Promise<void> {
-  return database.transaction(transaction => deletePaymentAttempt(transaction, recordId));
+  return database.transaction(async transaction => {
+    const payment = (await getPaymentAttempt(transaction, recordId))?.payment;
+    const record = await getRecord(transaction, recordId);
+    const isUncachedCharge =
+      payment &&
+      payment.chargedAmountMinor > 0 &&
+      record?.payments.every(({ id }) => id !== payment.id);
+    if (!isUncachedCharge) {
+      await deletePaymentAttempt(transaction, recordId);
+    }
+  });
 }

@@ -1,6 +1,12 @@
+import type { Database } from '../database/database';
 import { getEntityChanges } from '../repositories/pendingChanges';
 import type { Account } from '../sync/account';
 import { isOrdered } from '../sync/pushPlan';
+
+async function areChangesSent(database: Database, recordId: string): Promise<boolean> {
+  const changes = await getEntityChanges(database, [recordId]);
+  return changes.filter(isOrdered).every(change => change.state === 'undone');
+}
 
 /**
  * Sends the record's queued changes, regardless of "Wi-Fi only". Resolves to true as soon as the
@@ -10,26 +16,14 @@ export async function sendRecordChanges(
   { database, sync }: Account,
   recordId: string,
 ): Promise<boolean> {
-  async function isEverythingSent(): Promise<boolean> {
-    const changes = await getEntityChanges(database, [recordId]);
-    return !changes.some(change => isOrdered(change) && change.state !== 'undone');
+  if (await areChangesSent(database, recordId)) {
+    return true;
   }
-
-  let onCommit = (): void => undefined;
-  const removeCommitListener = database.addCommitListener(() => onCommit());
-  let isCycleFinished = false;
-  const cycle = sync.syncNow().then(() => {
-    isCycleFinished = true;
+  await new Promise<void>((resolve, reject) => {
+    const removeCommitListener = database.addCommitListener(() => {
+      areChangesSent(database, recordId).then(areSent => areSent && resolve(), reject);
+    });
+    void sync.syncNow().finally(removeCommitListener).then(resolve);
   });
-  try {
-    while (!isCycleFinished && !(await isEverythingSent())) {
-      const nextCommit = new Promise<void>(resolve => {
-        onCommit = resolve;
-      });
-      await Promise.race([cycle, nextCommit]);
-    }
-    return await isEverythingSent();
-  } finally {
-    removeCommitListener();
-  }
+  return areChangesSent(database, recordId);
 }

@@ -1,10 +1,10 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { HttpError } from '../api/errors';
 import { createPayment, type PaymentCreate } from '../api/generated';
 import { getPaymentAttempt, savePaymentAttempt } from '../repositories/paymentAttempts';
 import type { Account } from '../sync/account';
 import type { PaymentRefusal } from '../types/payments';
-import { dismissPaymentAttempt, refreshRecord, storePayment } from './followPayment';
+import { dismissPaymentAttempt, refetchRecord, storePayment } from './followPayment';
 import { sendRecordChanges } from './sendRecordChanges';
 
 type PaymentInput = Omit<PaymentCreate, 'id'>;
@@ -12,7 +12,7 @@ type PaymentInput = Omit<PaymentCreate, 'id'>;
 /** Longer than the server waits for the terminal. */
 const PAYMENT_TIMEOUT_MS = 180_000;
 
-/** Null where the refreshed record explains the refusal by itself. */
+/** Null where the refetched record explains the refusal by itself. */
 const REFUSALS = new Map<string, PaymentRefusal | null>([
   ['already_paid', 'alreadyPaid'],
   ['amount_changed', null],
@@ -23,17 +23,28 @@ const REFUSALS = new Map<string, PaymentRefusal | null>([
   ['not_payable', 'noRights'],
 ]);
 
+/** The server answers with these only when it has no payment for the request. */
+const NO_PAYMENT_STATUSES = [409, 422];
+
 /** An existing attempt keeps its id, so the server treats a repeated request as a replay. */
-function getOrCreateRequest({ database }: Account, input: PaymentInput): Promise<PaymentCreate> {
+function getOrCreateRequest(
+  { database }: Account,
+  input: PaymentInput,
+): Promise<{ request: PaymentCreate; isReplay: boolean }> {
   return database.transaction(async transaction => {
     const attempt = await getPaymentAttempt(transaction, input.recordId);
     if (attempt) {
-      return attempt.request;
+      return { request: attempt.request, isReplay: true };
     }
-    const request = { ...input, id: generateUuid() };
+    const request = { ...input, id: createUuid() };
     await savePaymentAttempt(transaction, { request, payment: null });
-    return request;
+    return { request, isReplay: false };
   });
+}
+
+/** A replay that is refused for its session or rights says nothing about the first request. */
+function rulesOutCharge(status: number, isReplay: boolean): boolean {
+  return isReplay ? NO_PAYMENT_STATUSES.includes(status) : status < 500;
 }
 
 async function handleRefusal(
@@ -42,9 +53,9 @@ async function handleRefusal(
   code: string,
 ): Promise<PaymentRefusal | null> {
   await dismissPaymentAttempt(account, recordId);
-  const isRefreshed = await refreshRecord(account, recordId);
+  const isRefetched = await refetchRecord(account, recordId);
   const refusal = REFUSALS.get(code);
-  return refusal === null && isRefreshed ? null : (refusal ?? 'notStarted');
+  return refusal === null && isRefetched ? null : (refusal ?? 'notStarted');
 }
 
 /**
@@ -63,16 +74,16 @@ export async function takePayment(
   if (signal?.aborted) {
     return 'notStarted';
   }
-  const body = await getOrCreateRequest(account, input);
+  const { request, isReplay } = await getOrCreateRequest(account, input);
   try {
     const { data } = await createPayment({
       client: account.api.client,
-      body,
+      body: request,
       timeout: PAYMENT_TIMEOUT_MS,
     });
     await storePayment(account, data);
   } catch (error) {
-    if (error instanceof HttpError && error.body && error.status < 500) {
+    if (error instanceof HttpError && error.body && rulesOutCharge(error.status, isReplay)) {
       return handleRefusal(account, input.recordId, error.body.code);
     }
     // The card may have been charged, so the attempt stays for `followPayment` to settle.

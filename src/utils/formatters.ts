@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { countCalendarDays, isDateOnly, parseDateOnly } from './dateOnly';
+import { convertToMajorUnits, getCurrencyExponent, type Money } from './money';
 
 /** An ISO timestamp, epoch milliseconds, a Date, or a YYYY-MM-DD local day. */
 type Instant = string | number | Date;
@@ -25,7 +26,8 @@ interface DateFormatters {
 interface NumberFormatters {
   formatNumber: (value: number) => string;
   /** "CZK 12,480.00" for `amount` in major units. */
-  formatAmount: (amount: number, currency: string, fractionDigits?: number) => string;
+  formatAmount: (amount: number, currency: string) => string;
+  formatMoney: (money: Money) => string;
   /** "412 kB" */
   formatFileSize: (sizeBytes: number) => string;
   /** "49.19522, 16.60796" in every language, as map applications accept it. */
@@ -36,7 +38,6 @@ export type Formatters = DateFormatters & NumberFormatters;
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const FILE_SIZE_UNITS = ['B', 'kB', 'MB', 'GB'];
-const CURRENCY_CODE_PATTERN = /^[a-z]{3}$/i;
 
 function toDate(instant: Instant): Date {
   return typeof instant === 'string' && isDateOnly(instant)
@@ -103,21 +104,21 @@ function createNumberFormatters(locale: string): NumberFormatters {
   // Constructing a NumberFormat is a slow native call on Hermes, and every list row may show an amount.
   const amountFormats = new Map<string, Intl.NumberFormat>();
 
-  function formatAmount(amount: number, currency: string, fractionDigits?: number): string {
-    // Intl throws a RangeError for a malformed code, and `currency` is a field that users edit.
-    if (!CURRENCY_CODE_PATTERN.test(currency)) {
+  function formatAmount(amount: number, currency: string): string {
+    // `currency` is a field that users edit, and Intl throws a RangeError for a malformed code.
+    const exponent = getCurrencyExponent(currency);
+    if (exponent === undefined) {
       return `${numberFormat.format(amount)} ${currency}`.trim();
     }
-    const cacheKey = `${currency}:${fractionDigits}`;
     const format =
-      amountFormats.get(cacheKey) ??
+      amountFormats.get(currency) ??
       new Intl.NumberFormat(locale, {
         style: 'currency',
         currency,
-        minimumFractionDigits: fractionDigits,
-        maximumFractionDigits: fractionDigits,
+        minimumFractionDigits: exponent,
+        maximumFractionDigits: exponent,
       });
-    amountFormats.set(cacheKey, format);
+    amountFormats.set(currency, format);
     return format.format(amount);
   }
 
@@ -132,6 +133,8 @@ function createNumberFormatters(locale: string): NumberFormatters {
   return {
     formatAmount,
     formatFileSize,
+    formatMoney: ({ amountMinor, currency }) =>
+      formatAmount(convertToMajorUnits(amountMinor, currency), currency),
     formatNumber: value => numberFormat.format(value),
     formatCoordinates: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   };

@@ -43,12 +43,19 @@ export function isPaymentLocked(record: PayableRecord): boolean {
   return findBlockingPayment(record) !== undefined;
 }
 
+export function hasPaymentRight(
+  agenda: Pick<Agenda, 'id' | 'payable'>,
+  user: Pick<User, 'rights'>,
+): boolean {
+  return agenda.payable && user.rights.includes(`agenda:${agenda.id}:pay`);
+}
+
 export function canTakePayment(
   record: PayableRecord,
   agenda: Pick<Agenda, 'id' | 'payable'>,
   user: Pick<User, 'rights'>,
 ): boolean {
-  return agenda.payable && !record.paid && user.rights.includes(`agenda:${agenda.id}:pay`);
+  return !record.paid && hasPaymentRight(agenda, user);
 }
 
 function getLifecycleIndex(payment: Payment): number {

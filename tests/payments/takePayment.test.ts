@@ -1,5 +1,6 @@
 import { getLatestAttemptRecordId } from '../../src/repositories/paymentAttempts';
 import { dismissPaymentAttempt, followPayment } from '../../src/usecases/followPayment';
+import { getRecordPaymentState } from '../../src/utils/payments';
 import { waitUntil } from '../support/waitUntil';
 import { AMOUNT, DELAYED_APPROVAL, setUpPayments } from './paymentFixture';
 
@@ -93,6 +94,38 @@ test('an unanswered attempt gets its true result after a restart', async () => {
 
   expect(await getLatestAttemptRecordId(cashier.client.account.database)).toBe(invoice.recordId);
   expect(await cashier.getAttempt()).toMatchObject({ payment: { state: 'approved' } });
+});
+
+test('a repeated request that is refused for lack of rights leaves the outcome unknown', async () => {
+  cashier.client.device.transport.failNext('POST /payments', 'dropResponse');
+  await cashier.takePayment();
+  await company.updateUser(cashier.client.account.userId, { rights: [] });
+
+  expect(await cashier.takePayment()).toBeNull();
+  expect(await cashier.getAttempt()).toMatchObject({ payment: null });
+});
+
+test('a repeated request for an outdated amount leaves no attempt', async () => {
+  cashier.client.device.transport.failNext('POST /payments', 'dropRequest');
+  await cashier.takePayment();
+  await company.updateRecord(invoice.recordId, { values: { amount: 200 } });
+
+  await cashier.takePayment();
+
+  expect(await cashier.getAttempt()).toBeNull();
+});
+
+test('a record that could not be refetched stays paid after its approval is closed', async () => {
+  const { client } = cashier;
+  client.device.transport.runBeforeNextResponse('POST /payments', () =>
+    client.device.setConnection('offline'),
+  );
+  await cashier.takePayment();
+
+  await dismissPaymentAttempt(client.account, invoice.recordId);
+
+  const record = await client.requireRecord(invoice.recordId);
+  expect(getRecordPaymentState(record, await cashier.getAttempt())).toBe('paid');
 });
 
 test('a request that never arrived is reported as not received', async () => {

@@ -36,6 +36,14 @@ test('an amount follows the conventions of each language', () => {
   expect(czech.formatAmount(12480, 'CZK')).toBe('12\u00a0480,00\u00a0Kč');
 });
 
+test("a record's amount shows every decimal that a card payment charges", () => {
+  expect(english.formatAmount(12.345, 'IQD')).toBe('IQD\u00a012.345');
+});
+
+test('money in minor units is shown in major units', () => {
+  expect(english.formatMoney({ amountMinor: 1999, currency: 'CZK' })).toBe('CZK\u00a019.99');
+});
+
 test('an amount with a malformed currency code is still shown', () => {
   expect(english.formatAmount(12.5, 'Kč')).toBe('12.5 Kč');
 });
