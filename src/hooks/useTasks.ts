@@ -1,6 +1,11 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-import { getAssignedTask, getTaskPage, type TaskCursor } from '../repositories/tasks';
+import {
+  countOpenTasks,
+  getAssignedTask,
+  getTaskPage,
+  type TaskCursor,
+} from '../repositories/tasks';
 import type { AssignedTask, TaskFilter } from '../types/tasks';
 import { useDatabasePages, useDatabaseQuery } from './useDatabaseQuery';
 
@@ -22,4 +27,13 @@ export function useAssignedTask(taskId: string): UseQueryResult<AssignedTask | n
     tables: TABLES,
     read: database => getAssignedTask(database, taskId),
   });
+}
+
+export function useOpenTaskCount(): number {
+  const { data = 0 } = useDatabaseQuery({
+    queryKey: ['openTaskCount'],
+    tables: ['assigned_tasks'],
+    read: countOpenTasks,
+  });
+  return data;
 }

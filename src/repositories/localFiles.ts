@@ -122,7 +122,7 @@ export function deleteLocalFileRows(
 }
 
 /** Turns the draft's files into orphans, which the next sync deletes from the disk. */
-export function deleteDraftFiles(transaction: Transaction, draftId: string): Promise<void> {
+export function releaseDraftFiles(transaction: Transaction, draftId: string): Promise<void> {
   return transaction.execute('UPDATE local_files SET draft_id = NULL WHERE draft_id = ?', [
     draftId,
   ]);

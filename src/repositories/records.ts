@@ -47,6 +47,15 @@ export async function getRecord(
   return records.at(0) ?? null;
 }
 
+/** Also returns a record that a pending delete hides. */
+export async function getRecordIncludingHidden(
+  reader: SqlReader,
+  recordId: string,
+): Promise<DisplayedRecord | null> {
+  const records = await queryRecords(reader, 'WHERE id = ?', [recordId]);
+  return records.at(0) ?? null;
+}
+
 /** Returns the record without the pending changes. */
 export async function getServerRecord(
   reader: SqlReader,

@@ -36,7 +36,7 @@ async function getChangesByTaskId(
   );
 }
 
-async function loadAssignedTasks(reader: SqlReader, rows: TaskIndexRow[]): Promise<AssignedTask[]> {
+async function getAssignedTasks(reader: SqlReader, rows: TaskIndexRow[]): Promise<AssignedTask[]> {
   const recordIds = rows.map(row => row.recordId);
   const records = await addReferenceTitles(reader, await getRecords(reader, recordIds));
   const changes = await getChangesByTaskId(reader, recordIds);
@@ -62,7 +62,7 @@ export async function getTaskPage(
     [Number(filter.isOpen), sortValue, id, ...words],
   );
   return {
-    items: await loadAssignedTasks(reader, rows),
+    items: await getAssignedTasks(reader, rows),
     nextCursor: rows.at(PAGE_SIZE - 1) ?? null,
   };
 }
@@ -72,7 +72,7 @@ export async function getAssignedTask(
   taskId: string,
 ): Promise<AssignedTask | null> {
   const rows = await reader.query<TaskIndexRow>(`${SELECT_INDEX_ROWS} WHERE id = ?`, [taskId]);
-  const tasks = await loadAssignedTasks(reader, rows);
+  const tasks = await getAssignedTasks(reader, rows);
   return tasks.at(0) ?? null;
 }
 

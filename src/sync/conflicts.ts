@@ -3,7 +3,7 @@ import type { Agenda, BusinessRecord } from '../api/generated';
 import type { SqlReader } from '../database/database';
 import { getAgenda } from '../repositories/agendas';
 import { getEntityChanges } from '../repositories/pendingChanges';
-import { getServerRecord, queryRecords } from '../repositories/records';
+import { getRecordIncludingHidden, getServerRecord } from '../repositories/records';
 import type { RecordChange } from '../types/changes';
 import type { Conflict, ConflictField, ConflictSide } from '../types/conflicts';
 import { type FlatPatch, flattenPatch, isFieldWritable } from '../utils/recordPatch';
@@ -52,7 +52,7 @@ function getConflictType(edits: RecordChange[], theirs: BusinessRecord): Conflic
 /** Compares the record's pending edits with the server's version. Returns null without a conflict. */
 export async function getConflict(reader: SqlReader, recordId: string): Promise<Conflict | null> {
   const edits = selectEditsFrom(await getEntityChanges(reader, [recordId]), 'conflict');
-  const record = (await queryRecords(reader, 'WHERE id = ?', [recordId])).at(0);
+  const record = await getRecordIncludingHidden(reader, recordId);
   const theirs = (await getServerRecord(reader, recordId)) ?? buildAbsentRecord(edits);
   const agenda = record && (await getAgenda(reader, record.agendaId));
   if (edits.length === 0 || !record || !theirs || !agenda) {

@@ -1,8 +1,8 @@
 import { TransportError } from '../api/errors';
 import type { CycleContext } from './account';
-import { syncFiles } from './extensions/files';
 import { pullNextPage } from './pull';
 import { pushNextChanges, pushNextUpload } from './push';
+import { syncFiles } from './syncFiles';
 
 /**
  * Pushes, pulls and uploads in turns until nothing is left, so that neither a long first sync nor
@@ -30,5 +30,5 @@ export async function runCycle(
     const hasUploaded = await runStep(pushNextUpload);
     hasMoreWork = hasMorePages || hasUploaded;
   }
-  await runStep(({ account, signal }) => syncFiles(account, signal));
+  await runStep(syncFiles);
 }

@@ -1,8 +1,8 @@
 import type { Agenda, BusinessRecord } from '../api/generated';
 import type { RecordRow } from '../repositories/recordRows';
 import type { PendingChange } from '../types/changes';
-import type { SyncState } from '../types/records';
 import { locationSchema } from '../utils/fieldValidation';
+import { getSyncState } from '../utils/syncState';
 import { getChangeKind } from './changeKinds';
 import { applyRecordChange, isRecordChange } from './changeKinds/recordChanges';
 
@@ -28,13 +28,6 @@ function deriveIndexedValues(
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
   };
-}
-
-function getSyncState(changes: readonly PendingChange[]): SyncState {
-  if (changes.some(change => change.state === 'conflict')) {
-    return 'conflict';
-  }
-  return changes.every(change => change.state === 'waiting') ? 'pending' : 'failed';
 }
 
 /** Stands in for a record that the server does not have, whether not yet or no longer. */

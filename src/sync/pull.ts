@@ -5,7 +5,7 @@ import { type FeedState, getFeedState, saveFeedState } from '../repositories/fee
 import { insertRejections } from '../repositories/rejections';
 import { getStaleRecordIds, markAllRecordsStale } from '../repositories/staleRecords';
 import type { CycleContext } from './account';
-import { storeDocumentPage } from './extensions/documents';
+import { storeDocumentPage } from './documentCache';
 import { fetchMetadata, storeMetadata } from './metadata';
 import { removeServerRecords, storeServerRecords } from './recordCache';
 

@@ -1,11 +1,10 @@
 import { getChanges } from '../repositories/pendingChanges';
 import type { PendingChange, RecordChange } from '../types/changes';
 import type { CycleContext } from './account';
-import { getTimeUntilDue } from './backoff';
 import { getChangeKind, type SingleChangeKindName } from './changeKinds';
 import { isRecordChange, sendRecordBatch } from './changeKinds/recordChanges';
 import { classifyError, classifyResult, type Outcome } from './outcomes';
-import { isOrdered, selectBatch, selectUnblockedChanges } from './pushPlan';
+import { isOrdered, selectBatch, selectDueChanges } from './pushPlan';
 import { storeOutcomes } from './storeOutcomes';
 
 /** Sends one request and stores its outcomes. An error that costs no attempt ends the cycle. */
@@ -20,7 +19,9 @@ async function deliverChanges(
       throw error;
     }
     account.logger.warn('sync', `Sending ${changes[0].kind} failed`, error);
-    return changes.map(() => failure);
+    // The refusal of a whole batch may concern only one change, so each gets a retry on its own.
+    const outcome: Outcome = changes.length > 1 ? { ...failure, type: 'transient' } : failure;
+    return changes.map(() => outcome);
   });
   const stoppedChanges = await account.database.transaction(transaction =>
     storeOutcomes(
@@ -69,10 +70,7 @@ async function pushNextRequest(
   context: CycleContext,
   filter: (change: PendingChange) => boolean,
 ): Promise<boolean> {
-  const queue = await getChanges(context.account.database);
-  const dueChanges = selectUnblockedChanges(queue).filter(
-    change => filter(change) && getTimeUntilDue(change, Date.now()) === 0,
-  );
+  const dueChanges = selectDueChanges(await getChanges(context.account.database)).filter(filter);
   const [change] = dueChanges;
   if (!change) {
     return false;

@@ -1,4 +1,5 @@
 import type { PendingChange, RecordChange } from '../types/changes';
+import { getTimeUntilDue } from './backoff';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -21,7 +22,18 @@ export function isOrdered(change: PendingChange): boolean {
   return change.kind !== 'upload';
 }
 
-/** Returns the waiting changes that no earlier change in `queue` blocks. */
+/**
+ * A fix keeps the queue position of the change that it replaces, so it can refer to a later create.
+ * It waits only for an unblocked one, because a blocked one may be waiting for the fix.
+ */
+function omitForwardReferences(unblockedChanges: readonly PendingChange[]): PendingChange[] {
+  const createdIds = new Set(unblockedChanges.map(change => change.createdId));
+  return unblockedChanges.filter(
+    ({ createdId, requiredIds }) => !requiredIds.some(id => id !== createdId && createdIds.has(id)),
+  );
+}
+
+/** Returns the waiting changes that no other change in `queue` blocks. */
 export function selectUnblockedChanges(queue: readonly PendingChange[]): PendingChange[] {
   const uncreatedIds = new Set<string>();
   const blockedEntityIds = new Set<string>();
@@ -40,7 +52,11 @@ export function selectUnblockedChanges(queue: readonly PendingChange[]): Pending
       uncreatedIds.add(change.createdId);
     }
   }
-  return unblockedChanges;
+  return omitForwardReferences(unblockedChanges);
+}
+
+export function selectDueChanges(queue: readonly PendingChange[]): PendingChange[] {
+  return selectUnblockedChanges(queue).filter(change => getTimeUntilDue(change, Date.now()) === 0);
 }
 
 /** A change that has failed goes alone and last, so that it cannot fail the others again. */

@@ -32,7 +32,7 @@ async function addChange(
   transaction: Transaction,
   change: NewChange,
   sequence: number | null,
-): Promise<string> {
+): Promise<void> {
   const id = change.id ?? createUuid();
   // The user's own changes may have been acknowledged since the form or its draft was opened.
   const baseVersion = change.baseRecord
@@ -40,11 +40,10 @@ async function addChange(
     : null;
   await insertChange(transaction, { ...change, id, sequence, baseVersion });
   await refreshRecords(transaction, [change.entityId]);
-  return id;
 }
 
-/** Appends a change, applies its local effect and returns its id. */
-export function enqueue(transaction: Transaction, change: NewChange): Promise<string> {
+/** Appends a change and applies its local effect. */
+export function enqueueChange(transaction: Transaction, change: NewChange): Promise<void> {
   return addChange(transaction, change, null);
 }
 
@@ -56,10 +55,13 @@ export async function replaceChanges(
   transaction: Transaction,
   changeIds: readonly string[],
   change: NewChange,
-): Promise<string> {
+): Promise<void> {
   const replacedChanges = await getChangesByIds(transaction, changeIds);
-  await deleteChanges(transaction, changeIds);
-  return addChange(transaction, change, replacedChanges.at(0)?.sequence ?? null);
+  // The second tap of a double tap finds nothing left to replace.
+  if (replacedChanges.length > 0) {
+    await deleteChanges(transaction, changeIds);
+    await addChange(transaction, change, replacedChanges[0].sequence);
+  }
 }
 
 /** A change of the entity that was never created is undone. A reference to it can be corrected. */

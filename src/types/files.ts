@@ -1,6 +1,10 @@
 import type { Attachment, Document, Folder } from '../api/generated';
+import type { SyncState } from './records';
 
 export type FileParent = Pick<Attachment, 'parentType' | 'parentId'>;
+
+/** A file in the phone's file store, at `storagePath`. */
+export type StoredFile = Omit<Attachment, keyof FileParent>;
 
 /** What a photo or a picked file becomes. */
 export type FileTarget =
@@ -21,7 +25,7 @@ export interface TemporaryFile {
 export interface DisplayedDocument extends Document {
   /** The file of the current version. */
   attachment: Attachment;
-  syncState: 'synced' | 'pending' | 'failed';
+  syncState: SyncState;
   isDownloaded: boolean;
 }
 

@@ -3,16 +3,14 @@ import type { Attachment } from '../api/generated';
 import { MAX_FILE_BYTES } from '../config/files';
 import type { Transaction } from '../database/database';
 import { getDocument } from '../repositories/documents';
-import { getDraftFiles, saveLocalFile } from '../repositories/localFiles';
+import { saveLocalFile } from '../repositories/localFiles';
 import { getRecord } from '../repositories/records';
 import type { Account } from '../sync/account';
 import { createLocalPath } from '../sync/localFiles';
-import { enqueue, getChangeTarget } from '../sync/queue';
-import type { ChangeTarget } from '../types/changes';
-import type { FileParent, FileTarget, TemporaryFile } from '../types/files';
+import { enqueueChange, getChangeTarget } from '../sync/queue';
+import { enqueueUpload } from '../sync/uploadQueue';
+import type { FileTarget, StoredFile, TemporaryFile } from '../types/files';
 import { normalizeFileName } from '../utils/fileNames';
-
-type StoredFile = Omit<Attachment, keyof FileParent>;
 
 export class FileRefusedError extends Error {
   readonly reason: 'tooLarge' | 'empty' | 'unreadable' | 'parentGone';
@@ -54,56 +52,31 @@ export async function addFile(
       createdBy: account.userId,
       createdAt: new Date().toISOString(),
     };
-    await account.database.transaction(transaction => queueFile(transaction, target, storedFile));
+    await account.database.transaction(transaction => enqueueFile(transaction, target, storedFile));
   } catch (error) {
     await fileStore.deleteFile(storagePath);
     throw error;
   }
 }
 
-/** Queues the files of a record form. Call it in the transaction that saves the record. */
-export async function attachDraftFiles(
+function enqueueFile(
   transaction: Transaction,
-  draftId: string,
-  record: { id: string },
+  target: FileTarget,
+  file: StoredFile,
 ): Promise<void> {
-  for (const { attachment } of await getDraftFiles(transaction, draftId)) {
-    await queueRecordFile(transaction, record.id, attachment);
-  }
-}
-
-function queueFile(transaction: Transaction, target: FileTarget, file: StoredFile): Promise<void> {
   switch (target.type) {
     case 'record':
-      return queueRecordFile(transaction, target.recordId, file);
+      return enqueueRecordFile(transaction, target.recordId, file);
     case 'draft':
       return saveDraftFile(transaction, target.draftId, file);
     case 'newDocument':
-      return queueNewDocument(transaction, target.folderId, file);
+      return enqueueNewDocument(transaction, target.folderId, file);
     case 'checkIn':
-      return queueCheckIn(transaction, target, file);
+      return enqueueCheckIn(transaction, target, file);
   }
 }
 
-async function queueUpload(
-  transaction: Transaction,
-  parentType: Attachment['parentType'],
-  parent: ChangeTarget,
-  file: StoredFile,
-): Promise<Attachment> {
-  const attachment = { ...file, parentType, parentId: parent.entityId };
-  await saveLocalFile(transaction, { path: file.storagePath, attachment });
-  await enqueue(transaction, {
-    ...parent,
-    kind: 'upload',
-    id: file.id,
-    createdId: file.id,
-    payload: attachment,
-  });
-  return attachment;
-}
-
-async function queueRecordFile(
+async function enqueueRecordFile(
   transaction: Transaction,
   recordId: string,
   file: StoredFile,
@@ -112,7 +85,7 @@ async function queueRecordFile(
   if (!record) {
     throw new FileRefusedError('parentGone', file.fileName);
   }
-  await queueUpload(transaction, 'record', getChangeTarget(record), file);
+  await enqueueUpload(transaction, 'record', getChangeTarget(record), file);
 }
 
 function saveDraftFile(transaction: Transaction, draftId: string, file: StoredFile): Promise<void> {
@@ -120,14 +93,14 @@ function saveDraftFile(transaction: Transaction, draftId: string, file: StoredFi
   return saveLocalFile(transaction, { path: file.storagePath, attachment }, draftId);
 }
 
-async function queueNewDocument(
+async function enqueueNewDocument(
   transaction: Transaction,
   folderId: string,
   file: StoredFile,
 ): Promise<void> {
   const parent = { entityId: createUuid(), title: file.fileName };
-  const attachment = await queueUpload(transaction, 'document', parent, file);
-  await enqueue(transaction, {
+  const attachment = await enqueueUpload(transaction, 'document', parent, file);
+  await enqueueChange(transaction, {
     ...parent,
     kind: 'createDocument',
     createdId: parent.entityId,
@@ -136,7 +109,7 @@ async function queueNewDocument(
   });
 }
 
-async function queueCheckIn(
+async function enqueueCheckIn(
   transaction: Transaction,
   { documentId, baseVersion }: Extract<FileTarget, { type: 'checkIn' }>,
   file: StoredFile,
@@ -146,8 +119,8 @@ async function queueCheckIn(
     throw new FileRefusedError('parentGone', file.fileName);
   }
   const parent = { entityId: documentId, title: document.name };
-  const attachment = await queueUpload(transaction, 'document', parent, file);
-  await enqueue(transaction, {
+  const attachment = await enqueueUpload(transaction, 'document', parent, file);
+  await enqueueChange(transaction, {
     ...parent,
     kind: 'checkIn',
     requiredIds: [attachment.id],

@@ -1,12 +1,12 @@
+import { getRecord } from '../repositories/records';
 import type { Account } from '../sync/account';
-import { enqueue } from '../sync/queue';
+import { enqueueChange, getChangeTarget } from '../sync/queue';
 import {
   buildBlankRecord,
   buildCreateChange,
-  finishSave,
+  consumeDraft,
   requireAgenda,
   requireValidInput,
-  type SaveCallback,
 } from './recordWrites';
 
 interface CreateRecordInput {
@@ -22,15 +22,24 @@ interface CreateRecordInput {
 export function createRecord(
   account: Account,
   { id, agendaId, draftId, ...content }: CreateRecordInput,
-  onSaved?: SaveCallback,
 ): Promise<void> {
   return account.database.transaction(async transaction => {
+    // The second tap of a double tap finds the record that the first one created.
+    if (await getRecord(transaction, id)) {
+      return;
+    }
     const agenda = await requireAgenda(transaction, agendaId);
     requireValidInput(agenda, content, 'create');
-    await enqueue(
+    await enqueueChange(
       transaction,
       buildCreateChange(agenda, buildBlankRecord(agenda, id, account.userId), content),
     );
-    await finishSave(transaction, draftId, onSaved);
+    if (draftId) {
+      await consumeDraft(
+        transaction,
+        draftId,
+        getChangeTarget({ id, agendaId, title: content.title }),
+      );
+    }
   });
 }

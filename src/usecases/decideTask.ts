@@ -2,14 +2,17 @@ import type { BusinessRecord } from '../api/generated';
 import { deleteDraft } from '../repositories/drafts';
 import { getAssignedTask, getNextOpenTaskId } from '../repositories/tasks';
 import type { Account } from '../sync/account';
-import { enqueue, getChangeTarget, removeChange } from '../sync/queue';
-import type { TaskDecision } from '../types/changes/workflow';
+import { enqueueChange, getChangeTarget, removeChange } from '../sync/queue';
+import type { TaskDecision } from '../types/changes';
 
 export type TaskDecisionErrorCode = 'comment_required' | 'target_required' | 'task_closed';
 
 export class TaskDecisionError extends Error {
-  constructor(readonly code: TaskDecisionErrorCode) {
+  readonly code: TaskDecisionErrorCode;
+
+  constructor(code: TaskDecisionErrorCode) {
     super(`Task decision refused with code ${code}`);
+    this.code = code;
   }
 }
 
@@ -47,7 +50,7 @@ export async function decideTask(account: Account, input: DecideTaskInput): Prom
     if (task.change) {
       await removeChange(transaction, task.change.id);
     }
-    await enqueue(transaction, {
+    await enqueueChange(transaction, {
       ...getChangeTarget(baseRecord),
       kind: 'taskAction',
       payload: { ...decision, taskId, step: task.step },

@@ -1,7 +1,7 @@
 import type { BusinessRecord } from '../api/generated';
 import { getEntityChanges } from '../repositories/pendingChanges';
 import type { Account } from '../sync/account';
-import { enqueue, removeChange } from '../sync/queue';
+import { enqueueChange, removeChange } from '../sync/queue';
 import { selectEditsFrom } from '../sync/recordEdits';
 import { buildDeleteChange } from './recordWrites';
 
@@ -17,7 +17,7 @@ export function deleteRecord(account: Account, record: BusinessRecord): Promise<
       await removeChange(transaction, edit.id);
     }
     if (invalidEdits.at(0)?.kind !== 'createRecord') {
-      await enqueue(transaction, buildDeleteChange(record));
+      await enqueueChange(transaction, buildDeleteChange(record));
     }
   });
 }

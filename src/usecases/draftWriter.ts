@@ -1,4 +1,5 @@
 import { deleteDraft, saveDraft } from '../repositories/drafts';
+import { releaseDraftFiles } from '../repositories/localFiles';
 import type { Account } from '../sync/account';
 
 const DEBOUNCE_MS = 300;
@@ -8,6 +9,7 @@ export interface DraftWriter<Content> {
   saveDraft: (content: Content) => void;
   /** Stores content that is still waiting for the pause. Never rejects. */
   flushDraft: () => Promise<void>;
+  /** Deletes the draft with its files. */
   discardDraft: () => Promise<void>;
   /** Runs `save`, which deletes the draft, and keeps a late write from creating it again. */
   submitDraft: <Result>(save: () => Promise<Result>) => Promise<Result>;
@@ -48,7 +50,10 @@ export function createDraftWriter<Content>(
     },
     discardDraft() {
       unsaved = null;
-      return database.transaction(transaction => deleteDraft(transaction, draftId));
+      return database.transaction(async transaction => {
+        await releaseDraftFiles(transaction, draftId);
+        await deleteDraft(transaction, draftId);
+      });
     },
     async submitDraft(save) {
       isSubmitting = true;

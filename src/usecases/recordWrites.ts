@@ -2,13 +2,12 @@ import type { Agenda, BusinessRecord } from '../api/generated';
 import type { SqlReader, Transaction } from '../database/database';
 import { getAgenda } from '../repositories/agendas';
 import { deleteDraft } from '../repositories/drafts';
+import { getDraftFiles } from '../repositories/localFiles';
 import { getChangeTarget } from '../sync/queue';
-import type { NewChange, RecordPatch } from '../types/changes';
+import { enqueueUpload } from '../sync/uploadQueue';
+import type { ChangeTarget, NewChange, RecordPatch } from '../types/changes';
 import { type FieldErrors, validateRecordInput } from '../utils/fieldValidation';
 import { listReferencedIds } from '../utils/recordPatch';
-
-/** Adds writes to the transaction that saves a record, such as the photos of its form. */
-export type SaveCallback = (transaction: Transaction) => Promise<void>;
 
 export class RecordValidationError extends Error {
   readonly fieldErrors: FieldErrors;
@@ -38,15 +37,16 @@ export function requireValidInput(
   }
 }
 
-export async function finishSave(
+/** Queues the files of a saved form for `record`, and deletes the form's draft. */
+export async function consumeDraft(
   transaction: Transaction,
-  draftId: string | undefined,
-  onSaved: SaveCallback | undefined,
+  draftId: string,
+  record: ChangeTarget,
 ): Promise<void> {
-  await onSaved?.(transaction);
-  if (draftId !== undefined) {
-    await deleteDraft(transaction, draftId);
+  for (const { attachment } of await getDraftFiles(transaction, draftId)) {
+    await enqueueUpload(transaction, 'record', record, attachment);
   }
+  await deleteDraft(transaction, draftId);
 }
 
 /** The record before its create is applied. */

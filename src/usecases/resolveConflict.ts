@@ -2,7 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '../database/database';
 import { getChange } from '../repositories/pendingChanges';
 import type { Account } from '../sync/account';
-import { enqueue, removeChange, replaceChanges } from '../sync/queue';
+import { enqueueChange, getChangeTarget, removeChange, replaceChanges } from '../sync/queue';
+import { moveUploads } from '../sync/uploadQueue';
 import type { Conflict, ConflictSide } from '../types/conflicts';
 import {
   flattenPatch,
@@ -71,7 +72,7 @@ async function recreateRecord(
 ): Promise<string> {
   const agenda = await requireAgenda(transaction, record.agendaId);
   const blankRecord = buildBlankRecord(agenda, createUuid(), ownerId);
-  await enqueue(
+  await enqueueChange(
     transaction,
     buildCreateChange(
       agenda,
@@ -79,6 +80,7 @@ async function recreateRecord(
       selectWritableFields(agenda, flattenPatch(record), 'create'),
     ),
   );
+  await moveUploads(transaction, record.id, getChangeTarget({ ...record, id: blankRecord.id }));
   return blankRecord.id;
 }
 

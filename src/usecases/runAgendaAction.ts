@@ -2,7 +2,7 @@ import type { AgendaAction, BusinessRecord } from '../api/generated';
 import { getEntityChanges } from '../repositories/pendingChanges';
 import { getRecord } from '../repositories/records';
 import type { Account } from '../sync/account';
-import { enqueue, getChangeTarget, removeChange } from '../sync/queue';
+import { enqueueChange, getChangeTarget, removeChange } from '../sync/queue';
 
 export class ActionNotAvailableError extends Error {
   constructor(actionId: string, recordId: string) {
@@ -35,7 +35,7 @@ export function runAgendaAction(
         await removeChange(transaction, change.id);
       }
     }
-    await enqueue(transaction, {
+    await enqueueChange(transaction, {
       ...getChangeTarget(baseRecord),
       kind: 'agendaAction',
       payload: { actionId: action.id, label: action.label, toStatus: action.toStatus },

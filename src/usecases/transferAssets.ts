@@ -3,7 +3,7 @@ import { type Asset, getAssets, getStoppedTransfer } from '../repositories/asset
 import { deleteDraft } from '../repositories/drafts';
 import { getCurrentUser } from '../repositories/users';
 import type { Account } from '../sync/account';
-import { enqueue, getChangeTarget, replaceChanges } from '../sync/queue';
+import { enqueueChange, getChangeTarget, replaceChanges } from '../sync/queue';
 import type { NewChange } from '../types/changes';
 import {
   buildTransferRoute,
@@ -28,7 +28,7 @@ export function transferAssets(
     const assets = await getAssets(transaction, [...new Set(recordIds)]);
     const changes = assets.flatMap(asset => buildTransferChange(asset, user, details) ?? []);
     for (const change of changes) {
-      await enqueue(transaction, change);
+      await enqueueChange(transaction, change);
     }
     if (draftId) {
       await deleteDraft(transaction, draftId);

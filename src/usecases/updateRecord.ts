@@ -2,17 +2,16 @@ import type { Agenda, BusinessRecord } from '../api/generated';
 import type { Transaction } from '../database/database';
 import { getEntityChanges } from '../repositories/pendingChanges';
 import type { Account } from '../sync/account';
-import { enqueue, replaceChanges } from '../sync/queue';
+import { enqueueChange, getChangeTarget, replaceChanges } from '../sync/queue';
 import { mergePatches, selectEditsFrom } from '../sync/recordEdits';
 import type { RecordChange, RecordPatch } from '../types/changes';
-import { isEmptyPatch, selectWritableFields } from '../utils/recordPatch';
+import { applyPatch, isEmptyPatch, selectWritableFields } from '../utils/recordPatch';
 import {
   buildCreateChange,
   buildUpdateChange,
-  finishSave,
+  consumeDraft,
   requireAgenda,
   requireValidInput,
-  type SaveCallback,
 } from './recordWrites';
 
 interface UpdateRecordInput {
@@ -48,11 +47,7 @@ async function fixInvalidEdits(
 }
 
 /** Rejects with `RecordValidationError` when the changed values are invalid. */
-export function updateRecord(
-  account: Account,
-  input: UpdateRecordInput,
-  onSaved?: SaveCallback,
-): Promise<void> {
+export function updateRecord(account: Account, input: UpdateRecordInput): Promise<void> {
   const { baseRecord, changes, draftId } = input;
   return account.database.transaction(async transaction => {
     const agenda = await requireAgenda(transaction, baseRecord.agendaId);
@@ -64,8 +59,10 @@ export function updateRecord(
     if (invalidEdits.length > 0) {
       await fixInvalidEdits(transaction, agenda, invalidEdits, input);
     } else if (!isEmptyPatch(changes)) {
-      await enqueue(transaction, buildUpdateChange(agenda, baseRecord, changes));
+      await enqueueChange(transaction, buildUpdateChange(agenda, baseRecord, changes));
     }
-    await finishSave(transaction, draftId, onSaved);
+    if (draftId) {
+      await consumeDraft(transaction, draftId, getChangeTarget(applyPatch(baseRecord, changes)));
+    }
   });
 }

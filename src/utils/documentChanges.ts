@@ -1,6 +1,7 @@
 import type { Attachment, Document } from '../api/generated';
 import type { PendingChange } from '../types/changes';
 import type { DisplayedDocument } from '../types/files';
+import { getSyncState } from './syncState';
 
 function appendVersion(document: Document, attachment: Attachment): Document {
   const version = document.currentVersion + 1;
@@ -40,13 +41,6 @@ function applyCheckIn(document: Document, change: PendingChange): Document {
   // After a lost reply, a pull can deliver the version while its change is still queued.
   const isOnServer = document.versions.some(version => version.attachment.id === attachment.id);
   return isOnServer ? document : appendVersion(document, attachment);
-}
-
-function getSyncState(changes: readonly PendingChange[]): DisplayedDocument['syncState'] {
-  if (changes.length === 0) {
-    return 'synced';
-  }
-  return changes.every(change => change.state === 'waiting') ? 'pending' : 'failed';
 }
 
 /** `changes` may include those of other documents. */

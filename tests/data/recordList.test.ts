@@ -10,7 +10,7 @@ import {
 } from '../../src/repositories/recordList';
 import { addReferenceTitles } from '../../src/repositories/recordReferences';
 import { getRecords } from '../../src/repositories/records';
-import { enqueue } from '../../src/sync/queue';
+import { enqueueChange } from '../../src/sync/queue';
 import type { RecordFilter, RecordSort } from '../../src/types/records';
 import { buildDeleteChange } from '../../src/usecases/recordWrites';
 import { TestSqlite } from '../support/testSqlite';
@@ -151,7 +151,7 @@ test('a pending delete leaves the list and the count together', async () => {
   const database = await createDatabase([{}, {}]);
   const [record] = await getRecords(database, ['0']);
 
-  await database.transaction(transaction => enqueue(transaction, buildDeleteChange(record)));
+  await database.transaction(transaction => enqueueChange(transaction, buildDeleteChange(record)));
 
   expect(await listIds(database, {})).toEqual(['1']);
   expect(await getAgendaCounts(database)).toEqual({

@@ -234,6 +234,16 @@ describe('a check-in', () => {
     expect(await getOwnDocument()).toMatchObject({ currentVersion: 3, syncState: 'synced' });
   });
 
+  test('is sent again once under a double tap', async () => {
+    const { client } = await createPhoneWithRefusedCheckIn();
+    const [checkIn] = (await client.getChanges()).filter(change => change.kind === 'checkIn');
+
+    await Promise.all([1, 2].map(() => resendCheckIn(client.account, checkIn, 1)));
+    await client.sync();
+
+    expect(await client.getChanges()).toEqual([]);
+  });
+
   test('can be sent again after the check-out was released', async () => {
     const { client, getOwnDocument } = await createPhoneWithRefusedCheckIn();
     const [checkIn] = (await client.getChanges()).filter(change => change.kind === 'checkIn');

@@ -6,7 +6,7 @@ import { ensureLocalFile } from '../../src/sync/localFiles';
 import { freeStorage } from '../../src/usecases/freeStorage';
 import { setKeptOffline } from '../../src/usecases/setKeptOffline';
 import { signOut } from '../../src/usecases/signOut';
-import { createFaultInterceptor } from '../support/testTransport';
+import { createFaultInterceptor, type TestTransport } from '../support/testTransport';
 import { FILE_CONTENT, setUpFileTests } from './setUpFileTests';
 
 const { company, createPhone, importAttachment, createFolder, createDocument } = setUpFileTests();
@@ -23,6 +23,10 @@ async function createPhoneWithOpenedFile() {
   const phone = await createPhoneWithAttachment();
   await ensureLocalFile(phone.client.account, phone.attachment);
   return phone;
+}
+
+function listPushAndDownloadRoutes({ requests }: TestTransport) {
+  return requests.map(({ route }) => route).filter(route => /sync|file/.test(route));
 }
 
 test('an opened file is available offline', async () => {
@@ -91,10 +95,24 @@ test('an edit is sent before the remaining kept files are downloaded', async () 
   await setKeptOffline(client.account, attachment, true);
   await client.sync();
 
-  const routes = transport.requests
-    .map(({ route }) => route)
-    .filter(route => /sync|file/.test(route));
-  expect(routes).toEqual([downloadRoute, 'POST /sync', expect.stringMatching(/file$/)]);
+  expect(listPushAndDownloadRoutes(transport)).toEqual([
+    downloadRoute,
+    'POST /sync',
+    expect.stringMatching(/file$/),
+  ]);
+});
+
+test('an edit made during the pull is sent before any kept file is downloaded', async () => {
+  const { client, recordId, attachment, downloadRoute } = await createPhoneWithAttachment();
+  const { transport } = client.device;
+  transport.runBeforeNextResponse('GET /changes', () =>
+    client.updateRecord(recordId, { title: 'Pump 8' }),
+  );
+
+  await setKeptOffline(client.account, attachment, true);
+  await client.sync();
+
+  expect(listPushAndDownloadRoutes(transport)).toEqual(['POST /sync', downloadRoute]);
 });
 
 test('a sync downloads a kept document', async () => {

@@ -1,11 +1,14 @@
 import fs from 'node:fs/promises';
 import { fetchAgendas, fetchTasks } from '../../src/api/generated';
-import { deleteDraftFiles } from '../../src/repositories/localFiles';
 import { uploadKind } from '../../src/sync/changeKinds/upload';
-import { attachDraftFiles } from '../../src/usecases/addFile';
+import { getConflict } from '../../src/sync/conflicts';
 import { createRecord } from '../../src/usecases/createRecord';
 import { discardChange } from '../../src/usecases/discardChange';
+import { createDraftWriter } from '../../src/usecases/draftWriter';
+import { resolveDeletionConflict } from '../../src/usecases/resolveConflict';
 import { retryChanges } from '../../src/usecases/retryChanges';
+import { updateRecord } from '../../src/usecases/updateRecord';
+import { createFaultInterceptor } from '../support/testTransport';
 import { FILE_CONTENT, setUpFileTests } from './setUpFileTests';
 
 const UPLOAD_ROUTE = 'POST /attachments';
@@ -123,6 +126,51 @@ test('a failed upload does not block an edit of its record', async () => {
   expect((await company.fetchRecord(recordId)).title).toBe('Pump 8');
 });
 
+test('an upload whose connection is always reset does not block the next one', async () => {
+  const { client, recordId, recordTarget, addPdf } = await createPhone();
+  await addPdf(recordTarget, 'Large.pdf');
+  await addPdf(recordTarget, 'Small.pdf');
+  client.device.transport.interceptRequests(UPLOAD_ROUTE, (send, request) =>
+    request.data.get('fileName') === 'Large.pdf'
+      ? createFaultInterceptor('dropRequest')(send, request)
+      : send(),
+  );
+
+  await client.sync();
+
+  expect((await company.fetchRecord(recordId)).attachments).toMatchObject([
+    { fileName: 'Small.pdf' },
+  ]);
+});
+
+test('going offline during an upload costs no attempt', async () => {
+  const { client, addPdf } = await createPhone();
+  await addPdf();
+  client.device.transport.interceptNext(UPLOAD_ROUTE, (send, request) => {
+    client.device.setConnection('offline');
+    return createFaultInterceptor('dropRequest')(send, request);
+  });
+
+  await client.sync();
+
+  expect(await client.getChanges()).toMatchObject([{ state: 'waiting', attempts: 0 }]);
+});
+
+test('an unsent file moves to the record that replaces a deleted one', async () => {
+  const { client, recordId, addPdf, getAttachments } = await createPhone();
+  await client.updateRecord(recordId, { title: 'Pump 8' });
+  await addPdf();
+  await company.updateRecord(recordId, { deleted: true });
+  await client.sync();
+  const conflict = await getConflict(client.account.database, recordId);
+
+  const newRecordId = await resolveDeletionConflict(client.account, conflict!, 'mine');
+  await client.sync();
+
+  expect(await getAttachments(newRecordId!)).toMatchObject([{ uploadState: 'done' }]);
+  expect(await client.getChanges()).toEqual([]);
+});
+
 test('an upload that meets an expired token is repeated after a refresh', async () => {
   const { client, addPdf, getAttachments } = await createPhone();
   await addPdf();
@@ -192,9 +240,7 @@ describe('a file of an unsaved form', () => {
     const record = { id: `${agendaId}-new`, agendaId, title: 'Pump 9', values: {} };
     await addPdf(draftTarget);
 
-    await createRecord(client.account, record, transaction =>
-      attachDraftFiles(transaction, 'draft-1', record),
-    );
+    await createRecord(client.account, { ...record, draftId: 'draft-1' });
     await client.sync();
 
     expect((await company.fetchRecord(record.id)).attachments).toMatchObject([
@@ -202,13 +248,24 @@ describe('a file of an unsaved form', () => {
     ]);
   });
 
+  test('is listed in sync status when its record was deleted meanwhile', async () => {
+    const { client, recordId, addPdf } = await createPhone();
+    const baseRecord = await client.requireRecord(recordId);
+    await addPdf(draftTarget);
+    await company.updateRecord(recordId, { deleted: true });
+    await client.sync();
+
+    await updateRecord(client.account, { baseRecord, changes: {}, draftId: 'draft-1' });
+    await client.sync();
+
+    expect(await client.getChanges()).toMatchObject([{ kind: 'upload', state: 'invalid' }]);
+  });
+
   test('is deleted with its draft', async () => {
     const { client, media, addPdf } = await createPhone();
     await addPdf(draftTarget);
 
-    await client.account.database.transaction(transaction =>
-      deleteDraftFiles(transaction, 'draft-1'),
-    );
+    await createDraftWriter(client.account, 'draft-1', jest.fn()).discardDraft();
     await client.sync();
 
     expect(await media.countFiles()).toBe(0);

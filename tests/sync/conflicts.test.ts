@@ -63,12 +63,19 @@ describe('an edit against an edit', () => {
   });
 
   test('is resolved by one change that replaces all pending edits', async () => {
+    const { client, conflict } = await setUpFieldConflict();
+
+    await resolveConflict(client.account, conflict, { title: 'theirs' });
+
+    expect(await client.getChanges()).toHaveLength(1);
+  });
+
+  test('ends with the chosen value of each field', async () => {
     const { client, recordId, conflict } = await setUpFieldConflict();
 
     await resolveConflict(client.account, conflict, { title: 'theirs' });
-    expect(await client.getChanges()).toHaveLength(1);
-
     await client.sync();
+
     expect(await client.getRecord(recordId)).toMatchObject({
       title: 'Their title',
       values: { note: 'My note', hours: 2 },

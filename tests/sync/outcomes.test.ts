@@ -149,6 +149,42 @@ describe('another 4xx', () => {
     expect((await client.fetchRecord(child)).values).toEqual({ parent });
   });
 
+  test('is fixed with a reference to a record that was created after it', async () => {
+    const { client, agendaId } = await setUpSyncedRecord(company);
+    const child = await client.createRecord(agendaId, 'Boiler', { parent: 'unknown' });
+    await client.sync();
+    const parent = await client.createRecord(agendaId, 'Boiler room');
+
+    await client.updateRecord(child, { values: { parent } });
+    await client.sync();
+
+    expect(await client.getChanges()).toEqual([]);
+  });
+
+  test('for a whole request stops only the change that caused it', async () => {
+    const { client, agendaId, recordId, transport } = await setUpQueuedEdit();
+    await client.createRecord(agendaId, 'Boiler');
+    transport.interceptRequests('POST /sync', (send, request) =>
+      request.data.includes(recordId) ? createFaultInterceptor(413)(send, request) : send(),
+    );
+
+    await syncRepeatedly(client, 2);
+
+    expect(await client.getChanges()).toMatchObject([{ entityId: recordId, state: 'invalid' }]);
+  });
+
+  test.each(['Cut emoji \ud83d', 'NUL \u0000'])(
+    'for the title %j stops no other change',
+    async title => {
+      const { client, agendaId, recordId } = await setUpQueuedEdit();
+      await client.createRecord(agendaId, title);
+
+      await client.sync();
+
+      expect(await client.getRecord(recordId)).toMatchObject({ syncState: 'synced' });
+    },
+  );
+
   test('does not block deleting the record', async () => {
     const { client, agendaId, recordId } = await setUpQueuedEdit();
     await limitNoteLength(agendaId);

@@ -1,4 +1,5 @@
 import { saveSettings } from '../../src/session/storedSettings';
+import { createRecord } from '../../src/usecases/createRecord';
 import { discardChange } from '../../src/usecases/discardChange';
 import { RecordValidationError } from '../../src/usecases/recordWrites';
 import { sendRecordChanges } from '../../src/usecases/sendRecordChanges';
@@ -46,7 +47,7 @@ describe('a local write', () => {
 
   test('leaves neither a row nor a change when it fails halfway', async () => {
     const { client, recordId } = await setUpSyncedRecord(company);
-    client.device.sqlite.failNextStatement(/INSERT INTO record_search/);
+    client.device.sqlite.failNextStatement(/INTO record_search/);
 
     await expect(client.updateRecord(recordId, { title: 'Pump 8' })).rejects.toThrow(
       'disk is full',
@@ -54,6 +55,15 @@ describe('a local write', () => {
 
     expect(await client.listTitles()).toEqual(['Pump 7']);
     expect(await client.getChanges()).toEqual([]);
+  });
+
+  test('creates its record once under a double tap', async () => {
+    const { client, agendaId } = await setUpSyncedRecord(company);
+    const input = { id: `${agendaId}-new`, agendaId, title: 'Boiler', values: {} };
+
+    await Promise.all([1, 2].map(() => createRecord(client.account, input)));
+
+    expect(await client.getChanges()).toHaveLength(1);
   });
 
   test('clears a value with null', async () => {
@@ -212,6 +222,18 @@ describe('sendRecordChanges', () => {
     expect(await sendRecordChanges(client.account, recordId)).toBe(true);
 
     expect(await client.fetchRecord(recordId)).toMatchObject({ title: 'Pump 8' });
+  });
+
+  test('starts no sync on mobile data when the record has no change', async () => {
+    const { client, agendaId, recordId, transport } = await setUpSyncedRecord(company);
+    await saveSettings(client.runtime, { isWifiOnly: true });
+    client.device.setConnection('cellular');
+    await client.createRecord(agendaId, 'Boiler');
+
+    await sendRecordChanges(client.account, recordId);
+    await client.account.sync.requestCycle();
+
+    expect(transport.countRequests('POST /sync')).toBe(0);
   });
 
   test('does not wait for the pull', async () => {

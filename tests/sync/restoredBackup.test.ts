@@ -6,6 +6,7 @@ import { getConflict } from '../../src/sync/conflicts';
 import { resolveConflict, resolveDeletionConflict } from '../../src/usecases/resolveConflict';
 import type { TestClient } from '../support/testClient';
 import { setUpTestCompany } from '../support/testCompany';
+import { setUpApprover, submitDecision } from '../workflow/approver';
 
 const company = setUpTestCompany();
 const runProgram = promisify(execFile);
@@ -77,4 +78,21 @@ test('a running client converges on a restored backup and keeps its queued chang
   ];
   expect(await client.listTitles()).toEqual(expectedTitles);
   expect(await newDevice.listTitles()).toEqual(expectedTitles);
+});
+
+test('a queued approval of a lost version does not approve the edit that follows the restore', async () => {
+  const { client, recordId, taskId, userId } = await setUpApprover(company);
+  const restoreBackup = await backUpServer();
+  await company.updateRecord(recordId, { values: { supplier: 'Seen' } });
+  await client.sync();
+  await submitDecision(client, taskId);
+  await restoreBackup();
+  await company.updateRecord(recordId, { values: { supplier: 'Unseen' } });
+  await client.sync();
+
+  await client.signIn(company.server.url, userId);
+  await client.sync();
+
+  expect((await company.fetchRecord(recordId)).tasks).toMatchObject([{ state: 'open' }]);
+  expect(await client.getChanges()).toMatchObject([{ state: 'undone' }]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getAssignedTask, getTaskPage } from '../../src/repositories/tasks';
-import type { TaskDecision } from '../../src/types/changes/workflow';
+import type { TaskDecision } from '../../src/types/changes';
 import type { TaskFilter } from '../../src/types/tasks';
 import { decideTask } from '../../src/usecases/decideTask';
 import type { TestClient } from '../support/testClient';

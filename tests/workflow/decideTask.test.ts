@@ -102,6 +102,18 @@ describe('a task acts once', () => {
     expect(await client.getChanges()).toEqual([]);
   });
 
+  test('when the response is lost and the user may no longer read the record', async () => {
+    const { client, taskId, userId } = await setUpApprover(company);
+    await submitDecision(client, taskId);
+    client.device.transport.failNext(`POST /tasks/${taskId}/act`, 'dropResponse');
+    await client.sync();
+    await company.updateUser(userId, { agendaIds: [] });
+
+    await client.sync();
+
+    expect(await client.getChanges()).toEqual([]);
+  });
+
   test('on two devices', async () => {
     const { client, taskId, userId } = await setUpApprover(company);
     const secondClient = await company.signIn(userId);

@@ -12,7 +12,7 @@ export interface Acknowledgement extends Pick<
   store?(transaction: Transaction): Promise<void>;
 }
 
-interface SendContext extends CycleContext {
+export interface SendContext extends CycleContext {
   reportProgress: (sentBytes: number) => void;
 }
 

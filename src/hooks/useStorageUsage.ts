@@ -10,8 +10,3 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
     read: getStorageUsage,
   });
 }
-
-/** Returns the size of the account's database and files in bytes. */
-export function useStorageSize(): number | undefined {
-  return useStorageUsage().data?.totalBytes;
-}

@@ -1,7 +1,10 @@
-import type { BusinessRecord, ChangeResult } from '../../api/generated';
-import type { AssetPayloads } from './assets';
-import type { FilePayloads } from './files';
-import type { WorkflowPayloads } from './workflow';
+import type {
+  AssetTransfer,
+  Attachment,
+  BusinessRecord,
+  ChangeResult,
+  TaskActionRequest,
+} from '../api/generated';
 
 /** Holds only what changed. A null value clears its field. */
 export interface RecordPatch {
@@ -10,10 +13,24 @@ export interface RecordPatch {
   values?: Record<string, unknown>;
 }
 
-interface ChangePayloads extends AssetPayloads, FilePayloads, WorkflowPayloads {
+export interface TaskDecision {
+  state: TaskActionRequest['state'];
+  comment: string | null;
+  targetUserId: string | null;
+}
+
+interface ChangePayloads {
   createRecord: RecordPatch & { agendaId: string; title: string; values: Record<string, unknown> };
   updateRecord: RecordPatch;
   deleteRecord: Record<string, never>;
+  agendaAction: { actionId: string; label: string; toStatus: string | null };
+  taskAction: TaskDecision & { taskId: string; step: string };
+  /** The change's `id` and `entityId` are the transfer's `id` and `assetRecordId`. */
+  transfer: Omit<AssetTransfer, 'id' | 'assetRecordId'>;
+  /** Until the server has the file, `storagePath` is its path in the phone's file store. */
+  upload: Attachment;
+  createDocument: { folderId: string; attachment: Attachment };
+  checkIn: { baseVersion: number; attachment: Attachment };
 }
 
 export type ChangeKindName = keyof ChangePayloads;

@@ -1,12 +1,12 @@
-import type { ChangePage } from '../../api/generated';
-import type { Transaction } from '../../database/database';
+import type { ChangePage } from '../api/generated';
+import type { Transaction } from '../database/database';
 import {
   deleteFeedRows,
   deleteStaleFeedRows,
   markFeedRowsStale,
   saveDocuments,
-} from '../../repositories/documentRows';
-import { saveFolders } from '../../repositories/folders';
+} from '../repositories/documentRows';
+import { saveFolders } from '../repositories/folders';
 
 export async function storeDocumentPage(transaction: Transaction, page: ChangePage): Promise<void> {
   if (page.isFullResync) {
