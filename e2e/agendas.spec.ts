@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createCustomerAgenda, getHeading, openAgenda } from './support/records';
+import { createCustomerAgenda, openAgenda } from './support/records';
 
 test('an account without agendas is told so', async ({ phone }) => {
   await phone.signIn('knovy');
@@ -24,7 +24,7 @@ test('an opened record is listed as recent after a restart', async ({ phone }) =
 
   await phone.restart();
 
-  await expect(getHeading(phone, 'Recently opened')).toBeVisible();
+  await expect(phone.getHeading('Recently opened')).toBeVisible();
   await expect(phone.getText('Customers · C-0002')).toBeVisible();
 });
 

@@ -65,11 +65,9 @@ test('several photos taken offline survive a restart and upload on reconnect', a
   await phone.restart();
   await phone.setConnection('wifi');
 
-  await expect
-    .poll(() => mainSystem.fetchRecord(record.id))
-    .toMatchObject({
-      attachments: [{ fileName: 'Před opravou.jpg' }, { fileName: 'Po opravě.jpg' }],
-    });
+  await mainSystem.expectRecord(record.id, {
+    attachments: [{ fileName: 'Před opravou.jpg' }, { fileName: 'Po opravě.jpg' }],
+  });
 });
 
 test('a photo added in the record form is sent when the form is saved', async ({
@@ -85,9 +83,9 @@ test('a photo added in the record form is sent when the form is saved', async ({
 
   await phone.getButton('Save').click();
 
-  await expect
-    .poll(() => mainSystem.fetchRecord(record.id))
-    .toMatchObject({ attachments: [{ fileName: 'Štítek.jpg', caption: 'Rating plate' }] });
+  await mainSystem.expectRecord(record.id, {
+    attachments: [{ fileName: 'Štítek.jpg', caption: 'Rating plate' }],
+  });
 });
 
 test('a file over 25 MB is refused, and the other chosen file is added', async ({

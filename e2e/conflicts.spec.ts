@@ -1,12 +1,5 @@
 import { expect, test } from './support/fixtures';
-import {
-  deleteRecord,
-  editRecord,
-  expectServerRecord,
-  fillFields,
-  getHeading,
-  openNewCustomer,
-} from './support/records';
+import { deleteRecord, editRecord, fillFields, openNewCustomer } from './support/records';
 
 test.describe('an edit against an edit', () => {
   let recordId: string;
@@ -24,7 +17,7 @@ test.describe('an edit against an edit', () => {
   });
 
   test('acceptance check 5: Conflict', async ({ phone }) => {
-    await expect(getHeading(phone, 'Resolve conflict')).toBeVisible();
+    await expect(phone.getHeading('Resolve conflict')).toBeVisible();
     await expect(phone.app.getByRole('radio', { name: 'Theirs Their title' })).toBeVisible();
 
     await phone.getButton('Close').click();
@@ -42,7 +35,7 @@ test.describe('an edit against an edit', () => {
     await phone.app.getByRole('radio', { name: 'Theirs Tišnov' }).click();
     await phone.getButton('Save my choices').click();
 
-    await expectServerRecord(mainSystem, recordId, {
+    await mainSystem.expectRecord(recordId, {
       title: 'My title',
       values: { town: 'Tišnov', street: 'Lipová 8', phone: '555 111 222' },
     });
@@ -54,7 +47,7 @@ test.describe('an edit against an edit', () => {
     await phone.app.getByRole('radio', { name: 'Mine 555 000 000' }).click();
     await phone.getButton('Save my choices').click();
 
-    await expectServerRecord(mainSystem, recordId, {
+    await mainSystem.expectRecord(recordId, {
       values: { town: 'Kuřim', phone: '555 000 000' },
     });
   });
@@ -84,8 +77,8 @@ test.describe('an edit against a delete', () => {
     await phone.app.getByRole('radio', { name: 'Keep my version' }).click();
     await phone.getButton('Save my choice').click();
 
-    await expect(getHeading(phone, /^C-\d+/)).not.toHaveText(originalKey);
-    await expect(getHeading(phone, 'My title')).toBeVisible();
+    await expect(phone.getHeading(/^C-\d+/)).not.toHaveText(originalKey);
+    await expect(phone.getHeading('My title')).toBeVisible();
   });
 
   test('keeping theirs returns to the list without the record', async ({ phone }) => {
@@ -108,7 +101,7 @@ test('input survives a delete that arrives while the form is open', async ({
 
   await phone.getButton('Save').click();
 
-  await expect(getHeading(phone, 'Resolve conflict')).toBeVisible();
+  await expect(phone.getHeading('Resolve conflict')).toBeVisible();
   await expect(phone.getText('Kuřim')).toBeVisible();
 });
 
@@ -128,5 +121,5 @@ test('a delete against an edit can be confirmed after seeing the edit', async ({
   await phone.app.getByRole('radio', { name: 'Delete it anyway' }).click();
   await phone.getButton('Save my choice').click();
 
-  await expectServerRecord(mainSystem, record.id, { deleted: true });
+  await mainSystem.expectRecord(record.id, { deleted: true });
 });

@@ -3,10 +3,12 @@ import {
   buildTextFile,
   chooseFiles,
   createDocument,
+  expectServerDocument,
   openDocument,
   takePhoto,
 } from './support/files';
 import { expect, test } from './support/fixtures';
+import { openSyncStatus } from './support/syncStatus';
 
 test('a document passes from one user to another by check-out and check-in', async ({
   phone,
@@ -28,10 +30,7 @@ test('a document passes from one user to another by check-out and check-in', asy
   await phone.getButton('Check in').click();
   await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
   await phone.getField('What changed?').fill('Nové chybové kódy');
-  await phone.app
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Check in', exact: true })
-    .click();
+  await phone.getSheetButton('Check in').click();
 
   await expect(
     colleaguePhone.getButton(/^Version 2.*Petr Dvořák.*Nové chybové kódy/),
@@ -54,9 +53,30 @@ test('a photo is checked in offline and sent on reconnect', async ({ phone, main
 
   await phone.setConnection('wifi');
 
-  await expect
-    .poll(async () => (await mainSystem.integration.get(`/documents/${document.id}`)).data)
-    .toMatchObject({ currentVersion: 2, checkedOutBy: null });
+  await expectServerDocument(mainSystem, document.id, { currentVersion: 2, checkedOutBy: null });
+});
+
+test('Fix sends a check-in again after its check-out was released', async ({
+  phone,
+  mainSystem,
+}) => {
+  const document = await createDocument(mainSystem);
+  await phone.signIn('tkral');
+  await openDocument(phone, document.name);
+  await phone.getButton('Check out').click();
+  await phone.getButton('Check in').click();
+  await phone.setConnection('offline');
+  await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
+  await phone.getSheetButton('Check in').click();
+  await phone.getButton('Back').click();
+  await openSyncStatus(phone);
+  await mainSystem.integration.delete(`/documents/${document.id}/checkout`);
+  await phone.setConnection('wifi');
+
+  await phone.getButton('Fix').click();
+  await phone.getButton('Send again').click();
+
+  await expectServerDocument(mainSystem, document.id, { currentVersion: 2, checkedOutBy: null });
 });
 
 test('a file becomes a new document in the open folder', async ({ phone, mainSystem }) => {

@@ -1,12 +1,5 @@
 import { expect, test } from './support/fixtures';
-import {
-  createCustomerAgenda,
-  expectServerRecord,
-  fillFields,
-  getHeading,
-  openAgenda,
-  openNewCustomer,
-} from './support/records';
+import { createCustomerAgenda, fillFields, openAgenda, openNewCustomer } from './support/records';
 
 test('the input of a new record survives a restart', async ({ phone, mainSystem }) => {
   const { user } = await createCustomerAgenda(mainSystem);
@@ -51,7 +44,7 @@ test.describe('leaving a changed form', () => {
     await fillFields(phone, { Title: 'Original' });
     await phone.getButton('Close').click();
 
-    await expect(getHeading(phone, 'Original')).toBeVisible();
+    await expect(phone.getHeading('Original')).toBeVisible();
     await expect(phone.getButton('Continue')).toBeHidden();
   });
 
@@ -62,7 +55,7 @@ test.describe('leaving a changed form', () => {
     await phone.getButton('Continue').click();
     await phone.getButton('Save').click();
 
-    await expectServerRecord(mainSystem, recordId, { title: 'Changed' });
+    await mainSystem.expectRecord(recordId, { title: 'Changed' });
     await expect(phone.getButton('Continue')).toBeHidden();
   });
 
@@ -73,11 +66,28 @@ test.describe('leaving a changed form', () => {
     await phone.getButton('Close').click();
     await phone.getButton('Keep as draft').click();
     await mainSystem.updateRecord(recordId, { title: 'From the office' });
-    await expect(getHeading(phone, 'From the office')).toBeVisible();
+    await expect(phone.getHeading('From the office')).toBeVisible();
 
     await phone.getButton('Continue').click();
     await phone.getButton('Save').click();
 
-    await expect(getHeading(phone, 'Resolve conflict')).toBeVisible();
+    await expect(phone.getHeading('Resolve conflict')).toBeVisible();
   });
+});
+
+test('the draft of a revoked agenda stays readable', async ({ phone, mainSystem }) => {
+  const { user } = await openNewCustomer(phone, mainSystem, { title: 'Original' });
+  await phone.getButton('Edit').click();
+  await fillFields(phone, { Note: 'The key is at reception.' });
+  await phone.getButton('Close').click();
+  await phone.getButton('Keep as draft').click();
+  await expect(phone.getButton('Continue')).toBeVisible();
+
+  await mainSystem.upsert('users', { id: user.id, agendaIds: [] });
+  await phone.restart();
+  await expect(phone.getHeading('No agendas')).toBeVisible();
+  await phone.getButton(/^Original Customers/).click();
+
+  await expect(phone.getText('The key is at reception.')).toBeVisible();
+  await expect(phone.getButton('Save')).toBeHidden();
 });

@@ -17,7 +17,7 @@ test.describe('in a new record', () => {
     await expect(phone.getText('to stamp records with where the work was done')).toBeVisible();
     await phone.getButton('Open settings').click();
     await expect(phone.deviceLog).toContainText(/settings/i);
-    await phone.app.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await phone.getSheetButton('Close').click();
     await expect(phone.getText('Not captured')).toBeVisible();
   });
 
@@ -27,7 +27,7 @@ test.describe('in a new record', () => {
     await expect(phone.getText('accurate only to 240 m')).toBeVisible();
     await expect(phone.getText('Not captured')).toBeVisible();
 
-    await phone.getButton('Use anyway').click();
+    await phone.getButton('Use this position').click();
 
     await expect(phone.getText(CAPTURED_COORDINATES)).toBeVisible();
   });
@@ -83,9 +83,7 @@ test('a captured stamp reaches the server', async ({ phone, mainSystem }) => {
   await expect(phone.getText(CAPTURED_COORDINATES)).toBeVisible();
   await phone.getButton('Save').click();
 
-  await expect
-    .poll(() => mainSystem.fetchRecord(order.id))
-    .toMatchObject({
-      values: { site: { lat: 49.18561, lng: 16.59548, accuracyM: 8, takenAt: expect.any(String) } },
-    });
+  await mainSystem.expectRecord(order.id, {
+    values: { site: { lat: 49.18561, lng: 16.59548, accuracyM: 8, takenAt: expect.any(String) } },
+  });
 });

@@ -63,7 +63,7 @@ test("a pin's card opens its record", async ({ phone, mainSystem }) => {
   await phone.getButton(orders[2].title).click();
   await phone.getButton('Open record').click();
 
-  await expect(phone.app.getByRole('heading', { name: orders[2].title })).toBeVisible();
+  await expect(phone.getHeading(orders[2].title)).toBeVisible();
 });
 
 test('Nearest selects the record nearest to the user', async ({ phone, mainSystem }) => {

@@ -17,11 +17,11 @@ test('the chosen language applies at once and survives a restart', async ({ phon
 
   await phone.restart();
 
-  await expect(phone.app.getByRole('heading', { name: 'Agendy' })).toBeVisible();
+  await expect(phone.getHeading('Agendy')).toBeVisible();
 });
 
 test('the chosen appearance overrides the system colour scheme', async ({ phone }) => {
-  const heading = phone.app.getByRole('heading', { name: 'More' });
+  const heading = phone.getHeading('More');
   await expect(heading).toHaveCSS('color', 'rgb(29, 40, 58)');
 
   await chooseSetting(phone, /^Appearance/, 'Dark');
@@ -60,7 +60,7 @@ test.describe('with animations', () => {
   test('a sheet closes when it is dragged down', async ({ phone }) => {
     const { mouse } = phone.page;
     await phone.getButton(/^Photo quality/).click();
-    await phone.app.getByRole('heading', { name: 'Photo quality' }).hover();
+    await phone.getHeading('Photo quality').hover();
 
     await mouse.down();
     await mouse.move(200, phone.page.viewportSize()!.height - 20, { steps: 10 });

@@ -1,12 +1,5 @@
 import { expect, test } from './support/fixtures';
-import {
-  deleteRecord,
-  editRecord,
-  expectServerRecord,
-  getHeading,
-  openAgenda,
-  openNewCustomer,
-} from './support/records';
+import { deleteRecord, editRecord, openAgenda, openNewCustomer } from './support/records';
 import { createFailedEdit, signInWithOrder } from './support/syncStatus';
 
 test('acceptance check 11: Call from a record', async ({ phone, mainSystem }) => {
@@ -49,7 +42,7 @@ test('a reference opens its record, which lists the referring record', async ({
 
   await phone.getButton('Customer Mlékárna Olešnice').click();
 
-  await expect(getHeading(phone, customer.key)).toBeVisible();
+  await expect(phone.getHeading(customer.key)).toBeVisible();
   await expect(phone.getText(`Service orders · ${order.key}`)).toBeVisible();
 });
 
@@ -62,7 +55,7 @@ test('a confirmed delete removes the record from the list and the server', async
   await deleteRecord(phone);
 
   await expect(phone.getText('No records yet')).toBeVisible();
-  await expectServerRecord(mainSystem, record.id, { deleted: true });
+  await mainSystem.expectRecord(record.id, { deleted: true });
 });
 
 test('a user who may only read is offered no create, edit or delete', async ({ phone }) => {
@@ -101,7 +94,7 @@ test("a colleague's edit appears on the open record", async ({
 
   await editRecord(colleaguePhone, { Title: 'Pekárna Na Rohu' });
 
-  await expect(getHeading(phone, 'Pekárna Na Rohu')).toBeVisible();
+  await expect(phone.getHeading('Pekárna Na Rohu')).toBeVisible();
 });
 
 test('an open record that is deleted elsewhere says so', async ({ phone, mainSystem }) => {
@@ -120,5 +113,5 @@ test('Retry on the record sends an edit that had failed', async ({ phone, mainSy
   await phone.getText('Not sent. Tap to review.').click();
   await phone.getButton('Retry').click();
 
-  await expectServerRecord(mainSystem, order.id, { title: 'Boiler replaced' });
+  await mainSystem.expectRecord(order.id, { title: 'Boiler replaced' });
 });

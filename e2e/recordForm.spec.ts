@@ -2,10 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   createCustomerAgenda,
   editRecord,
-  expectServerRecord,
   fillFields,
-  getHeading,
-  getSheet,
   openAgenda,
   openNewCustomer,
   saveNewRecord,
@@ -83,10 +80,10 @@ test('each type of input saves its value', async ({ phone, mainSystem }) => {
     'Serial number': 'SN-7',
   });
   await phone.getButton('Customer').click();
-  await getSheet(phone, 'Customer').getByRole('searchbox').fill('hotel cerny');
+  await phone.getSheet('Customer').getByRole('searchbox').fill('hotel cerny');
   await phone.app.getByRole('radio', { name: 'C-0002' }).click();
   await phone.getButton('Technician').click();
-  await getSheet(phone, 'Technician').getByRole('searchbox').fill('tomas kral');
+  await phone.getSheet('Technician').getByRole('searchbox').fill('tomas kral');
   await phone.app.getByRole('radio', { name: 'Tomáš Král' }).click();
   // A trial click fails if the themed cover intercepts touches meant for the picker.
   await phone.getField('Priority').click({ trial: true });
@@ -132,7 +129,7 @@ for (const timezoneId of ['Europe/Prague', 'America/New_York']) {
       await editRecord(phone, { Title: 'First edit' });
       await editRecord(phone, { Title: 'Second edit' });
 
-      await expectServerRecord(mainSystem, record.id, {
+      await mainSystem.expectRecord(record.id, {
         title: 'Second edit',
         values: { customerSince: '2027-03-01' },
       });
@@ -150,7 +147,7 @@ test('an edit without the right is undone with a message', async ({ phone, mainS
   await phone.setConnection('wifi');
 
   await expect(phone.getText('You no longer have rights for this action')).toBeVisible();
-  await expect(getHeading(phone, record.title)).toBeVisible();
+  await expect(phone.getHeading(record.title)).toBeVisible();
 });
 
 test('fixing a refused edit shows the reason and sends the whole edit', async ({
@@ -171,7 +168,7 @@ test('fixing a refused edit shows the reason and sends the whole edit', async ({
   await fillFields(phone, { Town: 'Nové Město' });
   await phone.getButton('Save').click();
 
-  await expectServerRecord(mainSystem, record.id, {
+  await mainSystem.expectRecord(record.id, {
     title: 'Pekárna Na Rohu',
     values: { town: 'Nové Město' },
   });

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { createCustomerAgenda, getSheet, openAgenda } from './support/records';
+import { createCustomerAgenda, openAgenda } from './support/records';
 
 function getDaysAgo(dayCount: number) {
   return new Date(Date.now() - dayCount * 86_400_000).toISOString();
@@ -54,7 +54,7 @@ test.describe('with three records', () => {
 
   test('the owner filter shows the records of one user until it is cleared', async ({ phone }) => {
     await phone.getButton('Owner').click();
-    await getSheet(phone, 'Owner').getByRole('radio', { name: /You$/ }).click();
+    await phone.getSheet('Owner').getByRole('radio', { name: /You$/ }).click();
     await expectRows(phone, ['Žádost o převod']);
 
     await phone.getButton('Clear Owner: Me').click();
@@ -72,7 +72,7 @@ test.describe('with three records', () => {
   test('filters that match nothing can be cleared at once', async ({ phone }) => {
     await phone.getButton('Date').click();
     await phone.getButton('From').click();
-    await getSheet(phone, 'From').getByRole('button', { name: 'Today', exact: true }).click();
+    await phone.getSheet('From').getByRole('button', { name: 'Today', exact: true }).click();
     await phone.getButton('Show records').click();
 
     await phone.getButton('Clear filters').click();

@@ -30,14 +30,14 @@ test.describe('on the Scan tab', () => {
     await phone.getButton('Rescan').click();
     await scanCode(phone, 'A-0043');
 
-    await expect(phone.app.getByRole('heading', { name: 'Leak detector LD-4' })).toBeVisible();
+    await expect(phone.getHeading('Leak detector LD-4')).toBeVisible();
   });
 
   test('a barcode opens its record offline, with one vibration', async ({ phone }) => {
     await phone.setConnection('offline');
     await scanCode(phone, '8590000000017');
 
-    await expect(phone.app.getByRole('heading', { name: 'Vacuum pump VP-120' })).toBeVisible();
+    await expect(phone.getHeading('Vacuum pump VP-120')).toBeVisible();
     await expect(phone.deviceLog.getByText('Vibration: success')).toHaveCount(1);
   });
 
@@ -76,10 +76,10 @@ test('a code can be typed as printed, even without the camera', async ({ phone }
   await phone.openTab('Scan');
 
   await phone.getButton('Type a code').click();
-  await phone.getField('Barcode or record key').fill('8 590000 000017');
+  await phone.getField('Barcode or record number').fill('8 590000 000017');
   await phone.getButton('Find record').click();
 
-  await expect(phone.app.getByRole('heading', { name: 'Vacuum pump VP-120' })).toBeVisible();
+  await expect(phone.getHeading('Vacuum pump VP-120')).toBeVisible();
 });
 
 test('scanning into a field drops the prefix and control characters', async ({ phone }) => {
@@ -111,5 +111,5 @@ test('a code of several records gives a choice', async ({ phone, mainSystem }) =
   await expect(phone.getText('2 records have this code')).toBeVisible();
   await phone.getText('Leak detector LD-4').click();
 
-  await expect(phone.app.getByRole('heading', { name: 'Leak detector LD-4' })).toBeVisible();
+  await expect(phone.getHeading('Leak detector LD-4')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { DEMO_PASSWORD } from '../dev/demo/users';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { findAndEditRecord, getDialogButton, signInWithOrder } from './support/syncStatus';
+import { findAndEditRecord, signInWithOrder } from './support/syncStatus';
 
 /** Searches the raw bytes of the preview's SQLite files. */
 function hasStoredText(phone: Phone, text: string) {
@@ -60,7 +60,7 @@ test('sign-in succeeds once an unreachable server is back', async ({ phone }) =>
   await phone.setConnection('wifi');
   await phone.getButton('Sign in').click();
 
-  await expect(phone.app.getByRole('heading', { name: 'Agendas' })).toBeVisible();
+  await expect(phone.getHeading('Agendas')).toBeVisible();
 });
 
 test('sign-in refuses an unencrypted server address', async ({ phone }) => {
@@ -99,9 +99,7 @@ test('an ended session keeps the queue for the next sign-in', async ({ phone, ma
   await phone.getField('Password').fill('a new password');
   await phone.getButton('Sign in').click();
 
-  await expect
-    .poll(() => mainSystem.fetchRecord(order.id))
-    .toMatchObject({ title: 'Edited before expiry' });
+  await mainSystem.expectRecord(order.id, { title: 'Edited before expiry' });
 });
 
 test('sign-out warns about unsynced changes, and Cancel keeps them', async ({
@@ -115,7 +113,7 @@ test('sign-out warns about unsynced changes, and Cancel keeps them', async ({
 
   await phone.getButton('Sign out').click();
   await expect(phone.app.getByRole('dialog')).toContainText('1 change has not been synced.');
-  await getDialogButton(phone, 'Cancel').click();
+  await phone.getSheetButton('Cancel').click();
 
   await expect(phone.getButton(/^Sync status/)).toContainText('1 to sync');
 });
@@ -128,7 +126,7 @@ test('sign-out leaves no record, change or token on the phone', async ({ phone, 
   expect(await hasStoredText(phone, order.id)).toBe(true);
 
   await phone.getButton('Sign out').click();
-  await getDialogButton(phone, 'Delete and sign out').click();
+  await phone.getSheetButton('Delete and sign out').click();
 
   await expect(phone.getField('User name')).toHaveValue('');
   expect(await hasStoredText(phone, order.id)).toBe(false);

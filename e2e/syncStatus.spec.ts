@@ -3,7 +3,6 @@ import {
   createFailedEdit,
   createInvalidEdit,
   findAndEditRecord,
-  getDialogButton,
   getSummaryTile,
   openSyncStatus,
   rejectRecordEvent,
@@ -44,7 +43,7 @@ test('a confirmed Discard restores the record', async ({ phone, mainSystem }) =>
   await createFailedEdit(phone, order, 'To be discarded');
 
   await phone.getButton('Discard').click();
-  await getDialogButton(phone, 'Discard').click();
+  await phone.getSheetButton('Discard').click();
 
   await expect(getSummaryTile(phone, 'Failed: 0')).toBeVisible();
   await phone.getButton('Back').click();
@@ -78,7 +77,7 @@ test('a rejection by the main system is listed until it is dismissed', async ({
   await expect(phone.getText('Vessel replaced.')).toBeVisible();
 
   await phone.getButton('Dismiss').click();
-  await getDialogButton(phone, 'Dismiss').click();
+  await phone.getSheetButton('Dismiss').click();
   await expect(phone.getText('Everything is sent')).toBeVisible();
 });
 

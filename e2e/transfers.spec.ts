@@ -21,12 +21,10 @@ test('acceptance check 8: Asset transfer by scan', async ({ phone, mainSystem })
   await transferOpenAsset(phone, 'Warehouse B');
 
   await expect(phone.getText(/^Warehouse B$/)).toBeVisible();
-  await expect
-    .poll(() => mainSystem.fetchRecord(asset.id))
-    .toMatchObject({
-      values: { location: 'Warehouse B' },
-      transfers: [{ fromLocation: 'Warehouse A', toLocation: 'Warehouse B', createdBy: keeper.id }],
-    });
+  await mainSystem.expectRecord(asset.id, {
+    values: { location: 'Warehouse B' },
+    transfers: [{ fromLocation: 'Warehouse A', toLocation: 'Warehouse B', createdBy: keeper.id }],
+  });
 });
 
 test("an offline transfer appears in the asset's history", async ({ phone, mainSystem }) => {
@@ -165,9 +163,9 @@ test('the transfer of a moved asset is confirmed from its new location', async (
 
   await phone.getButton('Confirm transfer').click();
 
-  await expect
-    .poll(() => mainSystem.fetchRecord(asset.id))
-    .toMatchObject({ transfers: [{ fromLocation: 'Van 3', toLocation: 'Warehouse B' }] });
+  await mainSystem.expectRecord(asset.id, {
+    transfers: [{ fromLocation: 'Van 3', toLocation: 'Warehouse B' }],
+  });
 });
 
 test('discarding the transfer of a moved asset shows its new location', async ({

@@ -35,10 +35,7 @@ test('a forwarded task reaches the other user in the app and by mail', async ({
   await phone.getButton('Forward').click();
   await expect(phone.app.getByRole('radio')).toHaveText([/Petr Dvořák/]);
   await phone.app.getByRole('radio').click();
-  await phone.app
-    .getByRole('dialog', { name: 'Forward task' })
-    .getByLabel('Comment')
-    .fill('Above my limit');
+  await phone.getSheet('Forward task').getByLabel('Comment').fill('Above my limit');
   await phone.getButton('Forward task').click();
 
   const secondPhone = await openSecondPhone();
@@ -166,10 +163,10 @@ test('an agenda action changes the status offline and syncs on reconnect', async
   await phone.openRecord(record);
 
   await phone.getButton('Submit').click();
-  await phone.app.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
+  await phone.getSheetButton('Submit').click();
 
   await expect(phone.getText(/^In approval$/)).toBeVisible();
   await expect(phone.getButton('Submit')).toBeHidden();
   await phone.setConnection('wifi');
-  await expect.poll(() => mainSystem.fetchRecord(record.id)).toMatchObject({ status: 'submitted' });
+  await mainSystem.expectRecord(record.id, { status: 'submitted' });
 });

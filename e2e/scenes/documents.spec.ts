@@ -60,10 +60,7 @@ test('check-out and check-in', async ({ phone, openSecondPhone, mainSystem, capt
   await captureScene('document-check-in');
 
   await phone.getField('What changed?').fill('Added the new error codes');
-  await phone.app
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Check in', exact: true })
-    .click();
+  await phone.getSheetButton('Check in').click();
   await captureScene('document-check-in-waiting');
 
   await mainSystem.integration.delete(`/documents/${document.id}/checkout`);
@@ -105,10 +102,7 @@ test('storage', async ({ phone, captureScene }) => {
   await phone.getButton(/^Free up/).click();
   await captureScene('storage-confirmation');
 
-  await phone.app
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Free up/ })
-    .click();
+  await phone.getSheetButton(/^Free up/).click();
   await expect(phone.getButton('Nothing to free up')).toBeVisible();
   await captureScene('storage-empty');
 });

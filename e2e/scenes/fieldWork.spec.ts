@@ -1,14 +1,15 @@
+import { formatYearlyKey } from '../../dev/demo/demoRecord';
 import {
   chooseOption,
   openBatchTransfer,
   openMapOfSites,
   openNewServiceOrder,
-  openServiceOrders,
   openTransferConflict,
   scanCode,
   setGpsSignal,
 } from '../support/fieldWork';
 import { expect, test } from '../support/fixtures';
+import { openAgenda } from '../support/records';
 
 test('Scan tab', async ({ phone, mainSystem, captureScene }) => {
   const asset = await mainSystem.createRecord('asset-1');
@@ -33,7 +34,7 @@ test('Scan tab', async ({ phone, mainSystem, captureScene }) => {
   await phone.getButton('Find record').click();
   await captureScene('scan-entry');
 
-  await phone.getField('Barcode or record key').fill('A-9999');
+  await phone.getField('Barcode or record number').fill('A-9999');
   await phone.getButton('Find record').click();
   await expect(phone.getText('No record on this phone')).toBeVisible();
   await captureScene('scan-unknown-offline');
@@ -49,6 +50,11 @@ test('Scan tab without a camera', async ({ phone, captureScene }) => {
   await phone.getButton('Enable camera').click();
   await expect(phone.getButton('Retry')).toBeVisible();
   await captureScene('scan-camera-failure');
+
+  await phone.panel.getByLabel('Scanner', { exact: true }).selectOption('missing');
+  await phone.getButton('Retry').click();
+  await expect(phone.getText('This phone has no back camera')).toBeVisible();
+  await captureScene('scan-no-camera');
 });
 
 test('batch transfer', async ({ phone, captureScene }) => {
@@ -107,17 +113,17 @@ test('GPS and barcode inputs', async ({ phone, captureScene }) => {
   await phone.getButton('Capture GPS').click();
   await captureScene('gps-permission');
 
-  await phone.app.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await phone.getSheetButton('Close').click();
   await phone.setPermission('Location', 'allowed');
   await setGpsSignal(phone, 'stale');
   await phone.getButton('Capture GPS').click();
   await captureScene('gps-capturing');
 
   await setGpsSignal(phone, 'inaccurate');
-  await phone.getButton('Use anyway').scrollIntoViewIfNeeded();
+  await phone.getButton('Use this position').scrollIntoViewIfNeeded();
   await captureScene('gps-inaccurate');
 
-  await phone.getButton('Use anyway').click();
+  await phone.getButton('Use this position').click();
   await captureScene('gps-captured');
 
   await setGpsSignal(phone, 'disabled');
@@ -126,9 +132,21 @@ test('GPS and barcode inputs', async ({ phone, captureScene }) => {
   await captureScene('gps-switched-off');
 });
 
+test('GPS without a signal', async ({ phone, captureScene }) => {
+  await phone.signIn('tkral');
+  await openNewServiceOrder(phone);
+  await phone.page.clock.install();
+  await setGpsSignal(phone, 'stale');
+  await phone.getButton('Capture GPS').click();
+  await expect(phone.getText('Locating…')).toBeVisible();
+  await phone.page.clock.runFor(30_000);
+  await phone.getButton('Try again').scrollIntoViewIfNeeded();
+  await captureScene('gps-no-position');
+});
+
 test('map of a list', async ({ phone, captureScene }) => {
   await phone.signIn('tkral');
-  await openServiceOrders(phone);
+  await openAgenda(phone, 'Service orders');
   await phone.getButton('Show on map').click();
   await expect(phone.app.getByRole('img', { name: 'Your position' })).toBeAttached();
   await captureScene('map-list');
@@ -141,7 +159,7 @@ test('map of a list', async ({ phone, captureScene }) => {
 test('map of a record', async ({ phone, captureScene }) => {
   await phone.signIn('tkral');
   await phone.setConnection('offline');
-  await phone.openRecord({ key: 'SO-2027-0142' });
+  await phone.openRecord({ key: formatYearlyKey('SO', 142) });
   await phone.getButton('Map').click();
   await expect(phone.getText(/ away$/)).toBeVisible();
   await phone.getButton('Show all pins').click();

@@ -1,5 +1,4 @@
 import { expect, test } from '../support/fixtures';
-import { getDialogButton } from '../support/syncStatus';
 
 test('More scenes', async ({ phone, captureScene }) => {
   await phone.signIn('jnovakova');
@@ -8,11 +7,11 @@ test('More scenes', async ({ phone, captureScene }) => {
 
   await phone.getButton(/^Photo quality/).click();
   await captureScene('more-photo-quality');
-  await getDialogButton(phone, 'Close').click();
+  await phone.getSheetButton('Close').click();
 
   await phone.getButton('Sign out').click();
   await captureScene('more-sign-out');
-  await getDialogButton(phone, 'Cancel').click();
+  await phone.getSheetButton('Cancel').click();
 
   await phone.getButton(/^Profile/).click();
   await expect(phone.getText('Your rights')).toBeVisible();

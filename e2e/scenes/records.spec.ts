@@ -4,7 +4,6 @@ import {
   createCustomerAgenda,
   editRecord,
   fillFields,
-  getHeading,
   openAgenda,
   openNewCustomer,
 } from '../support/records';
@@ -42,12 +41,15 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await captureScene('record-delete');
 
   await phone.restart();
-  await expect(getHeading(phone, 'Recently opened')).toBeVisible();
+  await expect(phone.getHeading('Recently opened')).toBeVisible();
   await captureScene('agendas');
 });
 
 test('record list scenes', async ({ phone, captureScene }) => {
   await phone.signIn('jnovakova');
+  await openAgenda(phone, 'Invoices');
+  await captureScene('record-list-payable');
+  await phone.getButton('Back').click();
   await openAgenda(phone, 'Service orders');
   await captureScene('record-list');
   await phone.getButton('Sort').click();

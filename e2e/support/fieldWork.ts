@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { GpsSignal } from '../../dev/fakes/fieldStore';
 import type { MainSystem } from './mainSystem';
 import type { Phone } from './phone';
+import { openAgenda } from './records';
 
 export function getCamera(phone: Phone) {
   return phone.app.getByTestId('barcode-camera');
@@ -24,12 +25,8 @@ export async function chooseOption(phone: Phone, fieldLabel: string, optionName:
   await expect(phone.app.getByRole('dialog')).toBeHidden();
 }
 
-export async function openServiceOrders(phone: Phone) {
-  await phone.getText('Service orders').first().click();
-}
-
 export async function openNewServiceOrder(phone: Phone) {
-  await openServiceOrders(phone);
+  await openAgenda(phone, 'Service orders');
   await phone.getButton('New record').click();
 }
 
@@ -73,7 +70,7 @@ export async function openMapOfSites(
     ),
   );
   await phone.signIn(user.systemLogin);
-  await openServiceOrders(phone);
+  await openAgenda(phone, 'Service orders');
   await phone.getButton('Show on map').click();
   return orders;
 }

@@ -70,6 +70,16 @@ export async function createDocument(mainSystem: MainSystem) {
   return document;
 }
 
+export async function expectServerDocument(
+  mainSystem: MainSystem,
+  id: string,
+  expected: Record<string, unknown>,
+) {
+  await expect
+    .poll(async () => (await mainSystem.integration.get(`/documents/${id}`)).data)
+    .toMatchObject(expected);
+}
+
 export async function openDocument(phone: Phone, name: string) {
   await phone.openTab('Documents');
   await phone.app.getByPlaceholder('Search documents').fill(name);

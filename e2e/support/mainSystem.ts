@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 import type { AxiosInstance } from 'axios';
 import { DEMO_AGENDAS } from '../../dev/demo/agendas';
@@ -67,6 +68,11 @@ export class MainSystem {
   async fetchRecord(id: string) {
     const { data } = await this.integration.get(`/records/${id}`);
     return data;
+  }
+
+  /** Waits until the server's record matches `expected`. */
+  async expectRecord(id: string, expected: Record<string, unknown>) {
+    await expect.poll(() => this.fetchRecord(id)).toMatchObject(expected);
   }
 
   async updateRecord(id: string, changes: RecordOverrides) {

@@ -37,7 +37,7 @@ export const test = base.extend<PaymentFixtures>({
 });
 
 export async function expectStage(phone: Phone, title: string) {
-  await expect(phone.app.getByRole('heading', { name: title })).toBeVisible({ timeout: 30_000 });
+  await expect(phone.getHeading(title)).toBeVisible({ timeout: 30_000 });
 }
 
 export async function chargeCard(phone: Phone) {

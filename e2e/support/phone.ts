@@ -17,6 +17,18 @@ export class Phone {
     return this.app.getByRole('button', { name, exact: true });
   }
 
+  getHeading(name: string | RegExp) {
+    return this.app.getByRole('heading', { name, exact: true });
+  }
+
+  getSheet(title?: string) {
+    return this.app.getByRole('dialog', { name: title });
+  }
+
+  getSheetButton(name: string | RegExp) {
+    return this.getSheet().getByRole('button', { name, exact: true });
+  }
+
   /** Matches only the screen in front. Screens behind it stay mounted. */
   getText(text: string | RegExp) {
     return this.filterForeground(this.app.getByText(text));

@@ -35,14 +35,6 @@ export async function openAgenda(phone: Phone, name: string) {
   await phone.getButton(new RegExp(`^${name} [\\d,]+ record`)).click();
 }
 
-export function getSheet(phone: Phone, title: string) {
-  return phone.app.getByRole('dialog', { name: title });
-}
-
-export function getHeading(phone: Phone, name: string | RegExp) {
-  return phone.app.getByRole('heading', { name, exact: true });
-}
-
 export async function fillFields(phone: Phone, textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     await phone.getField(label).fill(text);
@@ -54,21 +46,13 @@ export async function editRecord(phone: Phone, textsByLabel: Record<string, stri
   await phone.getButton('Edit').click();
   await fillFields(phone, textsByLabel);
   await phone.getButton('Save').click();
-  await expect(getHeading(phone, 'Edit record')).toBeHidden();
+  await expect(phone.getHeading('Edit record')).toBeHidden();
 }
 
 export async function deleteRecord(phone: Phone) {
   await phone.getButton('More actions').click();
   await phone.getButton('Delete').click();
-  await getSheet(phone, 'Delete this record?').getByRole('button', { name: 'Delete' }).click();
-}
-
-export async function expectServerRecord(
-  mainSystem: MainSystem,
-  recordId: string,
-  expected: Record<string, unknown>,
-) {
-  await expect.poll(() => mainSystem.fetchRecord(recordId)).toMatchObject(expected);
+  await phone.getSheet('Delete this record?').getByRole('button', { name: 'Delete' }).click();
 }
 
 /** Saves the create form and returns the id of the record that the app sends. */

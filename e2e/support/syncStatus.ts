@@ -33,10 +33,6 @@ export function getSummaryTile(phone: Phone, name: `${'Waiting' | 'Failed'}: ${n
   return phone.app.getByRole('group', { name, exact: true });
 }
 
-export function getDialogButton(phone: Phone, name: string) {
-  return phone.app.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
 /** Queues an edit and uses up its attempts against a server that answers 503. Ends on Sync status. */
 export async function createFailedEdit(phone: Phone, record: { key: string }, title: string) {
   let requestCount = 0;

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import type { WorkflowTask } from '../../src/api/generated';
 import type { MainSystem } from './mainSystem';
 import type { Phone } from './phone';
@@ -31,15 +30,10 @@ export async function openTask(phone: Phone, { record }: { record: { title: stri
   await phone.app.getByRole('button', { name: record.title }).click();
 }
 
-async function fetchTasks(mainSystem: MainSystem, recordId: string) {
-  const record: { tasks: WorkflowTask[] } = await mainSystem.fetchRecord(recordId);
-  return record.tasks;
-}
-
 export async function expectServerTasks(
   mainSystem: MainSystem,
   recordId: string,
   expectedTasks: Partial<WorkflowTask>[],
 ) {
-  await expect.poll(() => fetchTasks(mainSystem, recordId)).toMatchObject(expectedTasks);
+  await mainSystem.expectRecord(recordId, { tasks: expectedTasks });
 }

@@ -26,6 +26,11 @@ export function normalizeCode(rawCode: string, serverUrl: string): string {
   if (segment) {
     return stripScannerCharacters(decodePathSegment(segment));
   }
+  return ungroupDigits(text);
+}
+
+/** Removes the spaces from a code that is typed as it is printed: "8 590000 000017". */
+export function ungroupDigits(text: string): string {
   return GROUPED_DIGITS.test(text) ? text.replace(/\s/g, '') : text;
 }
 

@@ -44,6 +44,12 @@ test('a phone number pasted from a contact app is accepted', () => {
   ).toEqual({ phone: '+420 000 111-222' });
 });
 
+test('a barcode typed in groups is saved as a scanner reads it', () => {
+  expect(submitField(buildField('code', 'barcode'), '8 590000 000017')).toEqual({
+    code: '8590000000017',
+  });
+});
+
 test('a field key may contain a dot', () => {
   expect(submitField(buildField('party.name', 'text'), 'Kříž')).toEqual({ 'party.name': 'Kříž' });
 });

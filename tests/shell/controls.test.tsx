@@ -1,10 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Avatar, Button, QueryState, resolveIconName, Text } from '../../src/components/ui';
 import { renderUi } from '../support/renderUi';
 
 function renderQuery(query: { data: string | undefined; isError: boolean; refetch: () => void }) {
   return renderUi(<QueryState query={query}>{data => <Text>{data}</Text>}</QueryState>);
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('a busy button ignores a press', async () => {
   const onPress = jest.fn();
@@ -13,6 +15,18 @@ test('a busy button ignores a press', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('two taps that arrive together press a button once', async () => {
+  const onPress = jest.fn();
+  await renderUi(<Button label="Save" onPress={onPress} />);
+  const button = screen.getByRole('button', { name: 'Save' });
+  jest.useFakeTimers();
+
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('Retry repeats a failed query', async () => {

@@ -2,7 +2,8 @@ import { explainStoppedChange } from '../../src/components/sync/explainStoppedCh
 import { getSyncBadge } from '../../src/components/sync/getSyncBadge';
 import { createI18n } from '../../src/i18n/createI18n';
 import { buildQueueItems } from '../../src/screens/syncStatus/buildQueueItems';
-import type { PendingChange } from '../../src/types/changes';
+import { describeChange } from '../../src/screens/syncStatus/describeChange';
+import { buildChange } from './buildChange';
 
 const t = createI18n('en').getFixedT<['sync', 'common']>('en', ['sync', 'common']);
 
@@ -18,28 +19,6 @@ const SYNCED_STATUS = {
   failedCount: 0,
   unsyncedCount: 0,
 };
-
-function buildChange(overrides: Partial<PendingChange<'updateRecord'>>): PendingChange {
-  return {
-    id: 'change',
-    sequence: 1,
-    kind: 'updateRecord',
-    payload: {},
-    entityId: 'pump',
-    title: 'Pump 7',
-    agendaId: 'assets',
-    baseRecord: null,
-    baseVersion: 1,
-    createdId: null,
-    requiredIds: [],
-    state: 'waiting',
-    attempts: 0,
-    nextAttemptAt: null,
-    error: null,
-    createdAt: 0,
-    ...overrides,
-  };
-}
 
 test.each([
   [{}, 'Synced'],
@@ -88,4 +67,20 @@ test('an error code of a newer server gets a general explanation', () => {
   expect(explainStoppedChange(change, t)).toBe(
     'The server did not accept this change. Your change is safe on this phone.',
   );
+});
+
+test('a transfer that keeps the location is described as a change of holder', () => {
+  const payload = {
+    fromLocation: 'Van 3',
+    toLocation: 'Van 3',
+    fromHolderId: null,
+    toHolderId: 'emala',
+    date: '2027-03-01',
+    note: null,
+    createdBy: 'mhorak',
+  };
+
+  const { summary } = describeChange({ ...buildChange({}), kind: 'transfer', payload }, t);
+
+  expect(summary).toBe('Change of holder');
 });

@@ -48,15 +48,25 @@ function DraftFileTile({ file }: { file: LocalFile }): ReactElement {
   );
 }
 
+interface FormPhotosProps {
+  draftId: string;
+  isReadOnly?: boolean;
+}
+
 /** The files of a record form. They are stored at once, and queued when the form is saved. */
-export function FormPhotos({ draftId }: { draftId: string }): ReactElement {
+export function FormPhotos({ draftId, isReadOnly }: FormPhotosProps): ReactElement | null {
   const { t } = useTranslation('files');
   const styles = useStyles();
   const { data: files = [] } = useDraftFiles(draftId);
+  if (isReadOnly && files.length === 0) {
+    return null;
+  }
   return (
     <Section title={t('form.title')}>
       <Row wrap>
-        <AddFileButtons target={{ type: 'draft', draftId }} buttonStyle={styles.addButton} />
+        {!isReadOnly && (
+          <AddFileButtons target={{ type: 'draft', draftId }} buttonStyle={styles.addButton} />
+        )}
         {files.map(file => (
           <DraftFileTile key={file.path} file={file} />
         ))}

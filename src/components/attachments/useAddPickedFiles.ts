@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useSettings } from '../../hooks/useSettings';
@@ -6,6 +6,8 @@ import type { FileTarget } from '../../types/files';
 import { addPickedFile } from '../../usecases/addPickedFile';
 import { useToast } from '../ui';
 import { useFileErrorToast } from './useFileErrorToast';
+
+const MUTATION_KEY = ['addPickedFiles'];
 
 interface FileAdder {
   /** Opens the system picker. A refused file does not stop the other chosen ones. */
@@ -36,8 +38,13 @@ export function useAddPickedFiles(): FileAdder {
   }
 
   const { mutate, isPending } = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: pickAndAddFiles,
     onError: error => showFileErrors(error),
   });
   return { addPickedFiles: mutate, isAdding: isPending };
+}
+
+export function useIsAddingFiles(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

@@ -2,25 +2,39 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAgendas } from '../../hooks/useAgendas';
+import { useAgenda } from '../../hooks/useAgendas';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordDrafts, type RecordDraft } from '../../hooks/useRecordDrafts';
+import type { Draft } from '../../repositories/drafts';
 import { Card, IconTile, ListRow, Section } from '../ui';
 
 function getDraftTitle({ changedInputs: { title }, baseRecord }: RecordDraft): string | undefined {
   return (typeof title === 'string' && title.trim()) || baseRecord?.title;
 }
 
-/** Lists the unsaved record forms of one agenda, or of all when `agendaId` is omitted. */
-export function DraftSection({ agendaId }: { agendaId?: string }): ReactElement | null {
+function DraftRow({ draft: { content, updatedAt } }: { draft: Draft<RecordDraft> }): ReactElement {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();
-  const { data: agendas = [] } = useAgendas();
-  const agendaNames = new Map(
-    agendas.filter(({ id }) => !agendaId || id === agendaId).map(({ id, name }) => [id, name]),
+  const { agendaId, recordId } = content;
+  const { data: agenda } = useAgenda(agendaId);
+  return (
+    <ListRow
+      leading={<IconTile icon="create-outline" tone="amber" />}
+      title={getDraftTitle(content) ?? t('drafts.untitled')}
+      subtitle={[agenda?.name, formatRelativeTime(updatedAt)].filter(Boolean).join(' · ')}
+      hasChevron
+      onPress={() => navigation.navigate('RecordForm', { agendaId, recordId })}
+    />
   );
-  const drafts = useRecordDrafts().filter(({ content }) => agendaNames.has(content.agendaId));
+}
+
+/** Lists the unsaved record forms of one agenda, or of all, revoked ones included. */
+export function DraftSection({ agendaId }: { agendaId?: string }): ReactElement | null {
+  const { t } = useTranslation('records');
+  const drafts = useRecordDrafts().filter(
+    ({ content }) => !agendaId || content.agendaId === agendaId,
+  );
 
   if (drafts.length === 0) {
     return null;
@@ -28,20 +42,8 @@ export function DraftSection({ agendaId }: { agendaId?: string }): ReactElement 
   return (
     <Section title={t('drafts.title')}>
       <Card>
-        {drafts.map(({ id, content, updatedAt }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon="create-outline" tone="amber" />}
-            title={getDraftTitle(content) ?? t('drafts.untitled')}
-            subtitle={`${agendaNames.get(content.agendaId)} · ${formatRelativeTime(updatedAt)}`}
-            hasChevron
-            onPress={() =>
-              navigation.navigate('RecordForm', {
-                agendaId: content.agendaId,
-                recordId: content.recordId,
-              })
-            }
-          />
+        {drafts.map(draft => (
+          <DraftRow key={draft.id} draft={draft} />
         ))}
       </Card>
     </Section>

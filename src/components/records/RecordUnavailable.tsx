@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { UnavailableState } from '../UnavailableState';
+import { UnavailableState } from '../ui';
 
 export function RecordUnavailable(): ReactElement {
   const { t } = useTranslation('records');

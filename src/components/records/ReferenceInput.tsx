@@ -19,7 +19,9 @@ export function ReferenceInput({
   error,
 }: ReferenceInputProps): ReactElement {
   const { t } = useTranslation('records');
-  const { data: titles } = useRecordTitles(value ? [value] : []);
+  const { data: titles, isPlaceholderData } = useRecordTitles(value ? [value] : []);
+  const title =
+    value && titles && !isPlaceholderData ? (titles[value] ?? t('unavailableRecord')) : '';
   const sheet = useDisclosure();
 
   return (
@@ -28,7 +30,7 @@ export function ReferenceInput({
         label={label}
         required={isRequired}
         error={error}
-        value={value && titles ? (titles[value] ?? t('unavailableRecord')) : null}
+        value={value && title}
         placeholder={t('picker.chooseRecord')}
         onPress={sheet.open}
         onClear={isRequired ? undefined : () => onChange(null)}

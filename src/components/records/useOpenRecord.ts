@@ -5,7 +5,12 @@ import { useCallback } from 'react';
 export function useOpenRecord(): (recordId: string) => void {
   const navigation = useNavigation();
   return useCallback(
-    recordId => navigation.dispatch(StackActions.push('RecordDetail', { recordId })),
+    recordId => {
+      // The second tap of a double tap finds the screen already covered.
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.push('RecordDetail', { recordId }));
+      }
+    },
     [navigation],
   );
 }

@@ -20,6 +20,7 @@ export function AgendaOverview({ agendas }: { agendas: Agenda[] }): ReactElement
   if (agendas.length === 0) {
     return (
       <ScrollContent refreshControl={refreshControl} isCentered>
+        <DraftSection />
         <EmptyState
           icon="grid-outline"
           title={t('agendas.emptyTitle')}

@@ -51,7 +51,7 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
           grow
           label={t('saveChoice')}
           disabled={!side}
-          isBusy={save.isPending}
+          isBusy={save.isPending || save.isSuccess}
           onPress={() => side && save.mutate(side)}
         />
       }

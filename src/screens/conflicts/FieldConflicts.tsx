@@ -59,7 +59,7 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
           grow
           label={saveLabel}
           disabled={undecidedCount > 0}
-          isBusy={save.isPending}
+          isBusy={save.isPending || save.isSuccess}
           onPress={() => save.mutate()}
         />
       }

@@ -17,8 +17,8 @@ import {
   ScrollContent,
   SkeletonDetail,
   Touchable,
+  UnavailableState,
 } from '../../components/ui';
-import { UnavailableState } from '../../components/UnavailableState';
 import { useDocument, useFolderPath } from '../../hooks/useDocuments';
 import type { DisplayedDocument } from '../../types/files';
 import type { RootScreenProps } from '../../types/navigation';

@@ -44,7 +44,10 @@ export function SyncNotice({ document }: NoticeProps): ReactElement | null {
   const action =
     refusedCheckIn && !isHeldByOther
       ? { label: t('detail.sendAgain'), onPress: () => resend.mutate(refusedCheckIn) }
-      : { label: t('detail.showProblem'), onPress: () => navigation.navigate('SyncStatus') };
+      : {
+          label: t('detail.showProblem'),
+          onPress: () => navigation.navigate('SyncStatus', undefined, { pop: true }),
+        };
   return (
     <Banner
       tone="red"

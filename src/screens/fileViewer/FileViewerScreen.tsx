@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/attachments/ShareButton';
-import { QueryState, Screen, ScreenHeader } from '../../components/ui';
-import { UnavailableState } from '../../components/UnavailableState';
+import { QueryState, Screen, ScreenHeader, UnavailableState } from '../../components/ui';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getLocalFile } from '../../repositories/localFiles';
 import type { RootScreenProps } from '../../types/navigation';

@@ -41,7 +41,7 @@ export function StoppedChangeNotice({ record }: { record: DisplayedRecord }): Re
   }
   if (record.syncState === 'failed') {
     return renderError(t('notices.refused'), t('notices.review'), () =>
-      navigation.navigate('SyncStatus'),
+      navigation.navigate('SyncStatus', undefined, { pop: true }),
     );
   }
   return null;

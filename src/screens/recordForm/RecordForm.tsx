@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormPhotos } from '../../components/attachments/FormPhotos';
+import { useIsAddingFiles } from '../../components/attachments/useAddPickedFiles';
 import { Banner, Button, Screen, ScreenHeader, Text } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import type { DraftControls } from '../../hooks/useDraft';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRecordDraftId, type RecordDraft } from '../../hooks/useRecordDrafts';
@@ -13,7 +15,6 @@ import type { RootScreenProps } from '../../types/navigation';
 import { FormContent } from './FormContent';
 import type { FormSubject } from './formDefinition';
 import { LeaveGuard } from './LeaveGuard';
-import { useDiscardDraft } from './useDiscardDraft';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useRecordForm } from './useRecordForm';
 import { useSaveRecord } from './useSaveRecord';
@@ -36,6 +37,9 @@ function FormNotices({
       )}
       {subject.refusedEdit && (
         <Banner tone="red" icon="alert-circle-outline" message={t('refused')} />
+      )}
+      {subject.isRecordRemoved && (
+        <Banner tone="amber" icon="eye-off-outline" message={t('recordRemoved')} />
       )}
       {restoredDraft && (
         <Banner
@@ -60,8 +64,10 @@ export function RecordForm({ subject, draft }: RecordFormProps): ReactElement {
     isPending: isSaving,
     isSuccess: isSaved,
   } = useSaveRecord(subject, draft);
-  const discard = useDiscardDraft(draftId, draft);
+  const discard = useLocalWrite(draft.discardDraft);
   const isClosing = isSaving || isSaved || discard.isPending || discard.isSuccess;
+  // A file that is stored after the save would never be attached.
+  const isAddingFiles = useIsAddingFiles();
   const hasDraft = useDraftAutosave(subject, { definition, form }, draft, isClosing);
 
   // Navigates from an effect, after the render that turns the leave guard off.
@@ -91,7 +97,7 @@ export function RecordForm({ subject, draft }: RecordFormProps): ReactElement {
         <Button
           grow
           label={t('common:save')}
-          isBusy={form.formState.isSubmitting || isClosing}
+          isBusy={form.formState.isSubmitting || isClosing || isAddingFiles}
           onPress={() => void form.handleSubmit(patch => saveRecord(patch))()}
         />
       }

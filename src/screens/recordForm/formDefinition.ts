@@ -12,12 +12,23 @@ export interface FormSubject extends Pick<RecordDraft, 'recordId' | 'baseRecord'
   agenda: Agenda;
   /** The refused create or update that saving replaces. */
   refusedEdit?: PendingChange;
+  /** The record of a restored draft has been deleted or revoked since. */
+  isRecordRemoved?: boolean;
 }
 
 const PAYMENT_FIELD_KEYS = ['amount', 'currency'];
 
-function canEditField({ agenda, baseRecord, refusedEdit }: FormSubject, field: FieldDef): boolean {
-  const operation = !baseRecord || refusedEdit?.kind === 'createRecord' ? 'create' : 'update';
+function getOperation({ baseRecord, refusedEdit }: FormSubject): 'create' | 'update' {
+  return !baseRecord || refusedEdit?.kind === 'createRecord' ? 'create' : 'update';
+}
+
+export function canSaveForm(subject: FormSubject): boolean {
+  return getOperation(subject) === 'create' ? subject.agenda.canCreate : subject.agenda.canUpdate;
+}
+
+function canEditField(subject: FormSubject, field: FieldDef): boolean {
+  const { agenda, baseRecord } = subject;
+  const operation = getOperation(subject);
   const isLocked =
     baseRecord && isPaymentLocked(baseRecord) && PAYMENT_FIELD_KEYS.includes(field.key);
   return isEditableField(field) && isFieldWritable(agenda, field.key, operation) && !isLocked;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { FieldDef } from '../../api/generated';
+import { ungroupDigits } from '../../utils/barcodes';
 import { isEmptyValue, validateFieldValue } from '../../utils/fieldValidation';
 import { parseNumber, toNumberInput } from '../../utils/parseNumber';
 import type { FlatPatch } from '../../utils/recordPatch';
@@ -30,11 +31,18 @@ export function toInput(field: FieldDef, value: unknown, locale: string): unknow
 }
 
 function normalizeText(field: FieldDef, text: string): string {
-  const cleanText =
-    field.type === 'phone'
-      ? text.replace(DIRECTION_MARK_PATTERN, '').replace(/\s/g, ' ').replace(/[‐‑–]/g, '-')
-      : text;
-  return cleanText.trim().normalize('NFC');
+  switch (field.type) {
+    case 'phone':
+      return text
+        .replace(DIRECTION_MARK_PATTERN, '')
+        .replace(/\s/g, ' ')
+        .replace(/[‐‑–]/g, '-')
+        .trim();
+    case 'barcode':
+      return ungroupDigits(text.trim());
+    default:
+      return text.trim().normalize('NFC');
+  }
 }
 
 function parseInput(

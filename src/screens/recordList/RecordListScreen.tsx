@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, ScreenHeader } from '../../components/ui';
-import { UnavailableState } from '../../components/UnavailableState';
+import { QueryState, Screen, ScreenHeader, UnavailableState } from '../../components/ui';
 import { useAgendas } from '../../hooks/useAgendas';
 import type { AgendasScreenProps } from '../../types/navigation';
 import { AgendaRecords } from './AgendaRecords';

@@ -5,12 +5,14 @@ import { Button } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
 import type { PendingChange } from '../../types/changes';
 import { retryChanges } from '../../usecases/retryChanges';
+import { findRefusedEdit } from '../../utils/refusedEdits';
 
 /** Returns a function that opens the screen where `change` can be corrected, if there is one. */
 function useOpenFixScreen(change: PendingChange): (() => void) | null {
   const { navigate } = useNavigation();
   const { entityId, agendaId, error } = change;
-  if (error?.status === 403 || error?.status === 404 || error?.code === 'dependency_removed') {
+  const openDocument = (): void => navigate('DocumentDetail', { documentId: entityId });
+  if (error?.status === 403 || error?.status === 404) {
     return null;
   }
   switch (change.kind) {
@@ -24,7 +26,12 @@ function useOpenFixScreen(change: PendingChange): (() => void) | null {
     case 'taskAction':
       return () => navigate('TaskDetail', { taskId: change.payload.taskId });
     case 'checkIn':
-      return () => navigate('DocumentDetail', { documentId: entityId });
+      return openDocument;
+    case 'upload':
+      // The file of a check-in is refused with 409 once the check-out has ended.
+      return change.payload.parentType === 'document' && error?.status === 409
+        ? openDocument
+        : null;
     case 'agendaAction':
       return () => navigate('RecordDetail', { recordId: entityId });
     default:
@@ -32,13 +39,17 @@ function useOpenFixScreen(change: PendingChange): (() => void) | null {
   }
 }
 
-/** The main action for a stopped change. An undone change that cannot be redone has none. */
+/** The main action for a stopped change. One that can never be sent has none. */
 export function RecoveryButton({ change }: { change: PendingChange }): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const { navigate } = useNavigation();
   const retry = useLocalWrite(retryChanges);
   const openFixScreen = useOpenFixScreen(change);
 
+  // Only an edit can do without the removed record, by referring to another one.
+  if (change.error?.code === 'dependency_removed' && !findRefusedEdit([change])) {
+    return null;
+  }
   if (change.state === 'conflict') {
     return (
       <Button

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rejection } from '../../api/generated';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
+import { userInputSchema } from '../../components/sync/userInput';
+import { UserInputSummary } from '../../components/sync/UserInputSummary';
 import { Banner, Button } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { dismissRejection } from '../../usecases/dismissRejection';
 import { AttentionCard } from './AttentionCard';
 import { RemoveButton } from './RemoveButton';
-import { userInputSchema } from './userInput';
-import { UserInputSummary } from './UserInputSummary';
 
 /** A change that the server accepted and the main system refused later. */
 export function RejectionCard({ rejection }: { rejection: Rejection }): ReactElement {

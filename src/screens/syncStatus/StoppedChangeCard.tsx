@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainStoppedChange } from '../../components/sync/explainStoppedChange';
+import { UserInputSummary } from '../../components/sync/UserInputSummary';
 import { Button } from '../../components/ui';
 import type { PendingChange } from '../../types/changes';
 import { discardChange } from '../../usecases/discardChange';
 import { AttentionCard } from './AttentionCard';
-import { describeChange, getChangeAttachment } from './describeChange';
+import { describeChange, getChangeAttachment, getChangeInput } from './describeChange';
 import { RecoveryButton } from './RecoveryButton';
 import { RemoveButton } from './RemoveButton';
-import { getChangeInput } from './userInput';
-import { UserInputSummary } from './UserInputSummary';
 
 interface ChangeProps {
   change: PendingChange;

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Attachment } from '../../api/generated';
+import type { UserInput } from '../../components/sync/userInput';
 import type { IconName } from '../../components/ui';
 import type { Tone } from '../../theme';
 import type { ChangeKindName, PendingChange, RecordPatch } from '../../types/changes';
@@ -39,7 +40,9 @@ function summarizeChange(change: PendingChange, t: TFunction<'sync'>): string {
     case 'taskAction':
       return t(`summaries.task.${change.payload.state}`, { step: change.payload.step });
     case 'transfer':
-      return t('summaries.transfer', { location: change.payload.toLocation });
+      return change.payload.toLocation === change.payload.fromLocation
+        ? t('summaries.holderChange')
+        : t('summaries.transfer', { location: change.payload.toLocation });
     case 'upload':
       return t(`summaries.upload.${change.payload.parentType}`, { title: change.title });
     default:
@@ -67,4 +70,22 @@ export function getChangeAttachment(change: PendingChange): Attachment | null {
   return change.kind === 'createDocument' || change.kind === 'checkIn'
     ? change.payload.attachment
     : null;
+}
+
+export function getChangeInput(change: PendingChange): UserInput {
+  switch (change.kind) {
+    case 'createRecord':
+    case 'updateRecord':
+      return change.payload;
+    case 'agendaAction':
+      return { status: change.payload.toStatus };
+    case 'taskAction':
+      return { comment: change.payload.comment };
+    case 'transfer': {
+      const { toLocation, toHolderId, date, note } = change.payload;
+      return { values: { location: toLocation, holderId: toHolderId }, date, note };
+    }
+    default:
+      return { caption: getChangeAttachment(change)?.caption };
+  }
 }

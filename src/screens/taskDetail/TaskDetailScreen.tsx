@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
-import { UnavailableState } from '../../components/UnavailableState';
+import {
+  QueryState,
+  Screen,
+  ScreenHeader,
+  SkeletonDetail,
+  UnavailableState,
+} from '../../components/ui';
 import { useAgenda } from '../../hooks/useAgendas';
 import { useAssignedTask } from '../../hooks/useTasks';
 import type { RootScreenProps } from '../../types/navigation';

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ui';
+import { useLocalWrite } from '../../components/useLocalWrite';
 import { useAccount } from '../../context/AccountContext';
 import { useDraft } from '../../hooks/useDraft';
-import type { TaskDecision } from '../../types/changes/workflow';
+import type { TaskDecision } from '../../types/changes';
 import type { AssignedTask } from '../../types/tasks';
 import { decideTask, getCommentDraftId, TaskDecisionError } from '../../usecases/decideTask';
 
@@ -27,6 +28,7 @@ export function useTaskDecision(
   const navigation = useNavigation();
   const showToast = useToast();
   const draft = useDraft<string>(getCommentDraftId(task.id));
+  const discard = useLocalWrite(draft.discardDraft);
   const [typedComment, setTypedComment] = useState<string>();
   const [isCommentMissing, setIsCommentMissing] = useState(false);
   const comment =
@@ -62,7 +64,12 @@ export function useTaskDecision(
     changeComment(text) {
       setTypedComment(text);
       setIsCommentMissing(false);
-      draft.saveDraft(text);
+      if (text.trim()) {
+        draft.saveDraft(text);
+      } else {
+        // An empty draft would count as unsaved work at sign-out.
+        discard.mutate();
+      }
     },
     submitDecision: (state, targetUserId) =>
       mutate({ state, comment, targetUserId: targetUserId ?? null }),

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
-import { UnavailableState } from '../../components/UnavailableState';
+import {
+  QueryState,
+  Screen,
+  ScreenHeader,
+  SkeletonDetail,
+  UnavailableState,
+} from '../../components/ui';
 import { useStoppedTransfer } from '../../hooks/useTransfers';
 import { useCurrentUser } from '../../hooks/useUsers';
 import type { RootScreenProps } from '../../types/navigation';

@@ -5,8 +5,15 @@ export const recordForm = {
   draftFailed: 'Koncept se nepodařilo uložit. Než formulář opustíte, uvolněte místo v telefonu.',
   refused: 'Server tuto změnu nepřijal. Opravte ji a znovu uložte.',
   agendaChanged: 'Pole agendy se změnila. Ponechte si koncept a znovu ho otevřete.',
-  saved: 'Záznam byl uložen',
+  saved: 'Záznam uložen',
   savedOffline: 'Uloženo v telefonu. Odešle se po připojení.',
+  recordRemoved: 'Záznam byl smazán, nebo k němu už nemáte přístup. Váš koncept zůstal zachován.',
+  readOnly: {
+    title: 'Koncept',
+    message:
+      'Tento koncept nelze uložit. Zkopírujte si, co potřebujete, nebo požádejte správce o přístup.',
+    discardQuestion: 'Zahodit tento koncept?',
+  },
   leave: {
     title: 'Odejít bez uložení?',
     message: 'Koncept zůstane jen v tomto telefonu. Najdete ho v Agendách v části Koncepty.',

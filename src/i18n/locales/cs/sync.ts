@@ -9,7 +9,7 @@ export const sync = {
   waitingCount_other: '{{count, number}} čeká',
   badge: {
     synced: 'Aktuální',
-    syncing: 'Stahuje se',
+    syncing: 'Aktualizuje se',
     offline: 'Offline',
     paused: 'Pozastaveno',
     unreachable: 'Bez spojení',
@@ -40,7 +40,7 @@ export const sync = {
   summary: { lastSync: 'Naposledy', waiting: 'Čeká', failed: 'Chyby' },
   offline: {
     title: 'Jste offline',
-    message: 'Změny jsou v telefonu v bezpečí a odešlou se, jakmile se připojíte.',
+    message: 'Změny jsou uložené v telefonu a odešlou se, jakmile se připojíte.',
   },
   paused: {
     title: 'Synchronizace čeká na Wi‑Fi',
@@ -48,7 +48,7 @@ export const sync = {
   },
   unreachable: {
     title: 'Server není dostupný',
-    message: 'Změny jsou v telefonu v bezpečí. Tereno to zkouší dál.',
+    message: 'Změny jsou uložené v telefonu a odešlou se, jakmile server odpoví.',
   },
   firstSync: 'Záznamy se ještě stahují. Mezitím můžete pracovat.',
   sections: { attention: 'Vyžaduje vaši pozornost', waiting: 'Čeká na odeslání' },
@@ -83,6 +83,7 @@ export const sync = {
       forwarded: 'Předáno: {{step}}',
     },
     transfer: 'Převod: {{location}}',
+    holderChange: 'Změna držitele',
     upload: { record: 'Příloha záznamu {{title}}', document: 'Soubor k nahrání' },
     createDocument: 'Nový dokument',
     checkIn: 'Nová verze',
@@ -100,19 +101,19 @@ export const sync = {
     not_checked_out: 'Vaše rezervace dokumentu byla zrušena.',
     not_found: 'Položka byla smazána, nebo k ní už nemáte přístup.',
     payment_in_progress:
-      'Záznam je uhrazený nebo se právě platí, proto ho nelze smazat ani změnit jeho částku.',
-    target_not_eligible: 'Vybraný kolega nemůže úkol převzít.',
+      'Záznam je zaplacený nebo se právě platí, proto ho nelze smazat ani změnit jeho částku.',
+    target_not_eligible: 'Vybraná osoba nemůže úkol převzít.',
     target_unchanged: 'Majetek už má toto umístění i držitele.',
     task_already_acted: 'O úkolu už bylo rozhodnuto.',
     task_withdrawn: 'Úkol byl zrušen.',
-    too_large: 'Změna je větší, než server přijme.',
+    too_large: 'Změna je pro server příliš velká.',
     validation_failed: 'Server některé hodnoty nepřijal.',
     version_conflict: 'Položku mezitím změnil někdo jiný.',
     unknown: 'Server tuto změnu nepřijal.',
   },
   outcomes: {
-    kept: 'Vaše změna je v telefonu v bezpečí.',
-    undone: 'Vaše změna byla vrácena.',
+    kept: 'Změna zůstává uložená v telefonu.',
+    undone: 'Vaše změna byla vrácena zpět.',
   },
   rejection: {
     untitled: 'Vaše změna',
@@ -135,7 +136,7 @@ export const sync = {
     openTask: 'Otevřít úkol',
     resolve: 'Vyřešit konflikt',
     retryAll: 'Opakovat vše',
-    review: 'Otevřít',
+    review: 'Zobrazit',
     viewFile: 'Zobrazit soubor',
   },
   discard: {
@@ -144,8 +145,8 @@ export const sync = {
     message: 'Vaše změna položky „{{name}}“ se z telefonu smaže a už se neodešle.',
   },
   dismiss: {
-    label: 'Odebrat',
-    title: 'Odebrat toto upozornění?',
+    label: 'Skrýt',
+    title: 'Skrýt toto upozornění?',
     message:
       'Údaje, které jste zadali k položce „{{name}}“, tu už neuvidíte. Co ještě potřebujete, si nejdřív zkopírujte.',
   },

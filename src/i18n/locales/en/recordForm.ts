@@ -7,6 +7,14 @@ export const recordForm = {
   agendaChanged: 'This agenda’s fields have changed. Keep the draft and open it again.',
   saved: 'Record saved',
   savedOffline: 'Saved on this phone. It will sync later.',
+  recordRemoved:
+    'This record was deleted, or you no longer have access to it. Your draft is still here.',
+  readOnly: {
+    title: 'Draft',
+    message:
+      'This draft cannot be saved. Copy what you need, or ask your administrator for access.',
+    discardQuestion: 'Discard this draft?',
+  },
   leave: {
     title: 'Leave without saving?',
     message: 'A draft stays on this phone only. You will find it under Drafts in Agendas.',

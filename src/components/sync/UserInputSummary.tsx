@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Text } from '../../components/ui';
+import { Column, Text } from '../ui';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { useUserInputRows, type UserInputSource } from './useUserInputRows';
 
-/** Shows what the user entered for a refused change, as text that they can copy. */
+/** Shows input that cannot be saved, as text that the user can copy. */
 export function UserInputSummary(source: UserInputSource): ReactElement | null {
   const { t } = useTranslation('sync');
   const styles = useStyles();

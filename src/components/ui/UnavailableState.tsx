@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from './ui';
+import { EmptyState } from './EmptyState';
 
 /** Fills a screen whose subject no longer exists, and offers the way back. */
 export function UnavailableState(
