@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from alembic import command
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, update
 from sqlalchemy.orm import Session
 
 from tereno.app import create_app
@@ -68,6 +68,7 @@ def database(engine, settings):
         # On tables this small DELETE is much faster than TRUNCATE.
         statements = [f"DELETE FROM {table.name}" for table in reversed(tables)]
         session.connection().exec_driver_sql(";".join(statements))
+        session.execute(update(ChangeCounterRow).values(min_record_version=1))
         yield session
 
 

@@ -5,7 +5,7 @@ from tereno.actions.service import apply_agenda_action
 from tereno.core.dependencies import CurrentUser, DatabaseSession, PathId
 from tereno.records.schemas import ChangeResult
 
-router = APIRouter()
+router = APIRouter(tags=["actions"])
 
 
 @router.post("/records/{id}/actions")

@@ -3,10 +3,10 @@ from collections.abc import Iterable
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tereno.agendas.access import restrict_to_rights
 from tereno.agendas.schemas import Agenda
 from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
-from tereno.core.rights import format_agenda_right
 from tereno.models.agendas import AgendaRow
 
 SELECT_AGENDAS = (
@@ -23,19 +23,3 @@ async def load_agendas(session: AsyncSession, agenda_ids: Iterable[str]) -> dict
 async def list_user_agendas(session: AsyncSession, user: Caller) -> list[Agenda]:
     agendas = await load_agendas(session, user.agenda_ids)
     return [restrict_to_rights(agenda, user) for agenda in agendas.values()]
-
-
-def restrict_to_rights(agenda: Agenda, user: Caller) -> Agenda:
-    def has_right(operation: str) -> bool:
-        return format_agenda_right(agenda.id, operation) in user.rights
-
-    can_update = agenda.can_update and has_right("update")
-    return agenda.model_copy(
-        update={
-            "can_create": agenda.can_create and has_right("create"),
-            "can_update": can_update,
-            "can_delete": agenda.can_delete and has_right("delete"),
-            "can_edit_status": agenda.can_edit_status and can_update,
-            "actions": [action for action in agenda.actions if has_right(f"action:{action.id}")],
-        }
-    )

@@ -5,7 +5,7 @@ from tereno.assets.service import transfer_asset
 from tereno.core.dependencies import CurrentUser, DatabaseSession
 from tereno.records.schemas import ChangeResult
 
-router = APIRouter()
+router = APIRouter(tags=["assets"])
 
 
 @router.post("/asset-transfers")

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field, StringConstraints
 
-from tereno.core.schemas import ApiModel, Id, RequestModel
+from tereno.core.schemas import ApiModel, EmptyAsNone, Id, RequestModel
 
 MAX_LOCATION_LENGTH = 500
 MAX_NOTE_LENGTH = 1000
@@ -22,13 +22,13 @@ class AssetTransfer(ApiModel):
 
 
 class AssetTransferRequest(RequestModel):
-    """An empty location means no location, and a null holder means no holder."""
+    """An empty location means no location, and a null or empty holder means no holder."""
 
     id: Id
     asset_record_id: Id
     from_location: str
     to_location: Annotated[str, StringConstraints(max_length=MAX_LOCATION_LENGTH)]
-    from_holder_id: Id | None
-    to_holder_id: Id | None
+    from_holder_id: EmptyAsNone[Id]
+    to_holder_id: EmptyAsNone[Id]
     date: datetime.date
     note: str | None = Field(default=None, max_length=MAX_NOTE_LENGTH)

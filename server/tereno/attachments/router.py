@@ -15,7 +15,7 @@ from tereno.attachments.service import (
 from tereno.core.dependencies import AppSettings, CurrentUser, DatabaseSession, PathId
 from tereno.records.schemas import ChangeResult
 
-router = APIRouter()
+router = APIRouter(tags=["attachments"])
 
 
 @router.post("/attachments", openapi_extra=UPLOAD_OPENAPI)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tereno.attachments.access import require_upload_access
 from tereno.attachments.schemas import Attachment, UploadForm, UploadTarget
 from tereno.attachments.storage import delete_stored_file, store_file
-from tereno.core.callers import Caller
+from tereno.core.callers import Caller, load_caller
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.errors import ConflictError, NotFoundError
 from tereno.core.events import Event, log_event
@@ -80,8 +80,10 @@ async def authorize_upload(session: AsyncSession, user: Caller, target: UploadTa
 async def apply_upload(
     session: AsyncSession, user: Caller, target: UploadTarget, attachment: AttachmentRow
 ) -> ChangeResult:
+    # The session may have ended, or rights changed, while the file arrived.
+    user = await load_caller(session, session_id=user.session_id)
+
     async def attach_file(*_: object) -> None:
-        # Rights may have changed while the file arrived.
         await require_upload_access(session, user, target)
         await insert_attachment(session, attachment)
         await log_event(session, build_upload_event(user, attachment))

@@ -14,8 +14,8 @@ import aiofiles.os
 from fastapi import UploadFile
 
 from tereno.core.errors import InvalidInputError, TooLargeError
+from tereno.core.file_limit import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES
 
-MAX_FILE_BYTES = 25 * 1024 * 1024
 CHUNK_BYTES = 256 * 1024
 MAX_SEGMENT_BYTES = 255
 DIRECTORY_NAME_BYTES = 16
@@ -45,7 +45,7 @@ async def store_file(
 ) -> str:
     """Write `source` durably and return its storage path. A failure leaves nothing on disk."""
     if (source.size or 0) > MAX_FILE_BYTES:
-        raise TooLargeError("The file exceeds the limit of 25 MB.")
+        raise TooLargeError(FILE_TOO_LARGE_MESSAGE)
     storage_path = f"{secrets.token_hex(DIRECTORY_NAME_BYTES)}/{encode_file_name(file_name)}"
     final_path = storage_directory / storage_path
     partial_path = final_path.with_name(PARTIAL_FILE_NAME)

@@ -48,9 +48,15 @@ def capture_invalid_item(value: object, validate: ValidatorFunctionWrapHandler) 
     try:
         return validate(value)
     except ValidationError as error:
-        # Without a valid id no result can refer to the item, so the whole request fails.
-        item_id = BatchItem.model_validate(value).id
-        return InvalidItem(item_id, convert_validation_errors(error.errors()))
+        return InvalidItem(parse_item_id(value), convert_validation_errors(error.errors()))
+
+
+def parse_item_id(value: object) -> str:
+    """Return "" for an invalid id. Results keep the order of their items, which identifies it."""
+    try:
+        return BatchItem.model_validate(value).id
+    except ValidationError:
+        return ""
 
 
 ItemT = TypeVar("ItemT", bound=BatchItem)

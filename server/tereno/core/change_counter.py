@@ -5,6 +5,7 @@ feed cursor never skips a row. Never hold the lock across an upload, a hash or a
 """
 
 from collections.abc import Iterable
+from dataclasses import dataclass
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tereno.core.notifications import BROADCAST_TOPIC, NOTIFY_TOPICS, notify_topics
 from tereno.models.sync import ChangeCounterRow
 
-LOCK_COUNTER = select(ChangeCounterRow.epoch).with_for_update()
+LOCK_COUNTER = select(ChangeCounterRow.min_record_version).with_for_update()
 INCREMENT_SEQUENCE = (
     update(ChangeCounterRow)
     .values(change_sequence=ChangeCounterRow.change_sequence + 1)
@@ -20,9 +21,14 @@ INCREMENT_SEQUENCE = (
 )
 
 
-async def lock_change_counter(session: AsyncSession) -> None:
+@dataclass(frozen=True)
+class LockedCounter:
+    min_record_version: int
+
+
+async def lock_change_counter(session: AsyncSession) -> LockedCounter:
     """Serialize this transaction with all other writers. Call it before reading what to change."""
-    await session.execute(LOCK_COUNTER)
+    return LockedCounter((await session.execute(LOCK_COUNTER)).scalar_one())
 
 
 async def take_change_sequence(

@@ -9,12 +9,12 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tereno.core.error_handlers import build_error_response
 from tereno.core.errors import ApiError, TooLargeError
+from tereno.core.file_limit import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES, MEGABYTE
 from tereno.core.urls import is_loopback_host
 
-MEGABYTE = 1024 * 1024
 JSON_BODY_LIMIT = (10 * MEGABYTE, "The request body exceeds the limit of 10 MB.")
-# One megabyte above the file limit leaves room for the form's other parts.
-MULTIPART_BODY_LIMIT = (26 * MEGABYTE, "The file exceeds the limit of 25 MB.")
+# The extra megabyte leaves room for the form's other parts.
+MULTIPART_BODY_LIMIT = (MAX_FILE_BYTES + MEGABYTE, FILE_TOO_LARGE_MESSAGE)
 
 
 @dataclass

@@ -8,6 +8,7 @@ from typing import Annotated, Any, TypeVar
 from pydantic import (
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     StringConstraints,
@@ -17,6 +18,7 @@ from pydantic.alias_generators import to_camel
 
 MAX_ID_LENGTH = 200
 MAX_JSON_DEPTH = 8
+MAX_SAFE_INTEGER = 2**53 - 1
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 ValueT = TypeVar("ValueT")
@@ -46,10 +48,14 @@ JsonObject = dict[str, Any]
 Id = Annotated[str, StringConstraints(min_length=1, max_length=MAX_ID_LENGTH)]
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)]
 SearchText = Annotated[str, StringConstraints(max_length=200)]
-Version = Annotated[int, Field(ge=0, lt=2**31)]
-SequenceNumber = Annotated[int, Field(ge=0, lt=2**53)]
+Version = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
+SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 Timestamp = Annotated[
     AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
+# An optional input in which "" means None, as in a query string without a value.
+EmptyAsNone = Annotated[
+    ValueT | None, BeforeValidator(lambda value: None if value == "" else value)
 ]
 # A response member that is left out of the JSON when it is None.
 Omittable = Annotated[ValueT | None, Field(exclude_if=lambda value: value is None)]

@@ -1,16 +1,12 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.cursors import Cursor
-from tereno.core.errors import NotFoundError
-from tereno.core.schemas import Id
+from tereno.core.errors import InvalidInputError, NotFoundError
+from tereno.core.paging import load_page_by_id
 from tereno.core.search import contains_all_words
 from tereno.documents.schemas import Document, DocumentPage, DocumentQuery, Folder
+from tereno.models.attachments import AttachmentRow
 from tereno.models.documents import DocumentRow, FolderRow
-
-
-class DocumentCursor(Cursor):
-    last_id: Id
 
 
 async def get_folder(session: AsyncSession, *, folder_id: str) -> FolderRow:
@@ -27,6 +23,27 @@ async def get_document(session: AsyncSession, *, document_id: str) -> DocumentRo
     return document
 
 
+async def get_last_upload_id(session: AsyncSession, document: DocumentRow) -> str:
+    """Return the newest file that the holder of `document` uploaded for it since the check-out."""
+    attachment_id = await session.scalar(
+        select(AttachmentRow.id)
+        .where(
+            AttachmentRow.record_id.is_(None),
+            AttachmentRow.parent_id == document.id,
+            AttachmentRow.created_by == document.checked_out_by,
+            AttachmentRow.created_at >= document.checked_out_at,
+        )
+        .order_by(AttachmentRow.created_at.desc())
+        .limit(1)
+    )
+    if attachment_id is None:
+        raise InvalidInputError(
+            f"No file was uploaded for document {document.id!r} since its check-out.",
+            {"attachmentId": "required"},
+        )
+    return attachment_id
+
+
 async def load_folders(session: AsyncSession) -> list[Folder]:
     rows = await session.scalars(select(FolderRow).where(~FolderRow.deleted).order_by(FolderRow.id))
     return [Folder.model_validate(row) for row in rows]
@@ -38,10 +55,6 @@ async def load_document_page(session: AsyncSession, query: DocumentQuery) -> Doc
     )
     if query.folder_id:
         statement = statement.where(DocumentRow.folder_id == query.folder_id)
-    if query.cursor:
-        statement = statement.where(DocumentRow.id > DocumentCursor.decode(query.cursor).last_id)
-    rows = (await session.scalars(statement.order_by(DocumentRow.id).limit(query.limit + 1))).all()
-    documents = [Document.model_validate(row) for row in rows[: query.limit]]
-    has_more = len(rows) > query.limit
-    cursor = DocumentCursor(last_id=documents[-1].id).encode() if has_more else None
-    return DocumentPage(documents=documents, cursor=cursor, has_more=has_more)
+    rows, cursor = await load_page_by_id(session, statement, cursor=query.cursor, limit=query.limit)
+    documents = [Document.model_validate(row) for row in rows]
+    return DocumentPage(documents=documents, cursor=cursor, has_more=cursor is not None)

@@ -20,7 +20,7 @@ from tereno.documents.service import (
     apply_document_create,
 )
 
-router = APIRouter()
+router = APIRouter(tags=["documents"])
 
 
 @router.get("/folders")

@@ -3,7 +3,7 @@ from datetime import datetime
 from pydantic import Field
 
 from tereno.attachments.schemas import Attachment, Caption, FileName
-from tereno.core.schemas import ApiModel, Id, RequestModel, SearchText, Version
+from tereno.core.schemas import ApiModel, EmptyAsNone, Id, RequestModel, SearchText, Version
 
 
 class Folder(ApiModel):
@@ -39,7 +39,7 @@ class DocumentPage(ApiModel):
 
 
 class DocumentQuery(RequestModel):
-    folder_id: Id | None = None
+    folder_id: EmptyAsNone[Id] = None
     q: SearchText = ""
     cursor: str | None = None
     limit: int = Field(default=50, ge=1, le=500)
@@ -56,5 +56,7 @@ class DocumentCreateRequest(RequestModel):
 class CheckInRequest(RequestModel):
     id: Id
     base_version: Version
-    attachment_id: Id
+    attachment_id: Id | None = Field(
+        default=None, description="Defaults to the last upload since the check-out."
+    )
     comment: Caption | None = None

@@ -10,6 +10,7 @@ from tereno.core.change_counter import lock_change_counter
 from tereno.core.errors import ConflictError
 from tereno.core.events import Event, log_event
 from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_changes
+from tereno.core.rights import DOCUMENTS_READ, require_right
 from tereno.core.schemas import JsonObject
 from tereno.documents.access import require_no_other_holder, require_write_rights
 from tereno.documents.changes import (
@@ -19,7 +20,7 @@ from tereno.documents.changes import (
     save_document,
     set_holder,
 )
-from tereno.documents.queries import get_document, get_folder
+from tereno.documents.queries import get_document, get_folder, get_last_upload_id
 from tereno.documents.schemas import CheckInRequest, DocumentCreateRequest
 from tereno.models.documents import DocumentRow
 
@@ -27,10 +28,11 @@ from tereno.models.documents import DocumentRow
 async def apply_document_create(
     session: AsyncSession, user: Caller, request: DocumentCreateRequest
 ) -> DocumentRow:
-    require_write_rights(user)
+    require_right(user, DOCUMENTS_READ)
     await lock_change_counter(session)
     if await find_applied_change(session, user, change_id=request.id, entity_id=request.id):
         return await get_document(session, document_id=request.id)
+    require_write_rights(user)
     if await session.get(DocumentRow, request.id):
         raise ConflictError("already_exists", f"Document {request.id!r} already exists.")
     folder = await get_folder(session, folder_id=request.folder_id)
@@ -77,21 +79,23 @@ async def apply_check_out_cancellation(
 async def apply_check_in(
     session: AsyncSession, user: Caller, request: CheckInRequest, *, document_id: str
 ) -> DocumentRow:
-    require_write_rights(user)
+    require_right(user, DOCUMENTS_READ)
     await lock_change_counter(session)
     document = await get_document(session, document_id=document_id)
     if await find_applied_change(session, user, change_id=request.id, entity_id=document_id):
         return document
+    require_write_rights(user)
     require_no_other_holder(document, user_id=user.id)
     if document.checked_out_by is None:
         raise ConflictError("not_checked_out", f"Document {document_id!r} is not checked out.")
     require_base_version(document, request.base_version)
+    attachment_id = request.attachment_id or await get_last_upload_id(session, document)
 
     async with edit_document(session, user, document, event_type="document.checked_in"):
         await add_version(
             session,
             document,
-            attachment_id=request.attachment_id,
+            attachment_id=attachment_id,
             author_id=user.id,
             comment=request.comment,
         )

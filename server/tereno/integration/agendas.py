@@ -4,19 +4,22 @@ from fastapi import APIRouter
 from pydantic import Field, StringConstraints, model_validator
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.agendas.schemas import ASSET_FIELD_KEYS, PAYABLE_FIELD_KEYS, StatusColor
+from tereno.agendas.schemas import Agenda, StatusColor
 from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each
 from tereno.core.change_counter import raise_metadata_version
 from tereno.core.dependencies import DatabaseSession
 from tereno.core.errors import InvalidInputError
 from tereno.core.rows import assign_changed
-from tereno.core.schemas import Id, Name, RequestModel
+from tereno.core.schemas import EmptyAsNone, Id, Name, RequestModel
 from tereno.models.agendas import AgendaRow
+from tereno.records.derived_columns import refresh_derived_columns
 
 MAX_FIELD_COUNT = 200
 # Errors and conflicts name these attributes of a record in the same way as its fields.
 RESERVED_FIELD_KEYS = frozenset({"title", "status"})
 
+# The app shows a default icon for a name that it does not know, and so for an empty one.
+IconName = Annotated[str, StringConstraints(max_length=200)]
 FieldType = Literal[
     "text",
     "number",
@@ -49,11 +52,11 @@ class FieldDefItem(RequestModel):
     required: bool = False
     max_length: int | None = Field(default=None, ge=1, lt=2**31)
     options: list[Name] | None = None
-    section: Name | None = None
+    section: EmptyAsNone[Name] = None
     read_only: bool = False
     multiline: bool = False
     show_in_summary: bool = False
-    reference_agenda_id: Id | None = None
+    reference_agenda_id: EmptyAsNone[Id] = None
     columns: list[TableColumnItem] | None = None
 
     @model_validator(mode="after")
@@ -78,14 +81,14 @@ class StatusItem(RequestModel):
 class ActionItem(RequestModel):
     id: Id
     label: Name
-    icon: Id = "play-outline"
+    icon: IconName = "play-outline"
     from_statuses: list[Id]
-    to_status: Id | None = None
+    to_status: EmptyAsNone[Id] = None
 
 
 class AgendaItem(BatchItem):
     name: Name | None = None
-    icon: Id = "albums-outline"
+    icon: IconName = "albums-outline"
     field_defs: list[FieldDefItem] = Field(default_factory=list, max_length=MAX_FIELD_COUNT)
     statuses: list[StatusItem] = Field(default_factory=list)
     actions: list[ActionItem] = Field(default_factory=list)
@@ -109,18 +112,27 @@ async def upsert_agenda(session: AsyncSession, item: AgendaItem) -> None:
         item.require_fields("name")
     if agenda is None:
         agenda = AgendaRow(**item.model_dump())
+        validate_field_defs(agenda)
         session.add(agenda)
-    elif not assign_changed(agenda, item.get_sent_fields()):
-        return
-    validate_field_keys(agenda)
-    await raise_metadata_version(session)
+        await raise_metadata_version(session)
+    elif changed_names := assign_changed(agenda, item.get_sent_fields()):
+        validate_field_defs(agenda)
+        if "field_defs" in changed_names:
+            await refresh_derived_columns(session, Agenda.model_validate(agenda))
+        await raise_metadata_version(session)
 
 
-def validate_field_keys(agenda: AgendaRow) -> None:
-    keys = {field["key"] for field in agenda.field_defs}
-    if len(keys) < len(agenda.field_defs):
+def validate_field_defs(agenda: AgendaRow) -> None:
+    types_by_key = {field["key"]: field["type"] for field in agenda.field_defs}
+    if len(types_by_key) < len(agenda.field_defs):
         raise InvalidInputError("The keys of fieldDefs must be unique.")
-    if agenda.payable and not keys >= PAYABLE_FIELD_KEYS:
-        raise InvalidInputError("A payable agenda requires the fields 'amount' and 'currency'.")
-    if agenda.is_asset and not keys >= ASSET_FIELD_KEYS:
-        raise InvalidInputError("An asset agenda requires the fields 'location' and 'holderId'.")
+    has_amount = types_by_key.get("amount") == "number"
+    if agenda.payable and not (has_amount and "currency" in types_by_key):
+        raise InvalidInputError(
+            "A payable agenda requires the fields 'amount' (number) and 'currency'."
+        )
+    has_location = types_by_key.get("location") in {"text", "choice"}
+    if agenda.is_asset and not (has_location and "holderId" in types_by_key):
+        raise InvalidInputError(
+            "An asset agenda requires the fields 'location' (text or choice) and 'holderId'."
+        )

@@ -32,7 +32,7 @@ async def import_attachment(
 
 
 @router.get("/attachments/{id}/file", response_class=FileResponse, openapi_extra=DOWNLOAD_OPENAPI)
-async def export_attachment_file(
+async def fetch_stored_file(
     attachment_id: PathId, session: DatabaseSession, settings: AppSettings
 ) -> FileResponse:
     """Download any file."""

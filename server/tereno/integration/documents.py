@@ -5,8 +5,7 @@ from tereno.attachments.schemas import Caption, FileName
 from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.dependencies import DatabaseSession, PathId
-from tereno.core.errors import NotFoundError
-from tereno.core.schemas import Id, Timestamp, Version
+from tereno.core.schemas import EmptyAsNone, Id, Timestamp, Version
 from tereno.documents.access import require_no_other_holder
 from tereno.documents.changes import (
     add_version,
@@ -18,7 +17,7 @@ from tereno.documents.changes import (
 from tereno.documents.queries import get_document, get_folder
 from tereno.documents.schemas import Document
 from tereno.models.documents import DocumentRow
-from tereno.models.users import UserRow
+from tereno.users.service import require_user
 
 router = APIRouter()
 
@@ -30,7 +29,7 @@ class DocumentItem(BatchItem):
     name: FileName | None = None
     deleted: bool | None = None
     # Null changes nothing, so that an outdated item cannot end a check-out made on a phone.
-    checked_out_by: Id | None = None
+    checked_out_by: EmptyAsNone[Id] = None
     attachment_id: Id | None = None
     base_version: Version = 0
     comment: Caption | None = None
@@ -45,7 +44,7 @@ async def upsert_documents(batch: Batch[DocumentItem], session: DatabaseSession)
 
 
 @router.get("/documents/{id}")
-async def export_document(document_id: PathId, session: DatabaseSession) -> Document:
+async def fetch_stored_document(document_id: PathId, session: DatabaseSession) -> Document:
     """Return a document with all its versions."""
     return Document.model_validate(await get_document(session, document_id=document_id))
 
@@ -114,8 +113,3 @@ async def import_version(
     if item.created_at:
         document.versions[-1].created_at = item.created_at
     set_holder(document, user_id=None)
-
-
-async def require_user(session: AsyncSession, *, user_id: str) -> None:
-    if await session.get(UserRow, user_id) is None:
-        raise NotFoundError(f"User {user_id!r} does not exist.")

@@ -6,7 +6,7 @@ from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each
 from tereno.core.change_counter import take_change_sequence
 from tereno.core.dependencies import DatabaseSession
 from tereno.core.errors import ConflictError, InvalidInputError
-from tereno.core.schemas import Id, Name
+from tereno.core.schemas import EmptyAsNone, Id, Name
 from tereno.documents.queries import get_folder
 from tereno.models.documents import DocumentRow, FolderRow
 
@@ -14,7 +14,7 @@ router = APIRouter()
 
 
 class FolderItem(BatchItem):
-    parent_id: Id | None = None
+    parent_id: EmptyAsNone[Id] = None
     name: Name | None = None
     deleted: bool | None = None
 

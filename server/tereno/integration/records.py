@@ -20,7 +20,7 @@ from tereno.core.batches import (
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.dependencies import DatabaseSession, PathId
 from tereno.core.errors import ApiError, InvalidInputError
-from tereno.core.schemas import Id, JsonObject, Name, Timestamp, Version
+from tereno.core.schemas import EmptyAsNone, Id, JsonObject, Name, Timestamp, Version
 from tereno.core.visibility import RecordNotFoundError
 from tereno.records.errors import DuplicateRecordError, VersionConflictError, raise_field_errors
 from tereno.records.patches import RecordPatch
@@ -42,19 +42,19 @@ class RecordItem(BatchItem):
 
     base_version: Version | None = Field(default=None, description="Required to change a record.")
     agenda_id: Id | None = None
-    key: Id | None = None
+    key: EmptyAsNone[Id] = None
     title: Name | None = None
     status: Annotated[str, StringConstraints(max_length=200)] | None = None
     values: JsonObject = Field(default_factory=dict)
-    owner_id: Id | None = None
+    owner_id: EmptyAsNone[Id] = None
     reader_ids: list[Id] | None = None
-    barcode: Name | None = None
+    barcode: EmptyAsNone[Name] = None
     lat: float | None = Field(default=None, ge=-90, le=90)
     lng: float | None = Field(default=None, ge=-180, le=180)
     paid: bool | None = None
     deleted: bool | None = None
-    updated_at: Timestamp | None = None
-    updated_by: Id | None = None
+    updated_at: EmptyAsNone[Timestamp] = None
+    updated_by: EmptyAsNone[Id] = None
 
 
 @router.put("/records")
@@ -75,19 +75,20 @@ async def import_records(
     session: AsyncSession, items: Sequence[RecordItem | InvalidItem]
 ) -> list[ItemResult]:
     valid_items = list_valid_items(items)
-    await lock_change_counter(session)
+    counter = await lock_change_counter(session)
     records = await find_records(session, [item.id for item in valid_items])
     agenda_ids = {record.agenda_id for record in records.values()}
     agenda_ids.update(item.agenda_id for item in valid_items if item.agenda_id)
-    writer = RecordWriter(await load_agendas(session, agenda_ids), author_id=None)
+    writer = RecordWriter(counter, await load_agendas(session, agenda_ids), author_id=None)
     results = []
     seen_ids = set()
     for item in items:
         try:
+            valid_item = require_valid_item(item)
             if item.id in seen_ids:
                 raise DuplicateRecordError(item.id)
             seen_ids.add(item.id)
-            record = upsert_record(writer, require_valid_item(item), records.get(item.id))
+            record = upsert_record(writer, valid_item, records.get(item.id))
             results.append(ItemResult(id=item.id, status=HTTPStatus.OK, version=record.version))
         except ApiError as error:
             results.append(ItemResult.from_error(item.id, error))
@@ -103,32 +104,38 @@ def upsert_record(
         agenda = writer.agendas.get(item.agenda_id or "")
         if agenda is None:
             raise InvalidInputError(f"Agenda {item.agenda_id!r} does not exist.")
-        record = writer.create_record(item.id, agenda, build_patch(item, agenda))
+        record = writer.create_record(item.id, agenda, build_patch(item, agenda, {}))
     elif item.agenda_id not in {None, record.agenda_id}:
         raise InvalidInputError(f"Record {item.id!r} cannot leave agenda {record.agenda_id!r}.")
-    elif patch := build_patch(item, writer.agendas[record.agenda_id]).omit_unchanged(record):
+    else:
+        agenda = writer.agendas[record.agenda_id]
+        patch = build_patch(item, agenda, record.values).omit_unchanged(record)
+        if not patch:
+            return record
         if item.base_version != record.version:
             raise VersionConflictError(record.id, record.version, item.base_version or 0)
         writer.update_record(record, patch)
-    else:
-        return record
     record.updated_at = item.updated_at or record.updated_at
     record.updated_by = item.updated_by
     return record
 
 
-def build_patch(item: RecordItem, agenda: Agenda) -> RecordPatch:
-    validate_value_types(item.values, agenda)
+def build_patch(item: RecordItem, agenda: Agenda, stored_values: JsonObject) -> RecordPatch:
+    # A stored value may be sent back even if its field has since been removed or retyped.
+    new_values = {key: new for key, new in item.values.items() if new != stored_values.get(key)}
+    validate_value_types(new_values, agenda)
+    values = stored_values | new_values
     names = item.model_fields_set & CONTENT_ATTRIBUTES
     for field_type, derived_names in DERIVED_ATTRIBUTES_BY_FIELD_TYPE.items():
-        if agenda.first_key_by_type.get(field_type) in item.values:
+        field_key = agenda.first_key_by_type.get(field_type)
+        if field_key and not is_empty_value(values.get(field_key)):
             names -= derived_names
     attributes = {
         name: value
         for name in sorted(names)
         if (value := getattr(item, name)) is not None or name in NULLABLE_ATTRIBUTES
     }
-    return RecordPatch(attributes, item.values)
+    return RecordPatch(attributes, new_values)
 
 
 def validate_value_types(values: JsonObject, agenda: Agenda) -> None:

@@ -18,7 +18,7 @@ from tereno.core.batches import (
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.dependencies import DatabaseSession
 from tereno.core.errors import ApiError, InvalidInputError
-from tereno.core.schemas import Id, JsonObject, Name, Timestamp
+from tereno.core.schemas import EmptyAsNone, Id, JsonObject, Name, Timestamp
 from tereno.mail.settings import AppMailSettings
 from tereno.models.records import RecordRow
 from tereno.models.tasks import WorkflowTaskRow
@@ -38,11 +38,11 @@ class TaskItem(BatchItem):
     record_id: Id | None = None
     assignee_id: Id | None = None
     step: Name | None = None
-    due_at: Timestamp | None = None
+    due_at: EmptyAsNone[Timestamp] = None
     state: TaskState | None = None
     comment: Comment | None = None
-    target_user_id: Id | None = None
-    acted_at: Timestamp | None = None
+    target_user_id: EmptyAsNone[Id] = None
+    acted_at: EmptyAsNone[Timestamp] = None
 
 
 @dataclass

@@ -13,13 +13,13 @@ from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each, list
 from tereno.core.bulk import is_any_of
 from tereno.core.change_counter import lock_change_counter, raise_metadata_version
 from tereno.core.dependencies import AppSettings, DatabaseSession, PathId
-from tereno.core.errors import ConflictError, NotFoundError
+from tereno.core.errors import ConflictError
 from tereno.core.notifications import format_user_topic, notify_topics
 from tereno.core.rows import assign_changed
-from tereno.core.schemas import Id, Name
+from tereno.core.schemas import EmptyAsNone, Id, Name
 from tereno.core.settings import Settings
 from tereno.models.users import UserRow
-from tereno.users.service import normalize_login
+from tereno.users.service import normalize_login, require_user
 
 # The cost is limited to 16 because each further step doubles the time of a sign-in.
 BcryptHash = Annotated[
@@ -36,7 +36,7 @@ class UserItem(BatchItem):
     display_name: Name | None = None
     email: Annotated[str, StringConstraints(strip_whitespace=True, max_length=320)] | None = None
     active: bool = True
-    terminal_id: Id | None = None
+    terminal_id: EmptyAsNone[Id] = None
     rights: list[Name] = Field(default_factory=list)
     agenda_ids: list[Id] = Field(default_factory=list)
     password: Password | None = Field(default=None, exclude=True, repr=False)
@@ -124,6 +124,5 @@ async def propagate_user_change(
 @router.delete("/users/{id}/sessions", status_code=HTTPStatus.NO_CONTENT)
 async def end_user_sessions(user_id: PathId, session: DatabaseSession) -> None:
     """Sign the user out everywhere, as after a lost phone or a new delegated password."""
-    if await session.get(UserRow, user_id) is None:
-        raise NotFoundError(f"User {user_id!r} does not exist.")
+    await require_user(session, user_id=user_id)
     await end_sessions(session, user_id=user_id)

@@ -43,7 +43,7 @@ class RecordRow(Base):
     # The readers and owners of all earlier versions, with the same meaning of NULL.
     past_reader_ids: Mapped[list[str] | None] = mapped_column(server_default="{}")
     search_text: Mapped[str]
-    version: Mapped[int]
+    version: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
     updated_by: Mapped[str | None]
     change_sequence: Mapped[int] = mapped_column(BigInteger)
@@ -55,7 +55,7 @@ class RecordEditRow(Base):
     __tablename__ = "record_edits"
 
     record_id: Mapped[str] = mapped_column(ForeignKey("records.id"), primary_key=True)
-    version: Mapped[int] = mapped_column(primary_key=True)
+    version: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     # NULL is the main system.
     user_id: Mapped[str | None]
     edited_at: Mapped[datetime]

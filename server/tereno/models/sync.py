@@ -14,6 +14,8 @@ class ChangeCounterRow(Base):
     # The sequence of the last event that existed when the epoch was drawn.
     epoch_event_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
     change_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # The lowest number for a new version of a record. Each epoch raises it past all earlier ones.
+    min_record_version: Mapped[int] = mapped_column(BigInteger, server_default="1")
     # Raised by every change of a user or an agenda.
     metadata_version: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
@@ -26,5 +28,5 @@ class AppliedChangeRow(Base):
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
     entity_id: Mapped[str]
-    previous_version: Mapped[int]
-    version: Mapped[int]
+    previous_version: Mapped[int] = mapped_column(BigInteger)
+    version: Mapped[int] = mapped_column(BigInteger)

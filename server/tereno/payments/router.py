@@ -10,7 +10,7 @@ from tereno.payments.service import abort_payment, take_payment
 
 CardTerminal = Annotated[NexoTerminal, Depends(get_terminal)]
 
-router = APIRouter()
+router = APIRouter(tags=["payments"])
 
 
 @router.post("/payments")

@@ -62,7 +62,9 @@ async def store_refund(session: AsyncSession, *, payment_id: str) -> PaymentRow:
         )
     if payment.refunded_at is None:
         payment.refunded_at = datetime.now(UTC)
-        await set_record_paid(session, payment, paid=False, author_id=None)
+        # A partial approval never paid the record, which may since have been paid by other means.
+        if payment.state == "approved":
+            await set_record_paid(session, payment, paid=False, author_id=None)
         await publish_payment(session, payment, "payment.refunded")
     return payment
 

@@ -77,13 +77,15 @@ async def update_record(
 ) -> RecordDiff:
     """Store a new version of `row` if `values` or `attributes` (such as `status`) differ from it.
 
-    An `author_id` of None is the main system. The caller holds the change counter's lock.
+    An `author_id` of None is the main system. Load `row` under the change counter's lock.
     """
     record = BusinessRecord.model_validate(row)
     patch = RecordPatch(attributes, values or {}).omit_unchanged(record)
     diff = RecordDiff(patch.build_inverse(record).to_wire(), patch.to_wire())
     if patch:
-        writer = RecordWriter(await load_agendas(session, [row.agenda_id]), author_id=author_id)
+        counter = await lock_change_counter(session)
+        agendas = await load_agendas(session, [row.agenda_id])
+        writer = RecordWriter(counter, agendas, author_id=author_id)
         writer.update_record(record, patch)
         await writer.store_records(session)
         await session.refresh(row)

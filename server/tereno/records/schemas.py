@@ -1,4 +1,4 @@
-from datetime import datetime
+import datetime
 from typing import Annotated
 
 from pydantic import Field, StringConstraints
@@ -7,6 +7,7 @@ from tereno.assets.schemas import AssetTransfer
 from tereno.attachments.schemas import Attachment
 from tereno.core.schemas import (
     ApiModel,
+    EmptyAsNone,
     ErrorBody,
     JsonObject,
     Omittable,
@@ -35,7 +36,7 @@ class BusinessRecord(ApiModel):
     deleted: bool = False
     reader_ids: list[str] | None = None
     version: int
-    updated_at: datetime
+    updated_at: datetime.datetime
     updated_by: str | None = None
     change_sequence: int
     tasks: list[WorkflowTask] = Field(default_factory=list)
@@ -57,8 +58,11 @@ class RecordFilter(RequestModel):
     )
     status: list[str] = Field(default_factory=list)
     owner: list[str] = Field(default_factory=list)
-    date_from: Timestamp | None = Field(default=None, description="Last changed at or after.")
-    date_to: Timestamp | None = Field(default=None, description="Last changed before.")
+    date: EmptyAsNone[datetime.date] = Field(
+        default=None, description="Last changed on this UTC day."
+    )
+    date_from: EmptyAsNone[Timestamp] = Field(default=None, description="Last changed at or after.")
+    date_to: EmptyAsNone[Timestamp] = Field(default=None, description="Last changed before.")
     cursor: str | None = None
     limit: int = Field(default=50, ge=1, le=200)
 
@@ -67,7 +71,7 @@ class RecordEdit(ApiModel):
     """A null `userId` is the main system."""
 
     user_id: str | None
-    edited_at: datetime
+    edited_at: datetime.datetime
     field_keys: list[str]
 
 

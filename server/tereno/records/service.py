@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from datetime import UTC, datetime, time
 
 from sqlalchemy import ColumnElement, text, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -58,6 +59,10 @@ def build_conditions(
         yield is_any_of(RecordRow.status, statuses)
     if owner_ids := [owner_id for owner_id in record_filter.owner if owner_id]:
         yield RecordRow.owner_id.in_(owner_ids)
+    if day := record_filter.date:
+        yield RecordRow.updated_at.between(
+            datetime.combine(day, time.min, UTC), datetime.combine(day, time.max, UTC)
+        )
     if record_filter.date_from:
         yield RecordRow.updated_at >= record_filter.date_from
     if record_filter.date_to:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda
 from tereno.core.bulk import build_row_source, insert_rows
-from tereno.core.change_counter import take_change_sequence
+from tereno.core.change_counter import LockedCounter, take_change_sequence
 from tereno.core.notifications import format_agenda_topic
 from tereno.core.schemas import JsonObject
 from tereno.models.records import RecordEditRow, RecordRow
@@ -41,9 +41,12 @@ UPDATE_RECORDS = build_bulk_update()
 
 
 class RecordWriter:
-    """Create it, and load the records to update, only after locking the change counter."""
+    """Load `agendas`, and the records to update, only after locking `counter`."""
 
-    def __init__(self, agendas: Mapping[str, Agenda], *, author_id: str | None) -> None:
+    def __init__(
+        self, counter: LockedCounter, agendas: Mapping[str, Agenda], *, author_id: str | None
+    ) -> None:
+        self.min_version = counter.min_record_version
         self.agendas = agendas
         self.author_id = author_id
         self.edited_at = datetime.now(UTC)
@@ -61,7 +64,7 @@ class RecordWriter:
             status=agenda.default_status,
             values={},
             owner_id=self.author_id,
-            version=1,
+            version=self.min_version,
             updated_at=self.edited_at,
             updated_by=self.author_id,
             change_sequence=0,
@@ -76,8 +79,11 @@ class RecordWriter:
 
     def update_record(self, record: BusinessRecord, patch: RecordPatch) -> None:
         """Apply `patch` as the next version of `record`. Call it at most once for a record."""
-        apply_patch(record, self.agendas[record.agenda_id], patch)
-        record.version += 1
+        agenda = self.agendas[record.agenda_id]
+        apply_patch(record, agenda, patch)
+        if "key" in patch.attributes:
+            self.key_allocator.reserve_key(agenda, record.key)
+        record.version = max(record.version + 1, self.min_version)
         record.updated_at = self.edited_at
         record.updated_by = self.author_id
         self.updated_records.append(record)

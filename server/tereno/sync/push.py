@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tereno.agendas.access import require_operation
 from tereno.agendas.schemas import PAYABLE_FIELD_KEYS
 from tereno.core.batches import InvalidItem, list_valid_items, require_valid_item
 from tereno.core.callers import Caller
@@ -19,7 +20,7 @@ from tereno.records.patches import RecordPatch
 from tereno.records.schemas import BusinessRecord, ChangeResult
 from tereno.records.writer import RecordWriter
 from tereno.sync.push_state import PushState, load_edits_since, load_push_state
-from tereno.sync.rules import require_operation, validate_creation, validate_update
+from tereno.sync.rules import validate_creation, validate_update
 from tereno.sync.schemas import RecordChange, RecordPayload
 
 CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
@@ -28,8 +29,9 @@ CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
 async def apply_changes(
     session: AsyncSession, user: Caller, changes: Sequence[RecordChange | InvalidItem]
 ) -> list[ChangeResult]:
-    await lock_change_counter(session)
-    push = Push(user, await load_push_state(session, user, list_valid_items(changes)))
+    counter = await lock_change_counter(session)
+    state = await load_push_state(session, user, list_valid_items(changes))
+    push = Push(user, state, RecordWriter(counter, state.agendas, author_id=user.id))
     results = [push.decide_change(change) for change in changes]
     await push.writer.store_records(session)
     await log_events(session, push.events)
@@ -45,10 +47,10 @@ async def apply_changes(
 class Push:
     """The decisions on one user's batch, and the writes that follow from them."""
 
-    def __init__(self, user: Caller, state: PushState) -> None:
+    def __init__(self, user: Caller, state: PushState, writer: RecordWriter) -> None:
         self.user = user
         self.state = state
-        self.writer = RecordWriter(state.agendas, author_id=user.id)
+        self.writer = writer
         self.decided_record_ids: set[str] = set()
         self.events: list[Event] = []
         self.new_applied_changes: list[AppliedChange] = []

@@ -3,9 +3,7 @@
 from dataclasses import dataclass
 
 from tereno.agendas.schemas import ASSET_FIELD_KEYS, Agenda, FieldDef
-from tereno.core.callers import Caller
 from tereno.core.errors import ForbiddenError
-from tereno.core.rights import format_agenda_right, require_right
 from tereno.records.errors import raise_field_errors
 from tereno.records.patches import RecordPatch
 from tereno.records.validation import find_input_error, is_empty_value
@@ -19,13 +17,6 @@ class LinkTargets:
 
     user_ids: set[str]
     agenda_ids_by_record_id: dict[str, str]
-
-
-def require_operation(user: Caller, agenda: Agenda, operation: str) -> None:
-    flags = {"create": agenda.can_create, "update": agenda.can_update, "delete": agenda.can_delete}
-    if not flags[operation]:
-        raise ForbiddenError(f"Agenda {agenda.id!r} does not allow the operation {operation!r}.")
-    require_right(user, format_agenda_right(agenda.id, operation))
 
 
 def validate_creation(agenda: Agenda, patch: RecordPatch, targets: LinkTargets) -> None:

@@ -2,6 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
+from tereno.agendas.access import Operation
 from tereno.core.batches import BatchItem, BatchItems
 from tereno.core.events import Rejection
 from tereno.core.schemas import ApiModel, Id, JsonObject, RequestModel, Version
@@ -23,7 +24,7 @@ class RecordChange(BatchItem):
 
     entity: Literal["record"]
     entity_id: Id
-    op: Literal["create", "update", "delete"]
+    op: Operation
     base_version: Version
     payload: RecordPayload | None = None
 

@@ -2,6 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.callers import Caller
+from tereno.core.paging import load_page_by_id
 from tereno.core.rights import TASKS_ACT
 from tereno.core.visibility import is_record_visible
 from tereno.models.records import RecordRow
@@ -15,17 +16,12 @@ async def load_task_page(session: AsyncSession, user: Caller, query: TaskQuery) 
         select(WorkflowTaskRow)
         .join(RecordRow, RecordRow.id == WorkflowTaskRow.record_id)
         .where(WorkflowTaskRow.assignee_id == user.id, is_record_visible(user))
-        .order_by(WorkflowTaskRow.id)
-        .limit(query.limit + 1)
     )
     if query.state:
         statement = statement.where(WorkflowTaskRow.state == query.state)
-    if query.cursor:
-        statement = statement.where(WorkflowTaskRow.id > query.cursor)
-    rows = (await session.scalars(statement)).all()
-    tasks = [WorkflowTask.model_validate(row) for row in rows[: query.limit]]
-    has_more = len(rows) > query.limit
-    return TaskPage(tasks=tasks, cursor=tasks[-1].id if has_more else None, has_more=has_more)
+    rows, cursor = await load_page_by_id(session, statement, cursor=query.cursor, limit=query.limit)
+    tasks = [WorkflowTask.model_validate(row) for row in rows]
+    return TaskPage(tasks=tasks, cursor=cursor, has_more=cursor is not None)
 
 
 async def can_user_act_on_record(session: AsyncSession, *, user_id: str, record_id: str) -> bool:

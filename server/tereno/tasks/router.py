@@ -9,7 +9,7 @@ from tereno.tasks.queries import load_task_page
 from tereno.tasks.schemas import TaskActionRequest, TaskPage, TaskQuery
 from tereno.tasks.service import apply_task_action
 
-router = APIRouter()
+router = APIRouter(tags=["tasks"])
 
 
 @router.get("/tasks")

@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
-from tereno.core.schemas import ApiModel, Id, RequestModel, Version
+from tereno.core.schemas import ApiModel, EmptyAsNone, Id, RequestModel, Version
 
 MAX_COMMENT_LENGTH = 2000
 
@@ -25,8 +25,8 @@ class WorkflowTask(ApiModel):
 
 
 class TaskQuery(RequestModel):
-    state: TaskState | None = None
-    cursor: Id | None = None
+    state: EmptyAsNone[TaskState] = None
+    cursor: str | None = None
     limit: int = Field(default=100, ge=1, le=500)
 
 

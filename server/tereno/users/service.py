@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.callers import Caller
+from tereno.core.errors import NotFoundError
 from tereno.core.rights import TASKS_ACT
 from tereno.models.users import UserRow
 from tereno.users.schemas import DirectoryUser
@@ -34,3 +35,8 @@ async def list_directory_users(session: AsyncSession, caller: Caller) -> list[Di
         )
         for row in await session.execute(statement)
     ]
+
+
+async def require_user(session: AsyncSession, *, user_id: str) -> None:
+    if await session.get(UserRow, user_id) is None:
+        raise NotFoundError(f"User {user_id!r} does not exist.")

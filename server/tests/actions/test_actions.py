@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_error, get_json
 
 ACTIONS = [
     {"id": "complete", "label": "Complete", "fromStatuses": ["new"], "toStatus": "done"},
@@ -57,7 +57,7 @@ def test_action_on_an_outdated_version_is_refused(jana, main_system):
 
     response = execute_action(jana, baseVersion=1)
 
-    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
+    assert get_error(response) == (409, "version_conflict")
     assert main_system.fetch_record()["status"] == "new"
 
 
@@ -66,13 +66,13 @@ def test_action_requires_one_of_its_statuses(jana):
 
     response = execute_action(jana, "remind", baseVersion=2)
 
-    assert (response.status_code, response.json()["code"]) == (409, "action_not_available")
+    assert get_error(response) == (409, "action_not_available")
 
 
 def test_action_that_the_agenda_lacks_is_refused(jana):
     response = execute_action(jana, "removed")
 
-    assert (response.status_code, response.json()["code"]) == (422, "action_not_available")
+    assert get_error(response) == (422, "action_not_available")
 
 
 def test_action_requires_its_own_right(main_system):

@@ -4,7 +4,7 @@ from pathlib import Path
 import pytest
 
 from tereno.records.barcodes import list_code_candidates, normalize_code
-from tests.support.main_system import get_json
+from tests.support.responses import get_json
 
 SHARED_CASES = json.loads((Path(__file__).parents[1] / "cases/barcodes.json").read_bytes())
 SERVER_HOST = SHARED_CASES["serverHost"]

@@ -2,7 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 TRANSFER = {
     "id": "t1",
@@ -20,10 +21,6 @@ def post_transfer(client, **fields):
     return client.post("/asset-transfers", json=TRANSFER | fields)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def test_transfer_updates_location_and_holder(keeper):
     values = get_json(post_transfer(keeper))["record"]["values"]
 
@@ -37,11 +34,11 @@ def test_transfer_raises_the_record_version(keeper):
 
 
 def test_transfer_travels_with_its_record_in_the_feed(keeper):
-    cursor = get_json(keeper.get("/changes"))["cursor"]
+    cursor = pull_page(keeper)["cursor"]
 
     post_transfer(keeper)
 
-    [record] = get_json(keeper.get("/changes", params={"since": cursor}))["records"]
+    [record] = pull_page(keeper, cursor)["records"]
     assert record["transfers"] == [TRANSFER | {"createdBy": "jana"}]
 
 
@@ -84,10 +81,11 @@ def test_null_holder_removes_the_holder(keeper):
     assert "holderId" not in record["values"]
 
 
-def test_asset_without_location_or_holder_can_be_transferred(keeper, main_system):
+@pytest.mark.parametrize("holder_id", [None, ""])
+def test_asset_without_location_or_holder_can_be_transferred(keeper, main_system, holder_id):
     main_system.put_record(id="pump", baseVersion=1, values={"location": None, "holderId": None})
 
-    assert post_transfer(keeper, fromLocation="", fromHolderId=None).status_code == 200
+    assert post_transfer(keeper, fromLocation="", fromHolderId=holder_id).status_code == 200
 
 
 def test_replay_returns_the_first_result(keeper):

@@ -1,4 +1,5 @@
-from tests.support.files import get_error, list_stored_files, upload_file
+from tests.support.files import list_stored_files, upload_file
+from tests.support.responses import get_error
 
 
 def test_uploaded_page_is_served_so_that_it_never_runs(jana):

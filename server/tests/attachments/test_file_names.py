@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from tereno.attachments.storage import encode_file_name
 from tests.support.files import CONTENT, list_stored_files, upload_file
-from tests.support.main_system import get_json
+from tests.support.responses import get_json
 
 
 def upload_and_get_attachment(client, **fields):

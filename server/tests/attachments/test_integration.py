@@ -1,25 +1,22 @@
-from tests.support.files import CONTENT, get_error, import_file, list_stored_files, upload_file
-from tests.support.main_system import get_json
-
-
-def fetch_changed_records(client, cursor):
-    return get_json(client.get("/changes", params={"since": cursor}))["records"]
+from tests.support.files import CONTENT, import_file, list_stored_files, upload_file
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 
 def test_imported_file_reaches_the_feed(jana, main_system):
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     attachment = get_json(import_file(main_system))
 
-    assert fetch_changed_records(jana, cursor)[0]["attachments"] == [attachment]
+    assert pull_page(jana, cursor)["records"][0]["attachments"] == [attachment]
 
 
 def test_repeated_import_changes_nothing(jana, main_system, settings):
     import_file(main_system)
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     assert import_file(main_system).status_code == 200
-    assert fetch_changed_records(jana, cursor) == []
+    assert pull_page(jana, cursor)["records"] == []
     assert len(list_stored_files(settings)) == 1
 
 
@@ -42,8 +39,8 @@ def test_main_system_downloads_a_users_file(jana, main_system):
 
 def test_deleted_attachment_leaves_its_record(jana, main_system):
     upload_file(jana)
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     main_system.client.delete("/integration/attachments/a1")
 
-    assert fetch_changed_records(jana, cursor)[0]["attachments"] == []
+    assert pull_page(jana, cursor)["records"][0]["attachments"] == []

@@ -5,9 +5,13 @@ import tracemalloc
 from io import BytesIO
 
 import httpx
+import pytest
+from sqlalchemy import update
 
-from tereno.attachments.storage import MAX_FILE_BYTES
-from tests.support.files import CONTENT, build_upload_fields, get_error, list_stored_files
+from tereno.core.file_limit import MAX_FILE_BYTES
+from tereno.models.users import UserRow
+from tests.support.files import CONTENT, build_upload_fields, list_stored_files
+from tests.support.responses import get_error
 
 CONCURRENT_UPLOAD_COUNT = 20
 LARGE_CONTENT = bytes(MAX_FILE_BYTES)
@@ -49,6 +53,21 @@ def test_rights_are_checked_when_the_file_precedes_the_fields(main_system, setti
 
     assert get_error(response) == (403, "forbidden")
     assert list_stored_files(settings) == []
+
+
+@pytest.mark.parametrize(
+    ("user_columns", "expected_status"), [({"rights": []}, 403), ({"active": False}, 401)]
+)
+def test_access_revoked_while_the_file_arrives_refuses_the_upload(
+    jana, database, user_columns, expected_status
+):
+    class RevokingSource(BytesIO):
+        def read(self, size):
+            if self.tell() == 0:
+                database.execute(update(UserRow).values(user_columns))
+            return super().read(size)
+
+    assert stream_uploads(jana, [RevokingSource(LARGE_CONTENT)]) == [expected_status]
 
 
 def test_concurrent_large_uploads_are_not_held_in_memory(jana):

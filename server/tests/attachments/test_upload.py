@@ -1,14 +1,9 @@
 import pytest
 
-from tereno.attachments.storage import MAX_FILE_BYTES
-from tests.support.files import (
-    CONTENT,
-    build_upload_fields,
-    get_error,
-    list_stored_files,
-    upload_file,
-)
-from tests.support.main_system import get_json
+from tereno.core.file_limit import MAX_FILE_BYTES
+from tests.support.files import CONTENT, build_upload_fields, list_stored_files, upload_file
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 
 def test_upload_answers_with_the_record_and_its_attachment(jana):
@@ -22,11 +17,11 @@ def test_upload_answers_with_the_record_and_its_attachment(jana):
 
 
 def test_upload_moves_the_record_up_the_feed_without_a_new_version(jana):
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     upload_file(jana)
 
-    [record] = get_json(jana.get("/changes", params={"since": cursor}))["records"]
+    [record] = pull_page(jana, cursor)["records"]
     assert (record["version"], len(record["attachments"])) == (1, 1)
 
 
@@ -89,6 +84,12 @@ def test_user_who_may_only_create_can_attach_to_their_own_record(main_system):
     main_system.put_record(id="r2", ownerId="petr")
 
     assert upload_file(petr, parentId="r2").status_code == 200
+
+
+def test_upload_needs_an_agenda_that_allows_updates(jana, main_system):
+    main_system.put_agenda(canUpdate=False)
+
+    assert upload_file(jana).status_code == 403
 
 
 def test_upload_to_an_unknown_record_is_refused(jana):

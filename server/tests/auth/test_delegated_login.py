@@ -8,6 +8,7 @@ from sqlalchemy import select
 from tereno.auth.throttling import MAX_FAILURES_PER_ADDRESS
 from tereno.core.dependencies import get_settings
 from tereno.models.users import UserRow
+from tests.support.responses import get_error
 
 CREDENTIALS = {"systemLogin": " JANA ", "password": "heslo z ERP"}
 
@@ -67,7 +68,7 @@ def test_any_other_reply_is_an_outage(client, password_service, reply):
 
     response = client.post("/auth/login", json=CREDENTIALS)
 
-    assert (response.status_code, response.json()["code"]) == (503, "main_system_unavailable")
+    assert get_error(response) == (503, "main_system_unavailable")
 
 
 def test_outage_does_not_count_as_failed_attempts(client, password_service):

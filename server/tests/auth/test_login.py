@@ -7,6 +7,7 @@ from sqlalchemy import func, update
 from tereno.auth.throttling import MAX_FAILURES_PER_ADDRESS, MAX_FAILURES_PER_LOGIN
 from tereno.models.users import LoginFailureRow
 from tests.support.main_system import PASSWORD
+from tests.support.responses import get_error
 
 
 def log_in(client, login="jana", password=PASSWORD):
@@ -41,7 +42,7 @@ def test_login_ignores_case_outer_spaces_and_unicode_form(client, main_system, l
 def test_wrong_password_is_refused(client, password):
     response = log_in(client, password=password)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert get_error(response) == (401, "invalid_credentials")
 
 
 def test_unknown_login_gets_the_same_answer_as_a_wrong_password(client):
@@ -54,12 +55,14 @@ def test_password_bytes_after_the_72nd_are_significant(client, main_system):
     assert log_in(client, password="ř" * 36 + "b").status_code == 401
 
 
-def test_bcrypt_hash_from_the_main_system_is_verified(client, main_system):
+@pytest.mark.parametrize(("password", "expected_status"), [("imported", 200), ("ř" * 37, 401)])
+def test_bcrypt_hash_from_the_main_system_is_verified(
+    client, main_system, password, expected_status
+):
     password_hash = bcrypt.hashpw(b"imported", bcrypt.gensalt(4)).decode()
     main_system.put_user(password=None, passwordHash=password_hash)
 
-    assert log_in(client, password="imported").status_code == 200
-    assert log_in(client, password="ř" * 37).status_code == 401
+    assert log_in(client, password=password).status_code == expected_status
 
 
 def test_deactivated_user_is_refused(client, main_system):
@@ -79,7 +82,7 @@ def test_repeated_failures_block_even_the_right_password(client):
 
     response = log_in(client)
 
-    assert (response.status_code, response.json()["code"]) == (429, "too_many_attempts")
+    assert get_error(response) == (429, "too_many_attempts")
     assert 0 < int(response.headers["Retry-After"]) <= 300
 
 

@@ -4,6 +4,7 @@ from starlette.testclient import WebSocketDenialResponse
 
 from tereno.app import create_app
 from tests.support.database import build_database_url, create_temporary_database
+from tests.support.responses import get_error
 
 LOOPBACK_CLIENT = {"base_url": "http://localhost", "client": ("127.0.0.1", 1)}
 
@@ -13,7 +14,7 @@ def test_plain_http_from_loopback_is_refused_by_default(settings):
 
     response = TestClient(app, **LOOPBACK_CLIENT).get("/health/live")
 
-    assert (response.status_code, response.json()["code"]) == (426, "https_required")
+    assert get_error(response) == (426, "https_required")
 
 
 def test_loopback_exception_does_not_cover_other_addresses(create_client):

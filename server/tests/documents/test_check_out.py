@@ -1,7 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from tests.support.files import CONTENT, get_error, upload_file
-from tests.support.main_system import get_json
+from tests.support.files import CONTENT, upload_file
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 CHECK_OUT_URL = "/documents/d1/checkout"
 
@@ -22,11 +23,11 @@ def prepare_check_in(client):
 
 
 def test_others_see_who_holds_a_document(jana, petr):
-    cursor = get_json(petr.get("/changes"))["cursor"]
+    cursor = pull_page(petr)["cursor"]
 
     jana.post(CHECK_OUT_URL)
 
-    [document] = get_json(petr.get("/changes", params={"since": cursor}))["documents"]
+    [document] = pull_page(petr, cursor)["documents"]
     assert document["checkedOutBy"] == "jana"
 
 
@@ -65,11 +66,11 @@ def test_checked_out_document_is_read_only_for_others(jana, petr):
 def test_main_system_releases_the_check_out_of_a_disabled_user(jana, petr, main_system):
     jana.post(CHECK_OUT_URL)
     main_system.put_items("users", {"id": "jana", "active": False})
-    cursor = get_json(petr.get("/changes"))["cursor"]
+    cursor = pull_page(petr)["cursor"]
 
     main_system.client.delete("/integration/documents/d1/checkout")
 
-    [document] = get_json(petr.get("/changes", params={"since": cursor}))["documents"]
+    [document] = pull_page(petr, cursor)["documents"]
     assert document["checkedOutBy"] is None
 
 
@@ -98,6 +99,30 @@ def test_replayed_check_in_adds_no_version(jana, petr):
     document = get_json(check_in(jana))
 
     assert (document["currentVersion"], document["checkedOutBy"]) == (2, "petr")
+
+
+def test_replayed_check_in_succeeds_after_the_write_right_is_revoked(jana, main_system):
+    prepare_check_in(jana)
+    check_in(jana)
+    main_system.put_items("users", {"id": "jana", "rights": ["documents:read"]})
+
+    assert check_in(jana).status_code == 200
+
+
+def test_check_in_without_an_attachment_id_takes_the_holders_last_upload(jana):
+    prepare_check_in(jana)
+    upload_version(jana, id="corrected")
+
+    response = jana.post("/documents/d1/checkin", json={"id": "change-1", "baseVersion": 1})
+
+    assert get_json(response)["attachmentId"] == "corrected"
+
+
+def test_check_in_without_an_attachment_id_ignores_an_upload_before_the_check_out(jana):
+    upload_version(jana)
+    jana.post(CHECK_OUT_URL)
+
+    assert check_in(jana, attachmentId=None).json()["fieldErrors"] == {"attachmentId": "required"}
 
 
 def test_check_in_needs_a_check_out(jana):

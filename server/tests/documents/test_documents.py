@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.files import get_error, import_document, upload_file
-from tests.support.main_system import get_json
+from tests.support.files import import_document, upload_file
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 NEW_DOCUMENT = {"id": "d2", "folderId": "f1", "name": "Žádost č1.jpg", "attachmentId": "a1"}
 
@@ -40,6 +41,10 @@ def test_search_ignores_accents_and_case(jana, main_system, query):
     assert fetch_document_ids(jana, q=query) == ["d2"]
 
 
+def test_empty_parameters_filter_nothing(jana):
+    assert fetch_document_ids(jana, folderId="", q="", cursor="") == ["d1"]
+
+
 def test_cursor_continues_the_list(jana, main_system):
     import_document(main_system, id="d2")
 
@@ -61,6 +66,13 @@ def test_replayed_create_returns_the_same_document(jana):
     assert get_json(create_document(jana)) == first_document
 
 
+def test_replayed_create_succeeds_after_the_write_right_is_revoked(jana, main_system):
+    create_document(jana)
+    main_system.put_items("users", {"id": "jana", "rights": ["documents:read"]})
+
+    assert create_document(jana).status_code == 200
+
+
 def test_create_cannot_replace_a_document(jana):
     assert get_error(create_document(jana, id="d1")) == (409, "already_exists")
 
@@ -77,7 +89,7 @@ def test_reading_needs_the_read_right(main_system, url):
 
 
 def test_feed_has_no_documents_without_the_read_right(main_system):
-    page = get_json(main_system.sign_in(agendaIds=[], rights=[]).get("/changes"))
+    page = pull_page(main_system.sign_in(agendaIds=[], rights=[]))
 
     assert (page["folders"], page["documents"]) == ([], [])
 

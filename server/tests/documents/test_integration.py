@@ -1,14 +1,15 @@
 import pytest
 
-from tests.support.files import get_error, import_file
-from tests.support.main_system import get_json
+from tests.support.files import import_file
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 
 
 @pytest.fixture
 def fetch_new_changes(jana):
     """Returns the feed page of what changed since the test began."""
-    cursor = get_json(jana.get("/changes"))["cursor"]
-    return lambda: get_json(jana.get("/changes", params={"since": cursor}))
+    cursor = pull_page(jana)["cursor"]
+    return lambda: pull_page(jana, cursor)
 
 
 def put_second_version(main_system, **fields):

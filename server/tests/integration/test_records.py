@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.main_system import build_field
-from tests.support.sync import build_update, push_change
+from tests.support.sync import build_update, pull_page, push_change
 
 
 @pytest.fixture(autouse=True)
@@ -53,6 +53,45 @@ def test_barcode_and_position_can_be_set_without_such_fields(main_system):
     record = push_change(main_system.sign_in(), build_update(title="Pump 8"))["record"]
 
     assert (record["barcode"], record["lat"], record["lng"]) == ("8590000000017", 49.2, 16.6)
+
+
+def test_barcode_attribute_does_not_override_a_stored_barcode_field(main_system):
+    main_system.put_agenda(fieldDefs=[build_field("label", "barcode")])
+    main_system.put_record(values={"label": "8590000000017"})
+
+    main_system.put_record(baseVersion=1, title="Pump 8", barcode=None)
+
+    assert main_system.fetch_record()["barcode"] == "8590000000017"
+
+
+def test_barcode_follows_a_field_that_becomes_the_barcode_field(main_system):
+    main_system.put_record(values={"note": "8590000000017"})
+    jana = main_system.sign_in()
+    cursor = pull_page(jana)["cursor"]
+
+    main_system.put_agenda(fieldDefs=[build_field("note", "barcode")])
+
+    [record] = pull_page(jana, cursor)["records"]
+    assert (record["barcode"], record["version"]) == ("8590000000017", 1)
+
+
+def test_position_follows_a_field_that_becomes_the_first_location_field(main_system):
+    fields = [build_field("office", "location"), build_field("site", "location")]
+    main_system.put_agenda(fieldDefs=fields)
+    main_system.put_record(values={"office": {"lat": 1, "lng": 2}, "site": {"lat": 3, "lng": 4}})
+
+    main_system.put_agenda(fieldDefs=fields[::-1])
+
+    record = main_system.fetch_record()
+    assert (record["lat"], record["lng"]) == (3, 4)
+
+
+def test_stored_value_of_a_removed_field_can_be_sent_back(main_system):
+    main_system.put_record(values={"note": "Leaks"})
+    main_system.put_agenda(fieldDefs=[])
+    item = main_system.fetch_record() | {"baseVersion": 1, "title": "Pump 8"}
+
+    assert main_system.put_items("records", item) == [{"id": "r1", "status": 200, "version": 2}]
 
 
 @pytest.mark.parametrize("record_id", ["party.party,12", "FV/2027/0001", "Žádost #1?"])

@@ -72,7 +72,18 @@ def test_invalid_user_is_refused(main_system, fields):
         ({"fieldDefs": [build_field("a", "table")]}, "columns"),
         ({"fieldDefs": [build_field("a", "colour")]}, "fieldDefs.0.type"),
         ({"payable": True}, "amount"),
+        (
+            {"payable": True, "fieldDefs": [build_field("amount"), build_field("currency")]},
+            "number",
+        ),
         ({"isAsset": True}, "holderId"),
+        (
+            {
+                "isAsset": True,
+                "fieldDefs": [build_field("location", "location"), build_field("holderId")],
+            },
+            "text or choice",
+        ),
     ],
 )
 def test_invalid_agenda_is_refused_and_changes_nothing(main_system, fields, expected_message):

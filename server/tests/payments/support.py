@@ -12,9 +12,5 @@ def post_payment(client, **overrides):
     return client.post("/payments", json=body | overrides)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def is_invoice_paid(main_system):
     return main_system.fetch_record("invoice")["paid"]

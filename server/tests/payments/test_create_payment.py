@@ -4,8 +4,10 @@ from sqlalchemy.exc import IntegrityError
 
 from tereno.models.payments import PaymentRow
 from tereno.payments.nexo.terminal import get_terminal
-from tests.payments.support import get_error, is_invoice_paid, post_payment, sign_in_cashier
+from tests.payments.support import is_invoice_paid, post_payment, sign_in_cashier
 from tests.payments.terminal_stub import build_approval, build_failure
+from tests.support.responses import get_error
+from tests.support.sync import pull_page
 
 
 def test_approval_marks_the_record_paid(cashier, main_system):
@@ -138,12 +140,12 @@ def test_payment_of_a_hidden_record_cannot_be_fetched(cashier, main_system):
 
 
 def test_declined_payment_reaches_the_feed(cashier, terminal):
-    cursor = cashier.get("/changes").json()["cursor"]
+    cursor = pull_page(cashier)["cursor"]
     terminal.answer_payment(build_failure("Refusal"))
 
     payment = post_payment(cashier).json()
 
-    [record] = cashier.get("/changes", params={"since": cursor}).json()["records"]
+    [record] = pull_page(cashier, cursor)["records"]
     assert record["payments"] == [payment]
 
 

@@ -1,7 +1,8 @@
 import pytest
 
-from tests.payments.support import get_error, is_invoice_paid, post_payment
+from tests.payments.support import is_invoice_paid, post_payment
 from tests.payments.terminal_stub import build_approval, build_failure
+from tests.support.responses import get_error
 
 
 def refund_payment(main_system):
@@ -37,6 +38,18 @@ def test_replayed_refund_does_not_undo_a_later_payment(cashier, main_system):
     post_payment(cashier, id="payment-2")
 
     assert refund_payment(main_system).status_code == 200
+    assert is_invoice_paid(main_system)
+
+
+def test_refund_of_a_partial_approval_keeps_a_record_paid_by_other_means(
+    cashier, terminal, main_system
+):
+    terminal.answer_payment(build_approval(60, "Partial"))
+    post_payment(cashier)
+    main_system.put_record(id="invoice", baseVersion=1, paid=True)
+
+    refund_payment(main_system)
+
     assert is_invoice_paid(main_system)
 
 

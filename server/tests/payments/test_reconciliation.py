@@ -8,8 +8,9 @@ from tereno.models.payments import PaymentRow
 from tereno.payments.jobs import reconcile_payments
 from tereno.payments.outcome import UNRESOLVED, PaymentOutcome
 from tereno.payments.transitions import store_terminal_outcome
-from tests.payments.support import get_error, is_invoice_paid, post_payment, sign_in_cashier
+from tests.payments.support import is_invoice_paid, post_payment, sign_in_cashier
 from tests.payments.terminal_stub import build_approval, build_failure
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("unresolved_payment")
 

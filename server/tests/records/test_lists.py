@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_json
 from tests.support.sync import list_record_ids
 
 
@@ -71,10 +71,19 @@ def test_filter_selects_matching_records(main_system, jana, parameters):
     assert fetch_ids(jana, **parameters) == ["r1"]
 
 
+def test_date_selects_the_records_last_changed_on_that_utc_day(main_system, jana):
+    main_system.put_record(updatedAt="2020-03-01T00:00:00Z")
+    main_system.put_record(id="earlier", updatedAt="2020-02-29T23:59:59Z")
+    main_system.put_record(id="later", updatedAt="2020-03-02T00:00:00Z")
+
+    assert fetch_ids(jana, date="2020-03-01") == ["r1"]
+
+
 def test_empty_parameters_filter_nothing(main_system, jana):
+    names = ["cursor", "q", "status", "owner", "date", "dateFrom", "dateTo"]
     main_system.put_record()
 
-    assert fetch_ids(jana, cursor="", q="", status="", owner="") == ["r1"]
+    assert fetch_ids(jana, **dict.fromkeys(names, "")) == ["r1"]
 
 
 def test_search_across_agendas_covers_only_assigned_ones(main_system):

@@ -35,7 +35,3 @@ def import_document(main_system, **fields):
 
 def list_stored_files(settings):
     return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

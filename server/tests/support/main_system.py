@@ -2,17 +2,14 @@
 
 from urllib.parse import quote
 
+from tests.support.responses import get_json
+
 PASSWORD = "správné heslo"
 DEFAULT_RIGHTS = [f"agenda:orders:{operation}" for operation in ("create", "update", "delete")]
 
 
 def build_field(key, field_type="text", **fields):
     return {"key": key, "label": key.capitalize(), "type": field_type, **fields}
-
-
-def get_json(response):
-    assert response.status_code == 200, response.text
-    return response.json()
 
 
 class MainSystem:

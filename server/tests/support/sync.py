@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_json
 
 
 def build_change(op, record_id, base_version, payload):

@@ -5,6 +5,8 @@ import pytest
 from tests.support.main_system import build_field
 from tests.support.sync import build_create, build_delete, build_update, push_change, push_changes
 
+ASSET_FIELDS = [build_field("location"), build_field("holderId", "user")]
+
 
 def test_create_stores_the_record_with_server_assigned_attributes(jana):
     result = push_change(jana, build_create(values={"note": "Leaks"}))
@@ -21,6 +23,13 @@ def test_assigned_keys_continue_after_imported_keys(jana, main_system):
     results = push_changes(jana, build_create("a"), build_create("b"))
 
     assert [result["record"]["key"] for result in results] == ["SO-0042", "SO-0043"]
+
+
+def test_assigned_keys_continue_after_a_key_that_the_main_system_replaced(jana, main_system):
+    push_change(jana, build_create())
+    main_system.put_record(baseVersion=1, key="SO-0002")
+
+    assert push_change(jana, build_create("r2"))["record"]["key"] == "SO-0003"
 
 
 def test_update_changes_only_the_sent_fields(jana, main_system):
@@ -107,10 +116,15 @@ def test_reference_to_a_hidden_record_is_refused(jana, main_system):
     assert result["error"]["fieldErrors"] == {"parent": "unknown_reference"}
 
 
-def test_location_of_an_asset_can_be_set_only_on_create(jana, main_system):
-    fields = [build_field("location"), build_field("holderId", "user")]
-    main_system.put_agenda(isAsset=True, fieldDefs=fields)
+def test_new_asset_takes_a_location(jana, main_system):
+    main_system.put_agenda(isAsset=True, fieldDefs=ASSET_FIELDS)
+
     assert push_change(jana, build_create(values={"location": "Warehouse A"}))["status"] == 200
+
+
+def test_edit_cannot_change_the_location_of_an_asset(jana, main_system):
+    main_system.put_agenda(isAsset=True, fieldDefs=ASSET_FIELDS)
+    main_system.put_record(values={"location": "Warehouse A"})
 
     result = push_change(jana, build_update(values={"location": "Warehouse B"}))
 
@@ -126,6 +140,8 @@ def test_location_of_an_asset_can_be_set_only_on_create(jana, main_system):
         build_create("bad", values={"price": float("nan")}),
         build_create("bad", values={"note": json.loads("[" * 100 + "]" * 100)}),
         build_create("bad") | {"op": "merge"},
+        build_create("bad") | {"id": None},
+        "not an object",
         build_update("bad", base_version=2**63),
         build_update("a"),
     ],

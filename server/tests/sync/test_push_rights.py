@@ -44,11 +44,11 @@ def test_stale_edit_of_a_hidden_record_discloses_nothing(jana, main_system):
     assert (result["status"], set(result)) == (403, {"id", "status", "error"})
 
 
-def test_status_change_needs_the_flag_of_the_agenda(jana, main_system):
+@pytest.mark.parametrize("change", [build_update(status="done"), build_create("r2", status="done")])
+def test_status_change_needs_the_flag_of_the_agenda(jana, main_system, change):
     main_system.put_agenda(canEditStatus=False)
 
-    assert push_change(jana, build_update(status="done"))["status"] == 403
-    assert push_change(jana, build_create("r2", status="done"))["status"] == 403
+    assert push_change(jana, change)["status"] == 403
 
 
 def test_default_status_can_be_sent_without_the_flag(jana, main_system):

@@ -2,7 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_error, get_json
+from tests.support.sync import pull_page
 from tests.support.tasks import act_on_task, fetch_tasks, put_task
 
 
@@ -21,11 +22,11 @@ def test_action_keeps_the_record_version(jana):
 
 
 def test_action_reaches_other_users_through_the_feed(jana, petr):
-    cursor = get_json(petr.get("/changes"))["cursor"]
+    cursor = pull_page(petr)["cursor"]
 
     act_on_task(jana)
 
-    [record] = get_json(petr.get("/changes", params={"since": cursor}))["records"]
+    [record] = pull_page(petr, cursor)["records"]
     assert record["tasks"][0]["state"] == "approved"
 
 
@@ -57,7 +58,7 @@ def test_second_action_is_refused(jana, main_system):
 
     response = act_on_task(jana, state="rejected", comment="No")
 
-    assert (response.status_code, response.json()["code"]) == (409, "task_already_acted")
+    assert get_error(response) == (409, "task_already_acted")
     assert fetch_tasks(main_system)[0]["state"] == "approved"
 
 
@@ -73,7 +74,7 @@ def test_task_stays_open_when_the_record_changed(jana, main_system):
 
     response = act_on_task(jana, recordVersion=1)
 
-    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
+    assert get_error(response) == (409, "version_conflict")
     assert fetch_tasks(main_system)[0]["state"] == "open"
 
 
@@ -82,7 +83,7 @@ def test_withdrawn_task_is_refused(jana, main_system):
 
     response = act_on_task(jana)
 
-    assert (response.status_code, response.json()["code"]) == (409, "task_withdrawn")
+    assert get_error(response) == (409, "task_withdrawn")
 
 
 def test_only_the_assignee_may_act(petr):

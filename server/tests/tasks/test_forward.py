@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_error, get_json
 from tests.support.tasks import APPROVER_RIGHTS, act_on_task, fetch_tasks, put_task
 
 pytestmark = pytest.mark.usefixtures("petr")
@@ -62,7 +62,7 @@ def test_target_must_be_able_to_act(jana, main_system, fields):
 
     response = forward_task(jana, "eva")
 
-    assert (response.status_code, response.json()["code"]) == (422, "target_not_eligible")
+    assert get_error(response) == (422, "target_not_eligible")
     assert [task["state"] for task in fetch_tasks(main_system)] == ["open"]
 
 

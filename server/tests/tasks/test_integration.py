@@ -1,29 +1,25 @@
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.sync import pull_page
 from tests.support.tasks import act_on_task, build_task, fetch_tasks, put_task
 
 
-def fetch_changed_records(client, cursor):
-    return get_json(client.get("/changes", params={"since": cursor}))["records"]
-
-
 def test_new_task_travels_in_the_feed_without_a_new_record_version(jana, main_system):
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     put_task(main_system, id="t2")
 
-    [record] = fetch_changed_records(jana, cursor)
+    [record] = pull_page(jana, cursor)["records"]
     assert [task["id"] for task in record["tasks"]] == ["t1", "t2"]
     assert record["version"] == 1
 
 
 def test_unchanged_task_leaves_the_feed_empty(jana, main_system):
-    cursor = get_json(jana.get("/changes"))["cursor"]
+    cursor = pull_page(jana)["cursor"]
 
     put_task(main_system, dueAt="2027-01-07T12:00:00+01:00", state="open", comment=None)
 
-    assert fetch_changed_records(jana, cursor) == []
+    assert pull_page(jana, cursor)["records"] == []
 
 
 def test_omitted_fields_stay(main_system):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.main_system import get_json
+from tests.support.responses import get_json
 from tests.support.tasks import put_task
 
 pytestmark = pytest.mark.usefixtures("petr")
@@ -27,6 +27,10 @@ def test_list_filters_by_state(jana, main_system):
     put_task(main_system, id="t2", state="approved")
 
     assert fetch_task_ids(jana, state="approved") == ["t2"]
+
+
+def test_empty_parameters_filter_nothing(jana):
+    assert fetch_task_ids(jana, state="", cursor="") == ["t1"]
 
 
 def test_cursor_continues_the_list(jana, main_system):

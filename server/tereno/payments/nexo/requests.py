@@ -33,27 +33,27 @@ def build_payment_request(payment: PaymentRow) -> JsonValue:
             "AmountsReq": {"Currency": payment.currency, "RequestedAmount": float(amount)}
         },
     }
-    return _build_envelope("Payment", payment.terminal_id, payment.service_id, body)
+    return build_envelope("Payment", payment.terminal_id, payment.service_id, body)
 
 
 def build_abort_request(payment: PaymentRow) -> JsonValue:
     body: JsonValue = {
         "AbortReason": "MerchantAbort",
-        "MessageReference": _build_reference(payment),
+        "MessageReference": build_reference(payment),
     }
-    return _build_envelope("Abort", payment.terminal_id, generate_service_id(), body)
+    return build_envelope("Abort", payment.terminal_id, generate_service_id(), body)
 
 
 def build_status_request(payment: PaymentRow) -> JsonValue:
-    body: JsonValue = {"MessageReference": _build_reference(payment)}
-    return _build_envelope("TransactionStatus", payment.terminal_id, generate_service_id(), body)
+    body: JsonValue = {"MessageReference": build_reference(payment)}
+    return build_envelope("TransactionStatus", payment.terminal_id, generate_service_id(), body)
 
 
-def _build_reference(payment: PaymentRow) -> JsonValue:
+def build_reference(payment: PaymentRow) -> JsonValue:
     return {"MessageCategory": "Payment", "SaleID": SALE_ID, "ServiceID": payment.service_id}
 
 
-def _build_envelope(
+def build_envelope(
     category: Literal["Payment", "Abort", "TransactionStatus"],
     terminal_id: str,
     service_id: str,

@@ -29,39 +29,35 @@ FAILURE_OUTCOMES: dict[str | None, PaymentOutcome] = {
 NOT_DELIVERED_DETAILS = "Failed to send message to POI"
 
 
-def _read_from(path: str) -> object:
+def read_from(path: str) -> object:
     return Field(validation_alias=AliasPath(*path.split(".")))
 
 
 class PaymentResponse(BaseModel):
-    result: Annotated[Literal["Success", "Partial", "Failure"], _read_from("Response.Result")]
-    error_condition: Annotated[str | None, _read_from("Response.ErrorCondition")] = None
-    terminal_ref: Annotated[str | None, _read_from("POIData.POITransactionID.TransactionID")] = None
+    result: Annotated[Literal["Success", "Partial", "Failure"], read_from("Response.Result")]
+    error_condition: Annotated[str | None, read_from("Response.ErrorCondition")] = None
+    terminal_ref: Annotated[str | None, read_from("POIData.POITransactionID.TransactionID")] = None
     authorized_amount: Annotated[
-        Decimal | None, _read_from("PaymentResult.AmountsResp.AuthorizedAmount")
+        Decimal | None, read_from("PaymentResult.AmountsResp.AuthorizedAmount")
     ] = None
     masked_pan: Annotated[
-        str, _read_from("PaymentResult.PaymentInstrumentData.CardData.MaskedPan")
+        str, read_from("PaymentResult.PaymentInstrumentData.CardData.MaskedPan")
     ] = ""
 
 
 class DirectMessage(BaseModel):
     """The answer to a Payment request."""
 
-    service_id: Annotated[str | None, _read_from("SaleToPOIResponse.MessageHeader.ServiceID")] = (
+    service_id: Annotated[str | None, read_from("SaleToPOIResponse.MessageHeader.ServiceID")] = None
+    response: Annotated[PaymentResponse | None, read_from("SaleToPOIResponse.PaymentResponse")] = (
         None
     )
-    response: Annotated[PaymentResponse | None, _read_from("SaleToPOIResponse.PaymentResponse")] = (
-        None
-    )
-    event_details: Annotated[str, _read_from("SaleToPOIRequest.EventNotification.EventDetails")] = (
-        ""
-    )
+    event_details: Annotated[str, read_from("SaleToPOIRequest.EventNotification.EventDetails")] = ""
 
 
 class RepeatedMessage(BaseModel):
-    service_id: Annotated[str, _read_from("MessageHeader.ServiceID")]
-    response: Annotated[PaymentResponse, _read_from("RepeatedResponseMessageBody.PaymentResponse")]
+    service_id: Annotated[str, read_from("MessageHeader.ServiceID")]
+    response: Annotated[PaymentResponse, read_from("RepeatedResponseMessageBody.PaymentResponse")]
 
 
 class StatusMessage(BaseModel):
@@ -69,7 +65,7 @@ class StatusMessage(BaseModel):
 
     repeated_message: Annotated[
         RepeatedMessage | None,
-        _read_from("SaleToPOIResponse.TransactionStatusResponse.RepeatedMessageResponse"),
+        read_from("SaleToPOIResponse.TransactionStatusResponse.RepeatedMessageResponse"),
     ] = None
 
 
@@ -79,7 +75,7 @@ def parse_payment_message(content: bytes, payment: PaymentRow) -> PaymentOutcome
         return NOT_DELIVERED
     if message.response is None or message.service_id != payment.service_id:
         return UNRESOLVED
-    return _build_outcome(message.response, payment)
+    return build_outcome(message.response, payment)
 
 
 def parse_status_message(content: bytes, payment: PaymentRow) -> PaymentOutcome:
@@ -87,14 +83,14 @@ def parse_status_message(content: bytes, payment: PaymentRow) -> PaymentOutcome:
     message = StatusMessage.model_validate_json(content).repeated_message
     if message is None or message.service_id != payment.service_id:
         return UNRESOLVED
-    return _build_outcome(message.response, payment)
+    return build_outcome(message.response, payment)
 
 
-def _build_outcome(response: PaymentResponse, payment: PaymentRow) -> PaymentOutcome:
+def build_outcome(response: PaymentResponse, payment: PaymentRow) -> PaymentOutcome:
     if response.result == "Failure":
         outcome = FAILURE_OUTCOMES.get(response.error_condition, PaymentOutcome("error"))
     else:
-        outcome = _build_charged_outcome(response, payment)
+        outcome = build_charged_outcome(response, payment)
     return replace(
         outcome,
         terminal_ref=response.terminal_ref,
@@ -102,7 +98,7 @@ def _build_outcome(response: PaymentResponse, payment: PaymentRow) -> PaymentOut
     )
 
 
-def _build_charged_outcome(response: PaymentResponse, payment: PaymentRow) -> PaymentOutcome:
+def build_charged_outcome(response: PaymentResponse, payment: PaymentRow) -> PaymentOutcome:
     if response.authorized_amount:
         charged_amount_minor = convert_to_minor_units(response.authorized_amount, payment.currency)
     elif response.result == "Success":

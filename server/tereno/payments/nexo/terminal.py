@@ -38,36 +38,36 @@ class NexoTerminal:
 
     def __init__(self, settings: TerminalSettings) -> None:
         self.settings = settings
-        self._ssl_context = httpx.create_ssl_context()
+        self.ssl_context = httpx.create_ssl_context()
 
     async def request_payment(self, payment: PaymentRow) -> PaymentOutcome:
         """Send Payment once, without retries, and wait for the cardholder."""
         request = build_payment_request(payment)
         try:
-            content = await self._post_request(payment, request, self.settings.timeout_seconds)
+            content = await self.post_request(payment, request, self.settings.timeout_seconds)
             return parse_payment_message(content, payment)
         except EXCHANGE_ERRORS as error:
-            _log_failure("Payment", payment, error)
-            return NOT_DELIVERED if _is_delivery_failure(error) else UNRESOLVED
+            log_failure("Payment", payment, error)
+            return NOT_DELIVERED if is_delivery_failure(error) else UNRESOLVED
 
     async def abort_payment(self, payment: PaymentRow) -> PaymentOutcome:
         """Send Abort, then TransactionStatus: Abort has no response, and it may come too late."""
         try:
-            await self._post_request(payment, build_abort_request(payment), CONTROL_TIMEOUT_SECONDS)
+            await self.post_request(payment, build_abort_request(payment), CONTROL_TIMEOUT_SECONDS)
         except EXCHANGE_ERRORS as error:
-            _log_failure("Abort", payment, error)
-        return await self._fetch_outcome(payment)
+            log_failure("Abort", payment, error)
+        return await self.fetch_outcome(payment)
 
-    async def _fetch_outcome(self, payment: PaymentRow) -> PaymentOutcome:
+    async def fetch_outcome(self, payment: PaymentRow) -> PaymentOutcome:
         request = build_status_request(payment)
         try:
-            content = await self._post_request(payment, request, CONTROL_TIMEOUT_SECONDS)
+            content = await self.post_request(payment, request, CONTROL_TIMEOUT_SECONDS)
             return parse_status_message(content, payment)
         except EXCHANGE_ERRORS as error:
-            _log_failure("TransactionStatus", payment, error)
+            log_failure("TransactionStatus", payment, error)
             return UNRESOLVED
 
-    async def _post_request(
+    async def post_request(
         self, payment: PaymentRow, request: JsonValue, timeout_seconds: float
     ) -> bytes:
         url = self.settings.url.replace("{terminalId}", quote(payment.terminal_id, safe=""))
@@ -76,7 +76,7 @@ class NexoTerminal:
         timeout = httpx.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS)
         # No connection pool: a failure on a stale connection would not prove non-delivery.
         async with (
-            httpx.AsyncClient(verify=self._ssl_context, timeout=timeout) as client,
+            httpx.AsyncClient(verify=self.ssl_context, timeout=timeout) as client,
             asyncio.timeout(timeout_seconds),
         ):
             response = await client.post(url, json=request, headers=headers)
@@ -88,13 +88,13 @@ def get_terminal() -> NexoTerminal:
     return NexoTerminal(TerminalSettings())
 
 
-def _is_delivery_failure(error: Exception) -> bool:
+def is_delivery_failure(error: Exception) -> bool:
     if isinstance(error, httpx.HTTPStatusError):
         return error.response.status_code in NOT_FORWARDED_STATUSES
     return isinstance(error, httpx.ConnectError | httpx.ConnectTimeout)
 
 
-def _log_failure(category: str, payment: PaymentRow, error: Exception) -> None:
+def log_failure(category: str, payment: PaymentRow, error: Exception) -> None:
     # The text of a ValidationError quotes the response, which can hold card data.
     reason = type(error).__name__ if isinstance(error, ValidationError) else repr(error)
     logger.warning(
