@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeProvider, useServices } from './src/context/RuntimeContext';
@@ -11,7 +11,12 @@ import { ThemeProvider } from './src/theme';
 
 function ThemedApp(): ReactElement {
   const { settings } = useSettings();
-  const { locale } = useServices();
+  const { locale, setSystemColorScheme } = useServices();
+
+  useEffect(() => {
+    setSystemColorScheme(settings.appearance === 'system' ? 'unspecified' : settings.appearance);
+  }, [settings.appearance, setSystemColorScheme]);
+
   return (
     <ThemeProvider appearance={settings.appearance}>
       <I18nProvider language={settings.language} locale={locale}>

@@ -29,6 +29,8 @@ export function createFakeServices(): Services {
     locale: fakeLocale,
     network: fakeNetwork,
     permissions: fakePermissions,
+    // The preview draws no system dialogs or bars.
+    setSystemColorScheme: () => undefined,
     sqlite: createFakeSqlite(),
     transport: fakeTransport,
     DatePicker: FakeDatePicker,

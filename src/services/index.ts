@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RefreshControlProps } from 'react-native';
+import type { ColorSchemeName, RefreshControlProps } from 'react-native';
 import type { BackgroundFetchService } from './backgroundFetch';
 import type { DatePickerPresentation, DatePickerProps } from './datePicker';
 import type { FieldServices } from './fieldServices';
@@ -31,6 +31,8 @@ export interface Services extends MediaServices, FieldServices {
   locale: LocaleService;
   network: NetworkService;
   permissions: PermissionsService;
+  /** Themes what the system draws for the app, such as dialogs. `unspecified` follows the phone. */
+  setSystemColorScheme: (colorScheme: ColorSchemeName) => void;
   sqlite: SqliteService;
   transport: TransportService;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Platform, RefreshControl } from 'react-native';
+import { Appearance, Platform, RefreshControl } from 'react-native';
 import { defaultServerUrl, mapboxAccessToken } from '../../../app.json';
 import { version } from '../../../package.json';
 import type { Services } from '..';
@@ -27,6 +27,7 @@ export function createNativeServices(): Services {
     locale: nativeLocale,
     network: createNativeNetwork(),
     permissions: nativePermissions,
+    setSystemColorScheme: Appearance.setColorScheme,
     sqlite: nativeSqlite,
     transport: platformTransport,
     DatePicker: NativeDatePicker,
