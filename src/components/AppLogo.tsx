@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme';
 
+/** Draws assets/icon.svg at the size that it has on the native launch screens. */
 export function AppLogo(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={76} height={76} viewBox="0 0 72 72">
-      <Rect width={72} height={72} rx={19} fill={colors.primary} />
+    <Svg aria-hidden width={80} height={80} viewBox="0 0 72 72">
+      <Rect width={72} height={72} rx={18} fill={colors.primary} />
       <G
         fill="none"
         stroke={colors.onPrimary}
