@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import { useAccount } from '../../context/AccountContext';
@@ -9,11 +8,18 @@ import { useTheme } from '../../theme';
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   const { services, sync } = useAccount();
   const { colors } = useTheme();
-  const { mutate, isPending } = useMutation({ mutationFn: () => sync.syncNow() });
+  // Not a mutation: RefreshControl stops unless `refreshing` is set before `onRefresh` returns.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshData(): void {
+    setIsRefreshing(true);
+    void sync.syncNow().then(() => setIsRefreshing(false));
+  }
+
   return (
     <services.RefreshControl
-      refreshing={isPending}
-      onRefresh={() => mutate()}
+      refreshing={isRefreshing}
+      onRefresh={refreshData}
       colors={[colors.link]}
       tintColor={colors.textMuted}
       progressBackgroundColor={colors.surface}
