@@ -5,6 +5,17 @@ const commonOptions = {
   ],
 };
 
+const reactNativeOptions = {
+  ...commonOptions,
+  preset: '@react-native/jest-preset',
+  resolver: './tests/support/jestResolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    './tests/support/jestSetup.js',
+  ],
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -16,16 +27,16 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/tests/native/'],
     },
     {
-      ...commonOptions,
+      ...reactNativeOptions,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx', '<rootDir>/tests/native/**/*.test.ts'],
-      resolver: './tests/support/jestResolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        '@shopify/flash-list/jestSetup.js',
-        './tests/support/jestSetup.js',
-      ],
+    },
+    {
+      // The preset resolves the iOS variant of each module unless it is told otherwise.
+      ...reactNativeOptions,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/tests/app/*.test.tsx'],
     },
   ],
 };
