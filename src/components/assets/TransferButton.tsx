@@ -28,6 +28,7 @@ export function TransferButton({ recordId, isPrimary }: TransferButtonProps): Re
 
   return (
     <Button
+      grow
       variant={isPrimary ? 'primary' : 'secondary'}
       icon="swap-horizontal-outline"
       label={t(stoppedChange ? 'stopped.title' : 'transfer')}

@@ -16,6 +16,7 @@ export function TakePaymentButton({ record }: RecordViewProps): ReactElement {
   const hasPayment = Boolean(attempt ?? paymentId);
   return (
     <Button
+      grow
       icon="card-outline"
       label={t(hasPayment ? 'checkPayment' : 'takePayment')}
       disabled={!isOnline && !hasPayment}

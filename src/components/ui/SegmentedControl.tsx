@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value> {
 }
 
 const TRACK_PADDING = 3;
+/** Three segments fit a phone up to this scale. */
+const MAX_FONT_SCALE = 1.3;
 
 export function SegmentedControl<Value extends string>({
   segments,
@@ -31,7 +33,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'gray'} numberOfLines={1}>
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'gray'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {segment.label}
             </Text>
           </Touchable>

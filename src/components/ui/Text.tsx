@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { resolveColor, typography, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
@@ -17,6 +17,11 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tabLabel: 1.15,
 };
 export const MAX_BODY_FONT_SCALE = 2;
+
+/** Returns the width that holds as much text at the user's text size as `width` does by default. */
+export function scaleWithText(width: number): number {
+  return width * Math.min(PixelRatio.getFontScale(), MAX_BODY_FONT_SCALE);
+}
 
 export function Text({
   variant = 'body',

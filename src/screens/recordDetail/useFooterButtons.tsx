@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { TransferButton } from '../../components/assets/TransferButton';
 import { TakePaymentButton } from '../../components/payments/TakePaymentButton';
@@ -46,20 +45,8 @@ export function useFooterButtons({ record, agenda }: RecordViewProps): ReactElem
           }
         />
       )}
-      {canTransfer && (
-        <View style={styles.mainAction}>
-          <TransferButton recordId={record.id} isPrimary={!canPay} />
-        </View>
-      )}
-      {canPay && (
-        <View style={styles.mainAction}>
-          <TakePaymentButton record={record} agenda={agenda} />
-        </View>
-      )}
+      {canTransfer && <TransferButton recordId={record.id} isPrimary={!canPay} />}
+      {canPay && <TakePaymentButton record={record} agenda={agenda} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  mainAction: { flex: 1 },
-});
