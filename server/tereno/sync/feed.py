@@ -1,10 +1,12 @@
 """Builds one page of the change feed."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from typing import TypeVar
 
 from sqlalchemy import RowMapping, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from tereno.core.bulk import is_any_of
 from tereno.core.callers import SELECT_CALLER, read_caller_columns
@@ -18,7 +20,7 @@ from tereno.models.events import RejectionRow
 from tereno.models.records import RecordRow
 from tereno.models.sync import ChangeCounterRow
 from tereno.models.users import UserRow
-from tereno.sync.feed_sources import FEED_SOURCES, FeedPosition, FeedSlice
+from tereno.sync.feed_sources import FEED_SOURCES, FeedPosition, FeedSlice, RowChangedError
 from tereno.sync.record_cache import RecordCache
 from tereno.sync.schemas import ChangePage
 
@@ -43,18 +45,35 @@ class FeedCursor(Cursor):
 async def read_change_page(
     session: AsyncSession, cache: RecordCache, *, session_id: str, since: str | None, limit: int
 ) -> ChangePage:
-    """`session` must be a feed session, so that rights, rows and cursor share one snapshot."""
+    """Return rights, rows and cursor as of one snapshot, that of `SELECT_PAGE_KEYS`.
+
+    A transaction would triple the round trips of a live pull. Instead, the page is read again
+    in the rare case that a row changes before its content is loaded.
+    """
     cursor = FeedCursor.decode(since) if since else None
+    while True:
+        with suppress(RowChangedError):
+            return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
+
+
+async def build_page(
+    session: AsyncSession,
+    cache: RecordCache,
+    cursor: FeedCursor | None,
+    *,
+    session_id: str,
+    limit: int,
+) -> ChangePage:
     columns = await read_page_keys(session, cursor, session_id=session_id, limit=limit)
     epoch, access_version = columns["epoch"], columns["access_version"]
     if cursor and (cursor.epoch, cursor.access_version) != (epoch, access_version):
-        return await read_change_page(
-            session, cache, session_id=session_id, since=None, limit=limit
-        )
+        return await build_page(session, cache, None, session_id=session_id, limit=limit)
     slices = {source.name: source.parse_slice(columns, limit) for source in FEED_SOURCES}
     positions = {name: feed_slice.position for name, feed_slice in slices.items()}
+    records = await cache.load_records(session, epoch, slices["records"].sequences_by_id)
+    slices["records"].require_unchanged({record.id: record.change_sequence for record in records})
     return ChangePage(
-        records=await cache.load_records(session, epoch, slices["records"].sequences_by_id),
+        records=records,
         removed_record_ids=slices["records"].removed_ids,
         folders=await load_slice(session, slices["folders"], FolderRow, Folder),
         removed_folder_ids=slices["folders"].removed_ids,
@@ -87,10 +106,16 @@ async def load_slice(
 ) -> Sequence[SchemaT]:
     if not feed_slice.sequences_by_id:
         return []
-    rows = await session.execute(
-        select(model.id, model).where(is_any_of(model.id, feed_slice.sequences_by_id))
+    # The join reads a document and its versions with one statement, and so in one snapshot.
+    statement = (
+        select(model.id, model.change_sequence, model)
+        .where(is_any_of(model.id, feed_slice.sequences_by_id))
+        .options(joinedload("*"))
+        .execution_options(populate_existing=True)
     )
-    items = {row_id: schema.model_validate(row) for row_id, row in rows}
+    rows = (await session.execute(statement)).unique().all()
+    feed_slice.require_unchanged({row_id: sequence for row_id, sequence, _ in rows})
+    items = {row_id: schema.model_validate(row) for row_id, _, row in rows}
     return [items[row_id] for row_id in feed_slice.sequences_by_id]
 
 

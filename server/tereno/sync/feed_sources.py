@@ -29,6 +29,10 @@ from tereno.models.users import UserRow
 REJECTION_RETENTION = timedelta(days=30)
 
 
+class RowChangedError(Exception):
+    """A row changed between reading its key and loading its content."""
+
+
 class FeedPosition(NamedTuple):
     """The last row delivered. An empty `id` sorts before every row of its sequence number."""
 
@@ -45,6 +49,10 @@ class FeedSlice:
     removed_ids: list[str]
     position: FeedPosition
     has_more: bool
+
+    def require_unchanged(self, loaded_sequences_by_id: dict[str, int]) -> None:
+        if loaded_sequences_by_id != self.sequences_by_id:
+            raise RowChangedError
 
 
 @dataclass(frozen=True)

@@ -21,7 +21,7 @@ class RecordCache:
     async def load_records(
         self, session: AsyncSession, epoch: str, sequences_by_id: Mapping[str, int]
     ) -> list[BusinessRecord]:
-        """`sequences_by_id` lists visible records, as read in the snapshot of `session`."""
+        """Return the records of `sequences_by_id`. One that is not cached may be newer."""
         records = {
             record_id: self.records[key]
             for record_id, sequence in sequences_by_id.items()

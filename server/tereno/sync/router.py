@@ -33,7 +33,7 @@ async def fetch_changes(
 ) -> ChangePage:
     """Return what changed after the cursor `since`, or everything if it is omitted."""
     cache: RecordCache = request.app.state.record_cache
-    async with database.open_feed_session.begin() as session:
+    async with database.open_feed_session() as session:
         return await read_change_page(
             session, cache, session_id=claims.session_id, since=since, limit=limit
         )

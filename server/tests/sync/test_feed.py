@@ -1,7 +1,9 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from tereno.records.queries import find_records
 from tereno.sync.feed import FeedCursor
 from tereno.sync.feed_sources import FeedPosition
 from tests.support.files import import_file
@@ -59,6 +61,20 @@ def test_record_pulled_by_its_reader_stays_hidden_from_others(jana, petr, main_s
     assert list_record_ids(pull_page(petr)) == ["r1"]
 
     assert pull_page(jana)["records"] == []
+
+
+def test_record_hidden_while_its_page_is_read_is_not_delivered(jana, main_system, monkeypatch):
+    main_system.put_record(id="r1")
+
+    async def hide_and_find_records(session, record_ids):
+        await asyncio.to_thread(main_system.put_record, id="r1", baseVersion=1, readerIds=[])
+        return await find_records(session, record_ids)
+
+    monkeypatch.setattr("tereno.sync.record_cache.find_records", hide_and_find_records)
+
+    page = pull_page(jana)
+
+    assert (page["records"], page["removedRecordIds"]) == ([], ["r1"])
 
 
 def test_no_record_is_skipped_while_writers_commit_concurrently(jana, petr):
