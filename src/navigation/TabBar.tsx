@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
-import { useOpenTaskCount } from '../hooks/useOpenTaskCount';
+import { useOpenTaskCount } from '../hooks/useTasks';
 import { createThemedStyles, radii, spacing } from '../theme';
 import type { TabParamList } from '../types/navigation';
 

@@ -5,7 +5,7 @@ import type { Account } from '../sync/account';
 import { enqueueChange, getChangeTarget, removeChange } from '../sync/queue';
 import type { TaskDecision } from '../types/changes';
 
-export type TaskDecisionErrorCode = 'comment_required' | 'target_required' | 'task_closed';
+type TaskDecisionErrorCode = 'comment_required' | 'target_required' | 'task_closed';
 
 export class TaskDecisionError extends Error {
   readonly code: TaskDecisionErrorCode;

@@ -11,7 +11,7 @@ export interface ViewportSize {
 }
 
 /** A Web Mercator position: both axes run from 0 to 1, starting in the north-west. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
 }

@@ -3,7 +3,7 @@ import type { PaymentRefusal, PaymentStage } from '../types/payments';
 import { isSameMoney, type Money } from './money';
 import { getPaymentStatus } from './payments';
 
-export interface StartedPaymentState {
+interface StartedPaymentState {
   /** Null until the server has answered for the request. */
   payment: Payment | null;
   isSubmitting: boolean;
@@ -12,7 +12,7 @@ export interface StartedPaymentState {
   isNotReceived: boolean;
 }
 
-export interface NewPaymentState {
+interface NewPaymentState {
   isPaid: boolean;
   hasRight: boolean;
   hasTerminal: boolean;

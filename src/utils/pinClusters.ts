@@ -11,7 +11,7 @@ export interface Cluster extends Coordinates {
   pinCount: number;
 }
 
-export type PinIndex = Supercluster<{ pin: Pin }, object>;
+type PinIndex = Supercluster<{ pin: Pin }, object>;
 
 /** In screen points. It keeps a phone's viewport under the 100 marker views that Mapbox advises. */
 const CLUSTER_RADIUS = 72;

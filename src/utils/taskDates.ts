@@ -1,10 +1,9 @@
 import type { WorkflowTask } from '../api/generated';
 import { countCalendarDays } from './dateOnly';
 
-export type TaskGroup =
-  'overdue' | 'today' | 'tomorrow' | 'later' | 'noDueDate' | 'yesterday' | 'earlier';
+type TaskGroup = 'overdue' | 'today' | 'tomorrow' | 'later' | 'noDueDate' | 'yesterday' | 'earlier';
 
-export interface OverdueDuration {
+interface OverdueDuration {
   unit: 'minutes' | 'hours' | 'days';
   count: number;
 }

@@ -2,7 +2,7 @@ import type { BusinessRecord, DirectoryUser, WorkflowTask } from '../api/generat
 import type { PendingChange } from '../types/changes';
 import type { AssignedTask } from '../types/tasks';
 
-export type RefusalReason =
+type RefusalReason =
   | 'recordChanged'
   | 'changesNotPulled'
   | 'withdrawn'

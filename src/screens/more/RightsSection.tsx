@@ -4,19 +4,21 @@ import type { Agenda, User } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { Card, IconTile, ListRow, Section } from '../../components/ui';
 import { useAgendas } from '../../hooks/useAgendas';
+import { hasPaymentRight } from '../../utils/payments';
+import { canTransferAssets } from '../../utils/transferRules';
 
 const CAPABILITIES = ['read', 'create', 'update', 'delete', 'transfer', 'pay', 'decide'] as const;
 
 type Capabilities = Partial<Record<(typeof CAPABILITIES)[number], boolean>>;
 
-function getAgendaCapabilities(agenda: Agenda, { rights }: User): Capabilities {
+function getAgendaCapabilities(agenda: Agenda, user: User): Capabilities {
   return {
     read: true,
     create: agenda.canCreate,
     update: agenda.canUpdate,
     delete: agenda.canDelete,
-    transfer: agenda.isAsset && rights.includes(`agenda:${agenda.id}:transfer`),
-    pay: agenda.payable && rights.includes(`agenda:${agenda.id}:pay`),
+    transfer: canTransferAssets(agenda, user),
+    pay: hasPaymentRight(agenda, user),
   };
 }
 

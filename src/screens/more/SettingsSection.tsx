@@ -5,7 +5,7 @@ import { Card, MenuRow, Section, SwitchRow } from '../../components/ui';
 import { PHOTO_PRESETS } from '../../config/files';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
-import { useStorageSize } from '../../hooks/useStorageSize';
+import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { SettingRow } from './SettingRow';
 
 const PHOTO_QUALITIES = ['standard', 'reduced', 'low'] as const;
@@ -22,7 +22,7 @@ export function SettingsSection(): ReactElement {
   const navigation = useNavigation();
   const { formatFileSize } = useFormatters();
   const { settings, updateSettings } = useSettings();
-  const storageBytes = useStorageSize();
+  const storageBytes = useStorageUsage().data?.totalBytes;
 
   const photoQualityOptions = PHOTO_QUALITIES.map(value => ({
     value,

@@ -15,7 +15,7 @@ import {
   Text,
   ValueRow,
 } from '../../components/ui';
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import type { Money } from '../../utils/money';
 import { isConfirmStage } from '../../utils/paymentStage';
@@ -29,7 +29,7 @@ const MAX_TITLE_AMOUNT_LENGTH = 15;
 
 /** Stays on one line, because a wrapped amount reads as two numbers. */
 function AmountText({ amount }: { amount: Money }): ReactElement {
-  const formatMoney = useMoneyFormatter();
+  const { formatMoney } = useFormatters();
   const text = formatMoney(amount);
   const variant = text.length > MAX_TITLE_AMOUNT_LENGTH ? 'heading' : 'title';
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { PaymentFlow } from './usePaymentFlow';
 
 function getWaitingMessageKey({
@@ -16,7 +16,7 @@ function getWaitingMessageKey({
 /** Returns what happened to the customer's money, and what to do next. */
 export function usePaymentMessage(flow: PaymentFlow): string {
   const { t } = useTranslation(['payments', 'common']);
-  const formatMoney = useMoneyFormatter();
+  const { formatMoney } = useFormatters();
   const { stage } = flow;
   const { quotedAmount } = flow.submission;
   switch (stage) {

@@ -6,9 +6,8 @@ import { useAccount } from '../../context/AccountContext';
 import type { DraftControls } from '../../hooks/useDraft';
 import { useIsOnline } from '../../hooks/useNetwork';
 import { getRecordDraftId, type RecordDraft } from '../../hooks/useRecordDrafts';
-import { attachDraftFiles } from '../../usecases/addFile';
 import { createRecord } from '../../usecases/createRecord';
-import { RecordValidationError, type SaveCallback } from '../../usecases/recordWrites';
+import { RecordValidationError } from '../../usecases/recordWrites';
 import { updateRecord } from '../../usecases/updateRecord';
 import { unflattenPatch, type FlatPatch } from '../../utils/recordPatch';
 import type { FormSubject } from './formDefinition';
@@ -23,18 +22,19 @@ export function useSaveRecord(
   const isOnline = useIsOnline();
   const showToast = useToast();
   const draftId = getRecordDraftId(recordId);
-  const attachPhotos: SaveCallback = transaction =>
-    attachDraftFiles(transaction, draftId, { id: recordId });
 
   function saveRecord(flatPatch: FlatPatch): Promise<void> {
     const patch = unflattenPatch(flatPatch);
     return baseRecord
-      ? updateRecord(account, { baseRecord, changes: patch, draftId }, attachPhotos)
-      : createRecord(
-          account,
-          { id: recordId, agendaId: agenda.id, title: '', values: {}, ...patch, draftId },
-          attachPhotos,
-        );
+      ? updateRecord(account, { baseRecord, changes: patch, draftId })
+      : createRecord(account, {
+          id: recordId,
+          agendaId: agenda.id,
+          title: '',
+          values: {},
+          ...patch,
+          draftId,
+        });
   }
 
   return useMutation({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncPill } from '../../components/sync/SyncPill';
 import { Screen, SearchField, SegmentedControl, TabHeader, Toolbar } from '../../components/ui';
-import { useOpenTaskCount } from '../../hooks/useOpenTaskCount';
+import { useOpenTaskCount } from '../../hooks/useTasks';
 import { TaskResults } from './TaskResults';
 
 export function TasksScreen(): ReactElement {
