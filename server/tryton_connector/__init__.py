@@ -1,0 +1,1 @@
+"""Connects Tereno to Tryton, using only the /integration API. See docs/tryton.md."""

@@ -1,0 +1,1 @@
+"""Sends Tereno whatever differs from the state of Tryton."""

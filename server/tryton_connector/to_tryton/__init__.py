@@ -1,0 +1,1 @@
+"""Carries out in Tryton what users did in Tereno."""
