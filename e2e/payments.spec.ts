@@ -40,6 +40,15 @@ test('a double tap charges once and marks the record paid', async ({ phone, term
   expect(await terminal.fetchCharges()).toEqual([INVOICE_CHARGE]);
 });
 
+test('the row of a paid record says that it is paid', async ({ phone, invoice }) => {
+  await chargeCard(phone);
+  await phone.getButton('Done').click();
+
+  await phone.getButton('Back').click();
+
+  await expect(phone.getButton(new RegExp(`${invoice.key} Paid$`))).toBeVisible();
+});
+
 test('the receipt can be shared from the payment history', async ({ phone, invoice }) => {
   await chargeCard(phone);
   await phone.getButton('Done').click();

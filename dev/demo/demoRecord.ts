@@ -7,6 +7,7 @@ export interface DemoRecord {
   title: string;
   status: string;
   ownerId: string;
+  paid?: boolean;
   updatedAt: string;
   values: Record<string, unknown>;
 }

@@ -4,6 +4,7 @@ import { DEMO_AGENDAS } from './agendas';
 import { seedDocuments } from './documents';
 import { buildDemoRecords } from './records';
 import { seedTasks } from './tasks';
+import { seedTransfers } from './transfers';
 import { DEMO_PASSWORD, DEMO_USERS, type DemoUser } from './users';
 
 export function toUserItem(user: DemoUser): object {
@@ -18,4 +19,5 @@ export async function seedDemoData(integration: AxiosInstance): Promise<void> {
   await upsertItems(integration, 'records', buildDemoRecords());
   await seedTasks(integration);
   await seedDocuments(integration);
+  await seedTransfers(integration);
 }

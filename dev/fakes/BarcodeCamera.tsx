@@ -2,6 +2,7 @@ import JsBarcode from 'jsbarcode';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import type { BarcodeCameraProps, ScannedCode } from '../../src/services/fieldServices';
+import { NoCameraError } from '../../src/services/NoCameraError';
 import { fieldStore } from './fieldStore';
 
 const FRAME_INTERVAL_MS = 100;
@@ -9,12 +10,19 @@ const FRAME_INTERVAL_MS = 100;
 const FRAMES_PER_LABEL = 3;
 
 export function BarcodeCamera(props: BarcodeCameraProps): ReactElement {
-  const { label, isCameraBroken } = useStore(fieldStore);
-  const reportReady = useEffectEvent(() => props.onReady({ hasTorch: true }));
-  const reportError = useEffectEvent(() => props.onError(new Error('Camera device is in use')));
+  const { label, cameraState } = useStore(fieldStore);
+  const reportStart = useEffectEvent(() => {
+    if (cameraState === 'working') {
+      props.onReady({ hasTorch: true });
+    } else {
+      props.onError(
+        cameraState === 'missing' ? new NoCameraError() : new Error('Camera device is in use'),
+      );
+    }
+  });
   const reportFrame = useEffectEvent((code: ScannedCode) => props.onScan(code));
 
-  useEffect(() => (isCameraBroken ? reportError() : reportReady()), [isCameraBroken]);
+  useEffect(() => reportStart(), [cameraState]);
 
   useEffect(() => {
     if (!label) {

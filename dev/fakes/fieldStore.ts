@@ -7,13 +7,13 @@ export type GpsSignal = 'accurate' | 'inaccurate' | 'stale' | 'disabled';
 interface FieldState {
   /** The label in front of the camera. */
   label: Required<ScannedCode> | null;
-  isCameraBroken: boolean;
+  cameraState: 'working' | 'broken' | 'missing';
   gpsSignal: GpsSignal;
 }
 
 export const fieldStore = createStore<FieldState>(() => ({
   label: null,
-  isCameraBroken: false,
+  cameraState: 'working',
   gpsSignal: 'accurate',
 }));
 

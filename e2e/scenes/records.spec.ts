@@ -1,3 +1,4 @@
+import { formatYearlyKey } from '../../dev/demo/demoRecord';
 import { DEMO_PASSWORD } from '../../dev/demo/users';
 import { expect, test } from '../support/fixtures';
 import {
@@ -21,7 +22,7 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await captureScene('agendas-no-results');
   await phone.getField('Search all records').fill('pekarna');
   await captureScene('agendas-search');
-  await phone.getText(/^Invoices · FV-\d{4}-0084$/).click();
+  await phone.openRecord({ key: formatYearlyKey('FV', 84) });
   await captureScene('record-detail');
   await phone.getText('Spare parts').scrollIntoViewIfNeeded();
   await captureScene('record-detail-line-items');
@@ -32,8 +33,8 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await phone.getButton('Back').click();
   await phone.getButton(/^Customer /).click();
   await phone
-    .getText(/^Invoices · /)
-    .first()
+    .getText(/^(Invoices|Service orders) · /)
+    .last()
     .scrollIntoViewIfNeeded();
   await captureScene('record-detail-related');
   await phone.getButton('More actions').click();

@@ -1,6 +1,9 @@
 import { DEMO_PASSWORD } from '../../dev/demo/users';
 import { expect, test } from '../support/fixtures';
 
+/** The server's limit of failed sign-ins for one login from one address. */
+const MAX_FAILED_SIGN_INS = 5;
+
 test('sign-in scenes', async ({ phone, mainSystem, captureScene }) => {
   const user = await mainSystem.createUser();
   await expect(phone.getButton('Sign in')).toBeVisible();
@@ -21,6 +24,17 @@ test('sign-in scenes', async ({ phone, mainSystem, captureScene }) => {
   await mainSystem.upsert('users', { id: user.id, password: 'a new password' });
   await expect(phone.getText('Your session has ended')).toBeVisible();
   await captureScene('sign-in-expired');
+});
+
+test('throttled sign-in scene', async ({ phone, mainSystem, captureScene }) => {
+  const { systemLogin } = await mainSystem.createUser();
+  const loginUrl = new URL('/api/auth/login', phone.page.url()).href;
+  for (let attempt = 0; attempt < MAX_FAILED_SIGN_INS; attempt++) {
+    await phone.page.request.post(loginUrl, { data: { systemLogin, password: 'wrong' } });
+  }
+  await phone.submitCredentials(systemLogin, DEMO_PASSWORD);
+  await expect(phone.getText('Too many attempts')).toBeVisible();
+  await captureScene('sign-in-throttled');
 });
 
 test('launch failure scene', async ({ phone, captureScene }) => {

@@ -66,6 +66,22 @@ test('refused decisions', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('task-withdrawn');
 });
 
+test('a record that changes during the first task', async ({ phone, mainSystem, captureScene }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+  await expect(phone.getButton('Approve')).toBeVisible();
+  await mainSystem.updateRecord(task.recordId, { values: { amount: 99_000 } });
+  await expect(phone.getButton('Review changes')).toBeVisible();
+  await captureScene('task-review-changes');
+
+  await phone.getButton('Back').click();
+  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await expect(phone.getText('Nothing done yet')).toBeVisible();
+  await captureScene('tasks-done-empty');
+});
+
 test('a task with long texts, as its access ends', async ({ phone, mainSystem, captureScene }) => {
   const { jana, petr, createTask } = await createApprovers(mainSystem);
   const step = 'Approve an out-of-budget purchase on behalf of the head of field service';

@@ -1,21 +1,26 @@
 import type { SqlReader, Transaction } from '../database/database';
 import type { PaymentAttempt } from '../types/payments';
 
+type AttemptRow = { request: string; payment: string | null };
+
+function parseAttemptRow({ request, payment }: AttemptRow): PaymentAttempt {
+  return { request: JSON.parse(request), payment: payment ? JSON.parse(payment) : null };
+}
+
 export async function getPaymentAttempt(
   reader: SqlReader,
   recordId: string,
 ): Promise<PaymentAttempt | null> {
-  const [row] = await reader.query<{ request: string; payment: string | null }>(
+  const [row] = await reader.query<AttemptRow>(
     'SELECT request, payment FROM payment_attempts WHERE record_id = ?',
     [recordId],
   );
-  if (!row) {
-    return null;
-  }
-  return {
-    request: JSON.parse(row.request),
-    payment: row.payment ? JSON.parse(row.payment) : null,
-  };
+  return row ? parseAttemptRow(row) : null;
+}
+
+export async function listPaymentAttempts(reader: SqlReader): Promise<PaymentAttempt[]> {
+  const rows = await reader.query<AttemptRow>('SELECT request, payment FROM payment_attempts');
+  return rows.map(parseAttemptRow);
 }
 
 /** Returns the record of the latest attempt, among the records that the user can still open. */

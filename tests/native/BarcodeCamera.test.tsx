@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import {
   type CameraDevice,
   type CameraViewProps,
+  getDefaultCameraDevice,
   useCameraDevice,
 } from 'react-native-vision-camera';
 import type {
@@ -10,6 +11,7 @@ import type {
   BarcodeScannerOutputOptions,
 } from 'react-native-vision-camera-barcode-scanner';
 import { BarcodeCamera } from '../../src/services/native/BarcodeCamera';
+import { NoCameraError } from '../../src/services/NoCameraError';
 
 const mockRenderCamera = jest.fn((_props: CameraViewProps) => null);
 const mockCreateOutput = jest.fn((_options: BarcodeScannerOutputOptions) => ({}));
@@ -20,6 +22,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: (props: CameraViewProps) => mockRenderCamera(props),
+  getDefaultCameraDevice: jest.fn(() => Promise.resolve({})),
   useCameraDevice: jest.fn(),
 }));
 // The barcode scanner's own hook runs. Only its native factory is replaced.
@@ -61,6 +64,16 @@ test('no camera is mounted while the devices load', async () => {
   await render(<BarcodeCamera isTorchOn={false} {...handlers} />);
 
   expect(mockRenderCamera).not.toHaveBeenCalled();
+  expect(handlers.onError).not.toHaveBeenCalled();
+});
+
+test('a device without a back camera reports NoCameraError', async () => {
+  jest.mocked(useCameraDevice).mockReturnValue(undefined);
+  jest.mocked(getDefaultCameraDevice).mockResolvedValueOnce(undefined);
+
+  await render(<BarcodeCamera isTorchOn={false} {...handlers} />);
+
+  expect(handlers.onError).toHaveBeenCalledWith(expect.any(NoCameraError));
 });
 
 test('a re-render keeps the native output', async () => {

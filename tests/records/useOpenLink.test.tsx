@@ -14,9 +14,9 @@ function LinkButton({ url }: { url: string }) {
 }
 
 test.each([
-  ['tel:+420000111222', 'No app on this device can make calls.'],
-  ['mailto:info@example.test', 'No mail app is set up on this device.'],
-  ['https://example.test', 'No app on this device can open the link.'],
+  ['tel:+420000111222', 'No app on this phone can make calls.'],
+  ['mailto:info@example.test', 'No mail app is set up on this phone.'],
+  ['https://example.test', 'No app on this phone can open the link.'],
 ])('a rejected %s shows a message', async (url, expectedMessage) => {
   await renderUi(<LinkButton url={url} />);
 

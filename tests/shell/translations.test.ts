@@ -56,6 +56,20 @@ test.each([
   expect(createI18n('cs').t('sync:badge.conflicts', { count })).toBe(expectedText);
 });
 
+test.each([
+  ['9:20', 'v\u00a09:20'],
+  ['2:00', 've\u00a02:00'],
+  ['14:05', 've\u00a014:05'],
+  ['15:00', 'v\u00a015:00'],
+  ['21:30', 've\u00a021:30'],
+])('Czech selects the preposition for the time %s', (time, expectedText) => {
+  expect(createI18n('cs').t('formats:atTime', { time })).toBe(expectedText);
+});
+
+test('Czech joins a one-letter word to the next word', () => {
+  expect(createI18n('cs').t('records:list.search')).toBe('Hledat v\u00a0agendě');
+});
+
 test('a record title that looks like markup or a translation key stays text', () => {
   const name = '<b>R&D</b> {{name}} $t(common:cancel)';
 

@@ -11,6 +11,7 @@ import {
 } from '../demoRecord';
 
 const INVOICE_COUNT = 84;
+const RECENT_INVOICE_COUNT = 28;
 const PAYMENT_TERM_DAYS = 14;
 
 const PRICES = {
@@ -30,7 +31,7 @@ export const INVOICE_AGENDA = {
   payable: true,
   isAsset: false,
   statuses: [
-    { value: 'issued', label: 'Issued', color: 'blue' },
+    { value: 'issued', label: 'Issued', color: 'gray' },
     { value: 'overdue', label: 'Overdue', color: 'red' },
   ],
   actions: [
@@ -100,13 +101,15 @@ function buildInvoice(index: number, customer: DemoRecord): DemoRecord {
   const currency = index % 11 === 5 ? 'EUR' : 'CZK';
   const lines = buildInvoiceLines(index, currency);
   const dueDayOffset = index % 7 === 3 ? -index : PAYMENT_TERM_DAYS - (index % PAYMENT_TERM_DAYS);
+  const isOverdue = dueDayOffset < 0;
   const { phone, email, website, position } = customer.values;
   return {
     id: `invoice-${index + 1}`,
     agendaId: INVOICE_AGENDA.id,
     key: formatYearlyKey('FV', INVOICE_COUNT - index),
     title: customer.title,
-    status: dueDayOffset < 0 ? 'overdue' : 'issued',
+    status: isOverdue ? 'overdue' : 'issued',
+    paid: !isOverdue && (index % 3 === 2 || index >= RECENT_INVOICE_COUNT),
     ownerId: pickCyclic(['jnovakova', 'emala', 'lcerna'], index),
     updatedAt: getUpdatedAt(index),
     values: {

@@ -13,7 +13,7 @@ const GPS_SIGNAL_LABELS: Record<GpsSignal, string> = {
 };
 
 export function FieldControls(): ReactElement {
-  const { gpsSignal, isCameraBroken } = useStore(fieldStore);
+  const { gpsSignal, cameraState } = useStore(fieldStore);
   const [code, setCode] = useState(DEMO_ASSET_BARCODE);
   return (
     <PanelSection title="Scanner and GPS">
@@ -32,9 +32,9 @@ export function FieldControls(): ReactElement {
       </form>
       <PanelSelect
         label="Scanner"
-        value={isCameraBroken ? 'broken' : 'working'}
-        options={{ working: 'Works', broken: 'Fails to start' }}
-        onChange={value => fieldStore.setState({ isCameraBroken: value === 'broken' })}
+        value={cameraState}
+        options={{ working: 'Works', broken: 'Fails to start', missing: 'No back camera' }}
+        onChange={value => fieldStore.setState({ cameraState: value })}
       />
       <PanelSelect
         label="GPS signal"

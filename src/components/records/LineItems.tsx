@@ -7,7 +7,7 @@ import type { FieldDef, TableColumn } from '../../api/generated';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { spacing } from '../../theme';
 import type { FieldValues } from '../../utils/recordFields';
-import { Button, Card, Column, Row, Section, Text } from '../ui';
+import { Button, CaptionLine, Card, Column, Row, Section, Text } from '../ui';
 
 const PAGE_SIZE = 20;
 const rowsSchema = z.array(z.record(z.string(), z.unknown())).catch([]);
@@ -40,20 +40,16 @@ function LineItem({ columns, row, currency }: LineItemProps): ReactElement {
   const totalCell = getTotalColumn(columns) && cells.at(-1);
   const details = cells
     .filter(cell => cell !== totalCell && cell.text)
-    .map(cell => `${cell.label}\u00a0${cell.text}`);
+    .map(cell => `${cell.label} ${cell.text}`);
 
   return (
-    <Row gap="md" style={styles.item}>
-      <Column gap="xxs" style={styles.description}>
-        <Text>{titleCell?.text}</Text>
-        {details.length > 0 && (
-          <Text variant="caption" color="textMuted">
-            {details.join(' · ')}
-          </Text>
-        )}
-      </Column>
-      {totalCell && <Text variant="bodyStrong">{totalCell.text}</Text>}
-    </Row>
+    <Column gap="xxs" style={styles.item}>
+      <Row gap="md" style={styles.titleLine}>
+        <Text style={styles.title}>{titleCell?.text}</Text>
+        {totalCell && <Text variant="bodyStrong">{totalCell.text}</Text>}
+      </Row>
+      {details.length > 0 && <CaptionLine text={details.join(' · ')} />}
+    </Column>
   );
 }
 
@@ -95,7 +91,8 @@ export function LineItems({ field, rows, currency }: LineItemsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  item: { alignItems: 'flex-start', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  description: { flex: 1 },
+  item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleLine: { alignItems: 'flex-start' },
+  title: { flex: 1 },
   totalLabel: { paddingRight: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldInputProps } from '../records/fieldInputProps';
-import { Button, TextField, useDisclosure } from '../ui';
+import { Button, IconButton, TextField, useDisclosure } from '../ui';
 import { SingleScanSheet } from './SingleScanSheet';
 
 export function BarcodeInput({
@@ -25,13 +25,18 @@ export function BarcodeInput({
         autoCapitalize="characters"
         autoCorrect={false}
         trailing={
-          <Button
-            variant="link"
-            icon="barcode-outline"
-            label={t('scan')}
-            accessibilityLabel={scanLabel}
-            onPress={sheet.open}
-          />
+          // A 13-digit code leaves no room for the button's label on a narrow phone.
+          value ? (
+            <IconButton icon="barcode-outline" label={scanLabel} onPress={sheet.open} />
+          ) : (
+            <Button
+              variant="link"
+              icon="barcode-outline"
+              label={t('scan')}
+              accessibilityLabel={scanLabel}
+              onPress={sheet.open}
+            />
+          )
         }
       />
       <SingleScanSheet

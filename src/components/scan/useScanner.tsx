@@ -5,7 +5,8 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScannedCode } from '../../services/fieldServices';
 import { createRepeatFilter } from '../../utils/repeatFilter';
-import { ErrorState, PermissionPrompt, RoundButton } from '../ui';
+import { CameraFailure } from '../CameraFailure';
+import { PermissionPrompt, RoundButton } from '../ui';
 
 /** A label is reported again only after it was out of view for this long. */
 const REPEAT_GAP_MS = 1000;
@@ -33,7 +34,7 @@ export function useScanner({ onCode, keepsScreenOn }: ScannerOptions): ScannerEl
   const [isRepeat] = useState(() => createRepeatFilter(REPEAT_GAP_MS));
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [cameraError, setCameraError] = useState<Error | null>(null);
 
   function handleScan(code: ScannedCode): void {
     if (!isRepeat(code.rawCode)) {
@@ -43,7 +44,7 @@ export function useScanner({ onCode, keepsScreenOn }: ScannerOptions): ScannerEl
 
   function handleError(error: Error): void {
     logger.error('scanner', 'The barcode camera failed', error);
-    setHasFailed(true);
+    setCameraError(error);
   }
 
   function renderFallback(): ReactNode {
@@ -60,11 +61,11 @@ export function useScanner({ onCode, keepsScreenOn }: ScannerOptions): ScannerEl
       );
     }
     return (
-      hasFailed && (
-        <ErrorState
-          title={t('cameraFailure.title')}
-          message={t('cameraFailure.message')}
-          onRetry={() => setHasFailed(false)}
+      cameraError && (
+        <CameraFailure
+          error={cameraError}
+          noCameraMessage={t('noCamera')}
+          onRetry={() => setCameraError(null)}
         />
       )
     );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,15 +9,26 @@ import { Touchable } from './Touchable';
 interface ActionTileProps {
   icon: IconName;
   label: string;
+  /** Puts the label beside the icon, for a tile that has half of a row or more. */
+  isWide: boolean;
   onPress: () => void;
 }
 
-export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
+export function ActionTile({ icon, label, isWide, onPress }: ActionTileProps): ReactElement {
   const { card } = useCardStyles();
   return (
-    <Touchable feedback="highlight" onPress={() => onPress()} style={[card, styles.tile]}>
+    <Touchable
+      feedback="highlight"
+      onPress={() => onPress()}
+      style={[card, styles.tile, isWide && styles.wideTile]}
+    >
       <Icon name={icon} size={22} color="link" />
-      <Text variant="badge" color="link" numberOfLines={1}>
+      <Text
+        variant={isWide ? 'label' : 'badge'}
+        color="link"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -33,4 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     padding: spacing.xxs,
   },
+  wideTile: { flexDirection: 'row', minHeight: sizes.button, gap: spacing.sm },
+  label: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
+type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'danger' | 'link';
 
 interface ButtonProps {
   label: string;
@@ -22,6 +22,7 @@ interface ButtonProps {
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onPrimary',
+  tinted: 'blue',
   secondary: 'text',
   danger: 'red',
   link: 'link',
@@ -79,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radii.card,
   },
   primary: { backgroundColor: colors.primary },
+  tinted: { backgroundColor: tones.blue.background },
   secondary: { backgroundColor: tones.gray.background },
   danger: { backgroundColor: tones.red.background },
   link: {

@@ -49,12 +49,12 @@ export const useCardStyles = createThemedStyles(({ colors, shadows }) => {
     card: { ...surface, ...shadows.card, borderRadius: radii.card },
     padded: { padding: spacing.lg, gap: spacing.lg },
     divided: { borderTopWidth: 1, borderColor: colors.border },
-    item: { ...surface, borderTopWidth: 0 },
-    firstItem: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radii.card,
-      borderTopRightRadius: radii.card,
+    item: { ...surface, borderBottomWidth: 0 },
+    firstItem: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+    lastItem: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radii.card,
+      borderBottomRightRadius: radii.card,
     },
-    lastItem: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   };
 });

@@ -7,15 +7,23 @@ interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   size?: 'medium' | 'large';
+  /** Uses the tone's full colour instead of its tint. */
+  isSolid?: boolean;
 }
 
 const ICON_SIZES = { medium: 22, large: 40 };
 
-export function IconTile({ icon, tone = 'blue', size = 'medium' }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  tone = 'blue',
+  size = 'medium',
+  isSolid,
+}: IconTileProps): ReactElement {
   const { tones } = useTheme();
+  const backgroundColor = isSolid ? tones[tone].foreground : tones[tone].background;
   return (
-    <View style={[styles.tile, styles[size], { backgroundColor: tones[tone].background }]}>
-      <Icon name={icon} size={ICON_SIZES[size]} color={tone} />
+    <View style={[styles.tile, styles[size], { backgroundColor }]}>
+      <Icon name={icon} size={ICON_SIZES[size]} color={isSolid ? 'surface' : tone} />
     </View>
   );
 }

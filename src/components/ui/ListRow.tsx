@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
+import { CaptionLine } from './CaptionLine';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RowFrame, rowStyles } from './RowFrame';
@@ -51,14 +52,7 @@ export function ListRow({
               .flat()
               .filter(Boolean)
               .map((line, index) => (
-                <Text
-                  key={index}
-                  variant="caption"
-                  color="textMuted"
-                  numberOfLines={getLineLimit(line)}
-                >
-                  {line}
-                </Text>
+                <CaptionLine key={index} text={line} numberOfLines={getLineLimit(line)} />
               ))}
             {footer}
           </View>

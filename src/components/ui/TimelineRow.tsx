@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { Avatar } from './Avatar';
+import { CaptionLine } from './CaptionLine';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowFrame, rowStyles } from './RowFrame';
@@ -46,9 +47,7 @@ export function TimelineRow({
           .flat()
           .filter(Boolean)
           .map((line, index) => (
-            <Text key={index} variant="caption" color="textMuted">
-              {line}
-            </Text>
+            <CaptionLine key={index} text={line} />
           ))}
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>

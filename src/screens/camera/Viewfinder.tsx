@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState, Screen, ScreenHeader, useToast } from '../../components/ui';
+import { CameraFailure } from '../../components/CameraFailure';
+import { Screen, ScreenHeader, useToast } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { FlashMode, PhotoCameraHandle } from '../../services/mediaServices';
@@ -29,7 +30,7 @@ export function Viewfinder({
   const isScreenVisible = useIsScreenVisible();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{ hasFlash: boolean } | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [cameraError, setCameraError] = useState<Error | null>(null);
 
   const capture = useMutation({
     mutationFn: async () => cameraRef.current?.takePhoto(flashMode),
@@ -40,16 +41,16 @@ export function Viewfinder({
   function handleCameraError(error: Error): void {
     logger.error('camera', 'The camera failed', error);
     setCapabilities(null);
-    setHasFailed(true);
+    setCameraError(error);
   }
 
-  if (hasFailed) {
+  if (cameraError) {
     return (
       <Screen header={<ScreenHeader leading="close" title={t('camera.title')} />}>
-        <ErrorState
-          title={t('camera.failedTitle')}
-          message={t('camera.failedMessage')}
-          onRetry={() => setHasFailed(false)}
+        <CameraFailure
+          error={cameraError}
+          noCameraMessage={t('camera.noCamera')}
+          onRetry={() => setCameraError(null)}
         />
       </Screen>
     );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Attachment } from '../../api/generated';
-import { IconButton, Row, Text } from '../../components/ui';
+import { CaptionLine, IconButton, Row, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
 
@@ -33,17 +33,15 @@ export function FileDetailsBar({
   return (
     <Row gap="xxs" style={styles.bar}>
       <ScrollView style={styles.texts}>
-        <Text variant="bodyStrong" selectable>
+        <Text variant="label" selectable>
           {fileName}
         </Text>
         {caption ? (
-          <Text variant="note" color="textSecondary">
+          <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
         ) : null}
-        <Text variant="caption" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <CaptionLine text={details.filter(Boolean).join(' · ')} />
       </ScrollView>
       {(hasPrevious || hasNext) && (
         <>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { STAGE_APPEARANCE } from '../../components/payments/stageAppearance';
 import { IconTile } from '../../components/ui';
-import { radii, useTheme } from '../../theme';
+import { radii, useMotionDuration, useTheme } from '../../theme';
 import type { PaymentStage } from '../../types/payments';
 import { isPendingStage } from '../../utils/paymentStage';
 
@@ -22,11 +22,25 @@ const RIPPLE = {
   animationTimingFunction: 'ease-out' as const,
 };
 
+const SCALE_IN = {
+  animationName: { from: { transform: [{ scale: 0.5 }] }, '65%': { transform: [{ scale: 1.12 }] } },
+  animationTimingFunction: 'ease-out' as const,
+};
+
 /** The stage's icon, with rings that ripple outwards while the outcome is pending. */
 export function StageIcon({ stage }: { stage: PaymentStage }): ReactElement {
   const { tones } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const animationDuration = useMotionDuration('medium');
   const { icon, tone } = STAGE_APPEARANCE[stage];
+  // An approval must be recognisable at a glance among the other outcomes.
+  if (stage === 'approved') {
+    return (
+      <Animated.View style={[SCALE_IN, { animationDuration }]}>
+        <IconTile icon={icon} tone={tone} size="large" isSolid />
+      </Animated.View>
+    );
+  }
   return (
     <View>
       {isPendingStage(stage) &&

@@ -22,7 +22,7 @@ export function BatchTransferButton(): ReactElement | null {
       }
     >
       <Icon name="swap-horizontal-outline" color="onCamera" />
-      <Text variant="bodyStrong" color="onCamera" style={styles.label}>
+      <Text variant="bodyStrong" color="onCamera" align="center" style={styles.label}>
         {unfinishedTransfer ? t('resume', { count: unfinishedTransfer.assetCount }) : t('batch')}
       </Text>
     </Touchable>
@@ -39,6 +39,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.xl,
     paddingHorizontal: spacing.lg + spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.cameraControl,
   },

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Agenda } from '../../api/generated';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
@@ -29,6 +30,7 @@ export function TaskDetail({ task, agenda }: TaskDetailProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const commentRef = useRef<TextInput>(null);
   const refreshControl = useSyncRefreshControl();
+  const isMotionReduced = useReducedMotion();
   const hasRight = useHasRight('tasks:act');
   const decision = useTaskDecision(task, { onCommentMissing: focusComment });
   // A sync can change the record while it is on screen, outside the part that the user is reading.
@@ -40,12 +42,12 @@ export function TaskDetail({ task, agenda }: TaskDetailProps): ReactElement {
 
   function focusComment(): void {
     commentRef.current?.focus();
-    scrollViewRef.current?.scrollToEnd();
+    scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   function reviewChanges(): void {
     setReviewedRecord(record);
-    scrollViewRef.current?.scrollTo({ y: 0 });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }
 
   const buttons = needsReview ? (

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Agenda } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
 import { PendingIcon, SyncProblem } from '../../components/records/SyncIndicators';
 import { useRecordSummary } from '../../components/records/useRecordSummary';
-import { ListRow, Row, Text } from '../../components/ui';
+import { CaptionLine, ListRow, Text } from '../../components/ui';
 import { TaskBadge } from '../../components/workflow/TaskBadge';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
 import type { AssignedTask } from '../../types/tasks';
 import { getTaskGroup } from '../../utils/taskDates';
 
@@ -44,21 +42,20 @@ export const TaskRow = memo(({ task, agenda, now }: TaskRowProps): ReactElement 
     <ListRow
       leading={<AgendaIcon agenda={agenda} />}
       title={record.title}
-      // The status shares only the step's line, so that the title and the summary keep the full width.
       footer={
         <>
-          <Row style={styles.stepLine}>
-            <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.step}>
-              {task.step}
-            </Text>
-            {change?.state === 'waiting' && <PendingIcon />}
-            <TaskStatus task={task} now={now} />
-          </Row>
-          {summary.length > 0 && (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {summary.join(' · ')}
-            </Text>
-          )}
+          <CaptionLine
+            text={task.step}
+            color="textSecondary"
+            numberOfLines={2}
+            trailing={
+              <>
+                {change?.state === 'waiting' && <PendingIcon />}
+                <TaskStatus task={task} now={now} />
+              </>
+            }
+          />
+          {summary.length > 0 && <CaptionLine text={summary.join(' · ')} numberOfLines={1} />}
           {isStopped && (
             <SyncProblem
               message={t(task.state === 'open' ? 'list.returned' : 'list.notRecorded')}
@@ -69,9 +66,4 @@ export const TaskRow = memo(({ task, agenda, now }: TaskRowProps): ReactElement 
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  stepLine: { minHeight: spacing.xl },
-  step: { flex: 1, minWidth: '35%' },
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { User } from '../../api/generated';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
@@ -41,6 +42,7 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
   const { t } = useTranslation(['transfers', 'scan', 'common']);
   const account = useAccount();
   const scanSheet = useDisclosure();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { draft, isStored, updateDraft, addAsset, removeAsset } = useTransferDraft(
@@ -70,9 +72,9 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
   function submitForm(): void {
     setWasSubmitted(formError !== null);
     if (isListError) {
-      scrollRef.current?.scrollToEnd();
+      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
     } else if (formError) {
-      scrollRef.current?.scrollTo({ y: 0 });
+      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
     } else {
       submitTransfer();
     }

@@ -1,13 +1,14 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { Camera } from 'react-native-vision-camera';
 import {
   type Barcode,
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
 import type { BarcodeCameraProps, BarcodeFormat } from '../fieldServices';
+import { useBackCamera } from './useBackCamera';
 
 const FORMAT_NAMES: Partial<Record<Barcode['format'], BarcodeFormat>> = {
   'ean-13': 'EAN-13',
@@ -28,7 +29,7 @@ export function BarcodeCamera({
   onScan,
   onError,
 }: BarcodeCameraProps): ReactElement | null {
-  const device = useCameraDevice('back');
+  const device = useBackCamera(onError);
   const [hasStarted, setHasStarted] = useState(false);
   const scannerOutput = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,

@@ -1,13 +1,9 @@
 import { useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Camera,
-  CommonResolutions,
-  useCameraDevice,
-  usePhotoOutput,
-} from 'react-native-vision-camera';
+import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { PhotoCameraProps } from '../mediaServices';
 import { toFileUri } from './filePaths';
+import { useBackCamera } from './useBackCamera';
 
 export function PhotoCamera({
   ref,
@@ -15,7 +11,7 @@ export function PhotoCamera({
   onReady,
   onError,
 }: PhotoCameraProps): ReactElement | null {
-  const device = useCameraDevice('back');
+  const device = useBackCamera(onError);
   const photoOutput = usePhotoOutput({
     // The default container is HEIC on iOS.
     containerFormat: 'jpeg',
@@ -37,7 +33,6 @@ export function PhotoCamera({
     [device, photoOutput],
   );
 
-  // Undefined while the list of devices loads.
   if (!device) {
     return null;
   }

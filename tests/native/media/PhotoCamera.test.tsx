@@ -15,6 +15,7 @@ import { PhotoCamera } from '../../../src/services/native/PhotoCamera';
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   CommonResolutions: {},
+  getDefaultCameraDevice: () => Promise.resolve({}),
   useCameraDevice: jest.fn(),
   usePhotoOutput: jest.fn(),
 }));

@@ -12,7 +12,7 @@ export const conflicts = {
   allMine: 'Vše moje',
   allTheirs: 'Vše jejich',
   emptyValue: 'Nevyplněno',
-  removedField: 'Odebrané pole',
+  removedField: 'Odstraněné pole',
   originalValue: 'Původně: {{value}}',
   theirEdit: 'Jejich změna: {{edit}}',
   identicalValues: 'Obě strany zadaly stejné hodnoty, takže není z čeho vybírat.',
@@ -22,7 +22,7 @@ export const conflicts = {
   undecidedCount_other: 'Zbývá {{count, number}} voleb',
   save: 'Uložit výběr',
   saveChoice: 'Uložit volbu',
-  resolved: 'Konflikt je vyřešen',
+  resolved: 'Konflikt vyřešen',
   deletionQuestion: 'Co se má se záznamem stát?',
   deletedByThem: {
     mine: 'Uložit mou verzi jako nový záznam',

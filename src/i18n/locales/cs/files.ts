@@ -8,8 +8,8 @@ export const files = {
   filesAdded_many: '{{count, number}} souboru přidáno',
   filesAdded_other: '{{count, number}} souborů přidáno',
   uploadState: {
-    pending: 'Ve frontě',
-    uploading: 'Nahrávání',
+    pending: 'Čeká',
+    uploading: 'Nahrává se',
     done: 'Nahráno',
     failed: 'Nenahráno',
   },
@@ -28,7 +28,7 @@ export const files = {
   attachments: {
     title: 'Přílohy',
     emptyTitle: 'Žádné přílohy',
-    emptyMessage: 'Přidejte fotku nebo soubor do 25\u00a0MB. Jde to i offline.',
+    emptyMessage: 'Přidejte fotku nebo soubor do 25\u00a0MB. Funguje to i offline.',
     readOnlyMessage: 'Tady se objeví fotky a soubory přidané k tomuto záznamu.',
     showMore: 'Zobrazit starší přílohy',
   },
@@ -51,13 +51,12 @@ export const files = {
   camera: {
     title: 'Fotka',
     enable: 'Povolit fotoaparát',
-    permissionTitle: 'Je potřeba přístup k fotoaparátu',
+    permissionTitle: 'Povolte přístup k fotoaparátu',
     permissionMessage: {
       requestable: 'Tereno používá fotoaparát k pořizování fotek k záznamům a dokumentům.',
       blocked: 'Chcete-li fotit, povolte aplikaci Tereno fotoaparát v nastavení telefonu.',
     },
-    failedTitle: 'Fotoaparát se nespustil',
-    failedMessage: 'Zavřete ostatní aplikace, které fotoaparát používají, a zkuste to znovu.',
+    noCamera: 'Obrázky můžete přidat ze svých souborů.',
     captureFailed: 'Fotku se nepodařilo pořídit. Zkuste to znovu.',
     flash: { auto: 'Blesk auto', on: 'Blesk zapnut', off: 'Blesk vypnut' },
     savedCount_one: '{{count, number}} fotka uložena',
@@ -83,7 +82,7 @@ export const files = {
     page: 'Strana {{pageNumber, number}} / {{pageCount, number}}',
     previous: 'Předchozí soubor',
     next: 'Další soubor',
-    downloading: 'Stahování',
+    downloading: 'Stahuje se',
     downloadProgress: '{{received}} z {{total}}',
     offlineTitle: 'Soubor není v telefonu',
     offlineMessage: 'Jste offline. Soubor se otevře, jakmile se znovu připojíte.',
@@ -98,8 +97,8 @@ export const files = {
   },
   storage: {
     title: 'Úložiště',
-    used: 'Zabírá Tereno v tomto telefonu',
-    free: 'Zbývá {{size}}',
+    used: 'Data aplikace v tomto telefonu',
+    free: 'Volno {{size}}',
     categories: {
       databaseBytes: { title: 'Záznamy', description: 'Pro práci offline' },
       cachedBytes: { title: 'Otevřené soubory', description: 'Jsou i na serveru' },

@@ -4,6 +4,6 @@ export const formats = {
   hoursAgo: 'před {{hours}} h',
   yesterday: 'včera',
   daysAgo: 'před {{days}} dny',
-  atTime: 'v\u00a0{{time}}',
-  onDateAtTime: '{{date}} v\u00a0{{time}}',
+  atTime: '{{time, czechClockTime}}',
+  onDateAtTime: '{{date}} {{time, czechClockTime}}',
 } as const;

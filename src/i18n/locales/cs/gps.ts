@@ -9,8 +9,8 @@ export const gps = {
   distance: { m: '{{value, number}}\u00a0m', km: '{{value, number}}\u00a0km' },
   inaccurate: {
     title: 'Přesto použít?',
-    message: 'Poloha má přesnost jen {{distance}}. Venku bývá přesnější.',
-    accept: 'Přesto použít',
+    message: 'Poloha má přesnost jen {{distance}}. Venku bývá signál lepší.',
+    accept: 'Použít tuto polohu',
   },
   timeout: {
     title: 'Poloha nezjištěna',
@@ -21,10 +21,10 @@ export const gps = {
     message: 'Zapněte polohu v nastavení telefonu.',
   },
   permission: {
-    sheetTitle: 'Přístup k poloze',
-    title: 'Povolte polohu',
+    sheetTitle: 'Poloha',
+    title: 'Povolte přístup k poloze',
     message:
-      'Tereno ji potřebuje, aby k záznamu uložilo místo práce a ukázalo vás na mapě. Na pozadí vás nikdy nesleduje.',
+      'Tereno podle ní ukládá k záznamům místo práce a zobrazuje vás na mapě. Na pozadí vás nikdy nesleduje.',
     request: 'Povolit polohu',
   },
 } as const;

@@ -9,8 +9,8 @@ export const map = {
   cluster_many: '{{count, number}} záznamu v okolí',
   cluster_other: '{{count, number}} záznamů v okolí',
   ownPosition: 'Vaše poloha',
-  showOwnPosition: 'Ukázat moji polohu',
-  showAllPins: 'Ukázat všechny značky',
+  showOwnPosition: 'Zobrazit moji polohu',
+  showAllPins: 'Zobrazit všechny značky',
   zoomIn: 'Přiblížit',
   zoomOut: 'Oddálit',
   sharedPosition: '{{number, number}}/{{total, number}} na tomto místě',
@@ -26,11 +26,11 @@ export const map = {
   },
   notices: {
     noTiles: 'Mapový podklad není dostupný. Značky a navigace fungují dál.',
-    offline: 'Mapový podklad potřebuje připojení. Značky jsou i tak na správných místech.',
+    offline: 'Mapový podklad vyžaduje připojení. Značky jsou i tak na správných místech.',
     capped: 'Zobrazeno je jen {{pinCount, number}} záznamů. Ostatní najdete pomocí filtru seznamu.',
   },
   empty: {
-    title: 'Na mapě není co ukázat',
+    title: 'Na mapě není co zobrazit',
     message: 'Žádný záznam tu nemá polohu. Přidáte ji při úpravě záznamu tlačítkem Zaměřit GPS.',
   },
 } as const;

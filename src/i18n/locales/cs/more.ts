@@ -39,7 +39,7 @@ export const more = {
     userName: 'Uživatelské jméno',
     email: 'E-mail',
     server: 'Server',
-    managedElsewhere: 'O změnu údajů, hesla nebo oprávnění požádejte správce systému.',
+    managedElsewhere: 'O změnu údajů, hesla nebo oprávnění požádejte správce.',
   },
   rights: {
     title: 'Vaše oprávnění',
@@ -58,7 +58,7 @@ export const more = {
       'Když něco nefunguje, pošlete tento přehled podpoře. Neobsahuje hesla ani obsah záznamů.',
     share: 'Sdílet diagnostiku',
     shareTitle: 'Diagnostika aplikace Tereno',
-    logNote: 'Sdílený přehled obsahuje také poslední technický protokol aplikace.',
+    logNote: 'Sdílený přehled obsahuje také nedávný technický protokol aplikace.',
     app: 'Aplikace',
     version: 'Verze',
     sync: 'Synchronizace',

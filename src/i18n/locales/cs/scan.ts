@@ -12,14 +12,11 @@ export const scan = {
   matches_many: 'Tento kód má {{count, number}} záznamu',
   matches_other: 'Tento kód má {{count, number}} záznamů',
   permission: {
-    title: 'Povolte fotoaparát',
+    title: 'Povolte přístup k fotoaparátu',
     message: 'Tereno potřebuje fotoaparát ke čtení čárových a QR kódů. Žádný snímek se neukládá.',
     request: 'Povolit fotoaparát',
   },
-  cameraFailure: {
-    title: 'Fotoaparát se nespustil',
-    message: 'Možná ho používá jiná aplikace. Zavřete ji a zkuste to znovu.',
-  },
+  noCamera: 'Kódy můžete místo skenování zadávat ručně.',
   entry: {
     title: 'Zadat kód',
     label: 'Čárový kód nebo číslo záznamu',

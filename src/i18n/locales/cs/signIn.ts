@@ -4,7 +4,7 @@ export const signIn = {
   showPassword: 'Zobrazit heslo',
   hidePassword: 'Skrýt heslo',
   changeAddress: 'Změnit adresu serveru',
-  addressHint: 'Adresu vám sdělí správce systému.',
+  addressHint: 'Adresu vám sdělí správce.',
   labels: {
     serverUrl: 'Adresa serveru',
     systemLogin: 'Uživatelské jméno',
@@ -22,7 +22,7 @@ export const signIn = {
     too_many_attempts: 'Příliš mnoho pokusů',
     unreachable: 'Server není dostupný',
     main_system_unavailable: 'Firemní systém neodpovídá',
-    server_error: 'Server vás nedokázal přihlásit',
+    server_error: 'Přihlášení se na serveru nezdařilo',
     storage_failed: 'Přihlášení se nepodařilo uložit do telefonu',
   },
   advice: {
@@ -34,7 +34,7 @@ export const signIn = {
   },
   expired: {
     title: 'Vaše přihlášení vypršelo',
-    message: 'Přihlaste se znovu. Neodeslaná práce je v telefonu v bezpečí.',
+    message: 'Přihlaste se znovu. Neodeslaná práce zůstává uložená v telefonu.',
   },
   launchFailure: {
     title: 'Vaše data se nepodařilo otevřít',

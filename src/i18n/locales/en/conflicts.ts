@@ -27,13 +27,13 @@ export const conflicts = {
     theirs: 'Leave it deleted and discard my changes',
     changes: 'Your changes',
     missingRight:
-      'You may not create records in this agenda. Copy what you need from your changes first.',
+      'You have no right to create records in this agenda. Copy what you need from your changes first.',
   },
   deletedByMe: {
     mine: 'Delete it anyway',
     theirs: 'Keep the record with their changes',
     changes: 'Their changes',
-    missingRight: 'You may no longer delete records in this agenda.',
+    missingRight: 'You no longer have the right to delete records in this agenda.',
   },
   noConflictTitle: 'Nothing to resolve',
   noConflictMessage: 'This record has no conflict any more.',

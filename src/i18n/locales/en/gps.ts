@@ -9,8 +9,8 @@ export const gps = {
   distance: { m: '{{value, number}}\u00a0m', km: '{{value, number}}\u00a0km' },
   inaccurate: {
     title: 'Use anyway?',
-    message: 'This position is accurate only to {{distance}}. Outdoors is better.',
-    accept: 'Use anyway',
+    message: 'This position is accurate only to {{distance}}. The signal is better outdoors.',
+    accept: 'Use this position',
   },
   timeout: {
     title: 'No position',
@@ -21,10 +21,10 @@ export const gps = {
     message: 'Turn on location in your phone’s settings.',
   },
   permission: {
-    sheetTitle: 'Location access',
-    title: 'Allow your location',
+    sheetTitle: 'Location',
+    title: 'Location access is needed',
     message:
-      'Tereno needs it to stamp records with where the work was done and to show you on the map. It never tracks you in the background.',
+      'Tereno uses your location to stamp records with where the work was done and to show you on the map. It never tracks you in the background.',
     request: 'Allow location',
   },
 } as const;

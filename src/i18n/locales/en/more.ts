@@ -53,7 +53,7 @@ export const more = {
   diagnostics: {
     title: 'Diagnostics',
     explanation:
-      'Share this with your support when something goes wrong. It holds no passwords or record contents.',
+      'Share this with your support team when something goes wrong. It holds no passwords or record contents.',
     share: 'Share diagnostics',
     shareTitle: 'Tereno diagnostics',
     logNote: 'The shared report also includes the app’s recent technical log.',

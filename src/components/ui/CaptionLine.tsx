@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '../../theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface CaptionLineProps {
+  /** One fact, or several joined by " · ". */
+  text: string;
+  color?: ColorName;
+  /** The limit for each fact. */
+  numberOfLines?: number;
+  /** Shares only this line, so that the row's other lines keep their full width. */
+  trailing?: ReactNode;
+}
+
+const SEPARATOR = ' · ';
+const SEPARATOR_WIDTH = 12;
+
+/** Wraps between facts, so that a key, a name or a date is not split across lines. */
+export function CaptionLine({
+  text,
+  color = 'textMuted',
+  numberOfLines,
+  trailing,
+}: CaptionLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.facts}>
+        {text.split(SEPARATOR).map((fact, index) => (
+          <View key={index} style={styles.fact}>
+            {index > 0 && (
+              <Text
+                variant="caption"
+                color={color}
+                allowFontScaling={false}
+                style={styles.separator}
+              >
+                {SEPARATOR}
+              </Text>
+            )}
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={numberOfLines}
+              style={styles.factText}
+            >
+              {fact}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    overflow: 'hidden',
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    // When less than the basis is left for the facts, `trailing` moves below them.
+    flexBasis: 112,
+    // A separator that starts a wrapped line falls outside `line`, which clips it.
+    marginLeft: -SEPARATOR_WIDTH,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, paddingLeft: SEPARATOR_WIDTH },
+  factText: { flexShrink: 1 },
+  separator: { position: 'absolute', left: 0 },
+  trailing: { maxWidth: '100%', paddingVertical: spacing.xxs },
+});
