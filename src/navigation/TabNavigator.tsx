@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useSyncToasts } from '../components/sync/useSyncToasts';
 import { useResumePayment } from '../hooks/useResumePayment';
+import { useCurrentUser, useUserName } from '../hooks/useUsers';
 import { AgendasScreen } from '../screens/agendas/AgendasScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -33,6 +34,9 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   useSyncToasts();
   useResumePayment();
+  // Keeps these queries loaded, so that no screen opens without the user's rights or the names.
+  useCurrentUser();
+  useUserName();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
