@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { nativeKeychain } from '../../src/services/native/keychain';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  ERROR_CODE: { AUTH_INVALIDATED: 'E_AUTH_INVALIDATED', INTERNAL_ERROR: 'E_INTERNAL_ERROR' },
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(async () => ({ service: 'app.tereno.session' })),
 }));
@@ -25,6 +27,13 @@ test('rejects when the library reports a failed write as false', async () => {
 
 test('returns null when no item exists', async () => {
   jest.mocked(getGenericPassword).mockResolvedValueOnce(false);
+
+  expect(await nativeKeychain.getSecret()).toBeNull();
+});
+
+test('returns null when Android can no longer decrypt the item', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(getGenericPassword).mockRejectedValueOnce({ code: 'E_INTERNAL_ERROR' });
 
   expect(await nativeKeychain.getSecret()).toBeNull();
 });

@@ -3,10 +3,10 @@ import type { Services } from '../../src/services';
 
 // axios looks for XMLHttpRequest when it loads, so React Native's class is installed first.
 Object.assign(globalThis, {
-  XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
+  XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
 });
-const { createHttpClient } = require('../../src/api/httpClient');
-const { platformTransport } = require('../../src/services/transport');
+const { createHttpClient } = jest.requireActual('../../src/api/httpClient');
+const { platformTransport } = jest.requireActual('../../src/services/transport');
 
 const REQUEST_ID = 1;
 
