@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createThemedStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
+import { scaleWithText, Text } from './Text';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'danger' | 'link';
@@ -28,6 +28,9 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   link: 'link',
 };
 
+/** Below this width, a wrapping row moves a growing button to its own line. */
+const MIN_GROWING_WIDTH = 112;
+
 export function Button({
   label,
   onPress,
@@ -50,7 +53,11 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, variantStyle, grow && styles.grow]}
+      style={[
+        styles.button,
+        variantStyle,
+        grow && [styles.grow, { flexBasis: scaleWithText(MIN_GROWING_WIDTH) }],
+      ]}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
       <Text
@@ -88,7 +95,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  // The basis is the width below which a wrapping row moves the button to its own line.
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 112, paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { scaleWithText, Text } from './Text';
 
 interface CaptionLineProps {
   /** One fact, or several joined by " · ". */
@@ -16,6 +16,8 @@ interface CaptionLineProps {
 
 const SEPARATOR = ' · ';
 const SEPARATOR_WIDTH = 12;
+/** When less is left for the facts, `trailing` moves below them. */
+const MIN_FACTS_WIDTH = 112;
 
 /** Wraps between facts, so that a key, a name or a date is not split across lines. */
 export function CaptionLine({
@@ -26,7 +28,7 @@ export function CaptionLine({
 }: CaptionLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <View style={styles.facts}>
+      <View style={[styles.facts, { flexBasis: scaleWithText(MIN_FACTS_WIDTH) }]}>
         {text.split(SEPARATOR).map((fact, index) => (
           <View key={index} style={styles.fact}>
             {index > 0 && (
@@ -68,8 +70,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexGrow: 1,
     flexShrink: 1,
-    // When less than the basis is left for the facts, `trailing` moves below them.
-    flexBasis: 112,
     // A separator that starts a wrapped line falls outside `line`, which clips it.
     marginLeft: -SEPARATOR_WIDTH,
   },

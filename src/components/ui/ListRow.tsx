@@ -5,7 +5,10 @@ import { CaptionLine } from './CaptionLine';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RowFrame, rowStyles } from './RowFrame';
-import { Text } from './Text';
+import { scaleWithText, Text } from './Text';
+
+/** When less is left for the texts, `trailing` moves below them. */
+const MIN_TEXT_WIDTH = 122;
 
 interface ListRowProps {
   title: string;
@@ -44,7 +47,7 @@ export function ListRow({
       <RowFrame {...frameProps} style={[rowStyles.content, action ? styles.besideAction : null]}>
         {leading}
         <View style={styles.body}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: scaleWithText(MIN_TEXT_WIDTH) }]}>
             <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
               {title}
             </Text>
@@ -76,8 +79,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  // When less than the basis is left for the texts, `trailing` moves below them.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 122 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   trailing: { maxWidth: '100%' },
   action: { paddingRight: spacing.xs },
 });

@@ -5,8 +5,11 @@ import { Avatar } from './Avatar';
 import { CaptionLine } from './CaptionLine';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { RowFrame, rowStyles } from './RowFrame';
-import { Text } from './Text';
+import { RowFrame } from './RowFrame';
+import { scaleWithText, Text } from './Text';
+
+/** When less is left for the title, `time` moves below it. */
+const MIN_TITLE_WIDTH = 100;
 
 interface TimelineRowProps {
   title: string;
@@ -36,7 +39,10 @@ export function TimelineRow({
       {personName ? <Avatar name={personName} tone={tone} /> : <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <Text variant="bodyStrong" style={rowStyles.content}>
+          <Text
+            variant="bodyStrong"
+            style={[styles.title, { flexBasis: scaleWithText(MIN_TITLE_WIDTH) }]}
+          >
             {title}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -58,6 +64,12 @@ export function TimelineRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   content: { flex: 1, alignSelf: 'center' },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   badge: { flexDirection: 'row', marginTop: spacing.xs },
 });
