@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
+
+import { RecordPages } from '../../src/components/records/RecordPages';
+import { formatRecordSummary } from '../../src/components/records/useRecordSummary';
+import { AccountProvider } from '../../src/context/AccountContext';
+import { RuntimeProvider } from '../../src/context/RuntimeContext';
+import { openAccount } from '../../src/session/accounts';
+import { getRuntime } from '../../src/session/runtime';
+import { AGENDA_ID, cacheRecords } from '../data/cachedRecords';
+import { renderUi } from '../support/renderUi';
+import { TestDevice } from '../support/testDevice';
+
+jest.mock('../../src/components/sync/useSyncRefreshControl');
+// Every render of a row calls it with the row's record.
+jest.mock('../../src/components/records/useRecordSummary', () => ({
+  formatRecordSummary: jest.fn(() => []),
+}));
+
+async function renderList(titles: string[]) {
+  const device = new TestDevice();
+  device.setConnection('offline');
+  const account = await openAccount(getRuntime(device.startProcess()), {
+    serverUrl: 'https://erp.example.test',
+    userId: 'jana',
+    systemLogin: 'jana',
+  });
+  await cacheRecords(
+    account.database,
+    titles.map(title => ({ id: title, title })),
+  );
+  await renderUi(
+    <RuntimeProvider services={account.services}>
+      <AccountProvider account={account}>
+        <NavigationContainer>
+          <RecordPages filter={{ agendaId: AGENDA_ID }} emptyState={<></>} />
+        </NavigationContainer>
+      </AccountProvider>
+    </RuntimeProvider>,
+  );
+  await screen.findByText(titles[0]);
+  return account;
+}
+
+test('a sync re-renders only the row that changed', async () => {
+  const { database } = await renderList(['Pump', 'Boiler', 'Valve']);
+  jest.clearAllMocks();
+
+  await act(() => cacheRecords(database, [{ id: 'Pump', title: 'Pump 7' }]));
+  await screen.findByText('Pump 7');
+
+  const renderedIds = jest.mocked(formatRecordSummary).mock.calls.map(([, record]) => record.id);
+  expect(new Set(renderedIds)).toEqual(new Set(['Pump']));
+});
