@@ -1,11 +1,13 @@
 """Set-based statements whose SQL text is the same for any number of rows."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from functools import cache
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
-    Insert,
+    Executable,
     SQLColumnExpression,
     TableValuedAlias,
     Text,
@@ -15,6 +17,7 @@ from sqlalchemy import (
     func,
     insert,
     literal,
+    null,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -27,28 +30,47 @@ from tereno.models.base import Base
 ANY_OF_IDS = any_(bindparam("ids", type_=ARRAY(Text)))
 
 
+@dataclass(frozen=True)
+class BulkWrite:
+    """`statement` reads `rows` from the row source that has the statement's name."""
+
+    statement: CTE
+    rows: Sequence[JsonObject]
+
+
 def is_any_of(text_column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
     """Like `IN`, with one array parameter in place of a parameter a value."""
     return text_column == any_(literal(list(values), ARRAY(Text)))
 
 
-def build_row_source(model: type[Base], column_names: Iterable[str]) -> TableValuedAlias:
-    """Expose the JSON array in the `rows` parameter as a table with columns of `model`.
+def build_row_source(name: str, model: type[Base], column_names: Iterable[str]) -> TableValuedAlias:
+    """Expose the JSON array in the parameter `name` as a table with columns of `model`.
 
     One JSON parameter is several times faster than executemany, which adapts each value in Python.
     """
-    columns = [column(name, model.__table__.c[name].type) for name in column_names]
-    row_source = func.jsonb_to_recordset(bindparam("rows", type_=JSONB)).table_valued(*columns)
+    columns = [column(key, model.__table__.c[key].type) for key in column_names]
+    row_source = func.jsonb_to_recordset(bindparam(name, type_=JSONB)).table_valued(*columns)
     return row_source.render_derived(with_types=True)
 
 
+def build_bulk_insert(name: str, model: type[Base], column_names: Sequence[str]) -> CTE:
+    new_rows = build_row_source(name, model, column_names)
+    return insert(model).from_select(column_names, select(new_rows)).cte(name)
+
+
 @cache
-def build_bulk_insert(model: type[Base], column_names: tuple[str, ...]) -> Insert:
-    return insert(model).from_select(column_names, select(build_row_source(model, column_names)))
+def combine_statements(statements: tuple[CTE, ...]) -> Executable:
+    return select(null()).add_cte(*statements)
 
 
-async def insert_rows(session: AsyncSession, model: type[Base], rows: Sequence[JsonObject]) -> None:
-    """Insert `rows`, which all have the same keys, with one statement."""
-    if rows:
+async def execute_writes(session: AsyncSession, *writes: BulkWrite) -> None:
+    """Execute `writes` as one statement, in which none sees the rows of another.
+
+    Each round trip under the change counter's lock delays all other writers.
+    """
+    if rows_by_statement := {write.statement: write.rows for write in writes if write.rows}:
         connection = await session.connection()
-        await connection.execute(build_bulk_insert(model, tuple(rows[0])), {"rows": rows})
+        await connection.execute(
+            combine_statements(tuple(rows_by_statement)),
+            {statement.name: rows for statement, rows in rows_by_statement.items()},
+        )

@@ -53,6 +53,15 @@ async def open_request_session(database: AppDatabase) -> AsyncIterator[AsyncSess
 DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
 
 
+async def open_read_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
+    async with database.open_read_session() as session:
+        yield session
+
+
+# For a handler that executes a single SELECT.
+ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
+
+
 async def get_access_claims(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(ACCESS_TOKEN_SCHEME)],
     settings: AppSettings,
@@ -67,7 +76,7 @@ AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
 
 async def get_current_user(claims: AccessClaims, database: AppDatabase) -> Caller:
     # A session of its own returns the connection to the pool before a slow upload is read.
-    async with database.open_autocommit_session() as session:
+    async with database.open_read_session() as session:
         return await load_caller(session, session_id=claims.session_id)
 
 

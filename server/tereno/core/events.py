@@ -7,7 +7,7 @@ from datetime import datetime
 from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import build_row_source
+from tereno.core.bulk import BulkWrite, build_row_source, execute_writes
 from tereno.core.schemas import ApiModel, JsonObject
 from tereno.models.events import EventRow
 
@@ -38,19 +38,21 @@ class Rejection(ApiModel):
 
 LAST_EVENT_SEQUENCE = select(func.coalesce(func.max(EventRow.sequence), 0)).scalar_subquery()
 EVENT_COLUMNS = [event_field.name for event_field in fields(Event)]
-NEW_EVENTS = build_row_source(EventRow, ["sequence", *EVENT_COLUMNS])
-APPEND_EVENTS = insert(EventRow).from_select(
-    ["sequence", *EVENT_COLUMNS],
-    select(LAST_EVENT_SEQUENCE + NEW_EVENTS.c.sequence, *NEW_EVENTS.c[*EVENT_COLUMNS]),
+NEW_EVENTS = build_row_source("new_events", EventRow, ["sequence", *EVENT_COLUMNS])
+APPEND_EVENTS = (
+    insert(EventRow)
+    .from_select(
+        ["sequence", *EVENT_COLUMNS],
+        select(LAST_EVENT_SEQUENCE + NEW_EVENTS.c.sequence, *NEW_EVENTS.c[*EVENT_COLUMNS]),
+    )
+    .cte("new_events")
 )
 
 
-async def log_events(session: AsyncSession, events: Sequence[Event]) -> None:
-    if events:
-        rows = [{"sequence": offset, **vars(event)} for offset, event in enumerate(events, start=1)]
-        connection = await session.connection()
-        await connection.execute(APPEND_EVENTS, {"rows": rows})
+def build_event_write(events: Sequence[Event]) -> BulkWrite:
+    rows = [{"sequence": offset, **vars(event)} for offset, event in enumerate(events, start=1)]
+    return BulkWrite(APPEND_EVENTS, rows)
 
 
 async def log_event(session: AsyncSession, event: Event) -> None:
-    await log_events(session, [event])
+    await execute_writes(session, build_event_write([event]))

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import ANY_OF_IDS, insert_rows
+from tereno.core.bulk import ANY_OF_IDS, BulkWrite, build_bulk_insert, execute_writes
 from tereno.core.callers import Caller
 from tereno.core.errors import ConflictError
 from tereno.models.sync import AppliedChangeRow
@@ -33,6 +33,9 @@ SELECT_APPLIED_CHANGES = select(
     AppliedChangeRow.previous_version,
     AppliedChangeRow.version,
 ).where(AppliedChangeRow.user_id == bindparam("user_id"), AppliedChangeRow.id == ANY_OF_IDS)
+INSERT_APPLIED_CHANGES = build_bulk_insert(
+    "new_applied_changes", AppliedChangeRow, AppliedChangeRow.__table__.c.keys()
+)
 
 
 async def find_applied_changes(
@@ -52,8 +55,12 @@ async def find_applied_change(
     return applied_change
 
 
+def build_applied_change_write(user: Caller, changes: Iterable[AppliedChange]) -> BulkWrite:
+    rows = [{"user_id": user.id, **vars(change)} for change in changes]
+    return BulkWrite(INSERT_APPLIED_CHANGES, rows)
+
+
 async def store_applied_changes(
     session: AsyncSession, user: Caller, changes: Iterable[AppliedChange]
 ) -> None:
-    rows = [{"user_id": user.id, **vars(change)} for change in changes]
-    await insert_rows(session, AppliedChangeRow, rows)
+    await execute_writes(session, build_applied_change_write(user, changes))

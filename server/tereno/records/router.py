@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request
 
-from tereno.core.dependencies import CurrentUser, DatabaseSession, PathId
+from tereno.core.dependencies import CurrentUser, DatabaseSession, PathId, ReadSession
 from tereno.core.rights import require_agenda_access
 from tereno.records.queries import load_record
 from tereno.records.schemas import BusinessRecord, RecordFilter, RecordPage
@@ -19,7 +19,7 @@ async def fetch_agenda_records(
     record_filter: FilterQuery,
     request: Request,
     user: CurrentUser,
-    session: DatabaseSession,
+    session: ReadSession,
 ) -> RecordPage:
     require_agenda_access(user, agenda_id)
     return await list_records(
@@ -29,7 +29,7 @@ async def fetch_agenda_records(
 
 @router.get("/records")
 async def fetch_records(
-    record_filter: FilterQuery, request: Request, user: CurrentUser, session: DatabaseSession
+    record_filter: FilterQuery, request: Request, user: CurrentUser, session: ReadSession
 ) -> RecordPage:
     """Search all of the caller's agendas."""
     return await list_records(session, user, record_filter, server_host=request.url.hostname)

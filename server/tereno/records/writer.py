@@ -3,11 +3,11 @@
 from collections.abc import Mapping
 from datetime import UTC, datetime
 
-from sqlalchemy import Update, case, func, null, select, update
+from sqlalchemy import CTE, case, func, null, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda
-from tereno.core.bulk import build_row_source, insert_rows
+from tereno.core.bulk import BulkWrite, build_bulk_insert, build_row_source, execute_writes
 from tereno.core.change_counter import LockedCounter, take_change_sequence
 from tereno.core.notifications import format_agenda_topic
 from tereno.core.schemas import JsonObject
@@ -17,9 +17,11 @@ from tereno.records.patches import RecordPatch, apply_patch, build_search_text
 from tereno.records.queries import RECORD_COLUMN_NAMES
 from tereno.records.schemas import BusinessRecord
 
+WRITTEN_COLUMN_NAMES = [*RECORD_COLUMN_NAMES, "search_text"]
 
-def build_bulk_update() -> Update:
-    new_rows = build_row_source(RecordRow, [*RECORD_COLUMN_NAMES, "search_text"])
+
+def build_bulk_update() -> CTE:
+    new_rows = build_row_source("updated_records", RecordRow, WRITTEN_COLUMN_NAMES)
     new_columns = {name: column for name, column in new_rows.c.items() if name != "id"}
     reader_id = func.unnest(
         func.array_append(RecordRow.past_reader_ids + RecordRow.reader_ids, RecordRow.owner_id)
@@ -34,10 +36,13 @@ def build_bulk_update() -> Update:
         update(RecordRow)
         .where(RecordRow.id == new_rows.c.id)
         .values({**new_columns, "past_reader_ids": past_reader_ids})
+        .cte("updated_records")
     )
 
 
+INSERT_RECORDS = build_bulk_insert("new_records", RecordRow, WRITTEN_COLUMN_NAMES)
 UPDATE_RECORDS = build_bulk_update()
+INSERT_EDITS = build_bulk_insert("new_edits", RecordEditRow, RecordEditRow.__table__.c.keys())
 
 
 class RecordWriter:
@@ -97,21 +102,19 @@ class RecordWriter:
             }
         )
 
-    async def store_records(self, session: AsyncSession) -> None:
-        records = [*self.created_records, *self.updated_records]
-        if not records:
-            return
-        topics = {format_agenda_topic(record.agenda_id) for record in records}
-        change_sequence = await take_change_sequence(session, topics)
-        for record in records:
-            record.change_sequence = change_sequence
-        await insert_rows(session, RecordRow, self.build_rows(self.created_records))
-        if self.updated_records:
-            connection = await session.connection()
-            await connection.execute(
-                UPDATE_RECORDS, {"rows": self.build_rows(self.updated_records)}
-            )
-        await insert_rows(session, RecordEditRow, self.edit_rows)
+    async def store_records(self, session: AsyncSession, *related_writes: BulkWrite) -> None:
+        if records := [*self.created_records, *self.updated_records]:
+            topics = {format_agenda_topic(record.agenda_id) for record in records}
+            change_sequence = await take_change_sequence(session, topics)
+            for record in records:
+                record.change_sequence = change_sequence
+        await execute_writes(
+            session,
+            BulkWrite(INSERT_RECORDS, self.build_rows(self.created_records)),
+            BulkWrite(UPDATE_RECORDS, self.build_rows(self.updated_records)),
+            BulkWrite(INSERT_EDITS, self.edit_rows),
+            *related_writes,
+        )
         await self.key_allocator.store_numbers(session)
 
     def build_rows(self, records: list[BusinessRecord]) -> list[JsonObject]:

@@ -26,6 +26,8 @@ from tereno.sync.schemas import ChangePage
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
+MAX_FIRST_PAGE_COUNT = 20_000
+
 # Every live client pulls after every commit, so one statement authenticates and finds the page.
 SELECT_PAGE_KEYS = SELECT_CALLER.join(ChangeCounterRow, true()).with_only_columns(
     UserRow.id,
@@ -40,6 +42,7 @@ class FeedCursor(Cursor):
     epoch: str
     access_version: int
     positions: dict[str, FeedPosition]
+    is_count_deferred: bool = False
 
 
 async def read_change_page(
@@ -69,9 +72,15 @@ async def build_page(
     if cursor and (cursor.epoch, cursor.access_version) != (epoch, access_version):
         return await build_page(session, cache, None, session_id=session_id, limit=limit)
     slices = {source.name: source.parse_slice(columns, limit) for source in FEED_SOURCES}
-    positions = {name: feed_slice.position for name, feed_slice in slices.items()}
     records = await cache.load_records(session, epoch, slices["records"].sequences_by_id)
     slices["records"].require_unchanged({record.id: record.change_sequence for record in records})
+    record_count = await count_records(session, cursor, user_id=columns["id"])
+    next_cursor = FeedCursor(
+        epoch=epoch,
+        access_version=access_version,
+        positions={name: feed_slice.position for name, feed_slice in slices.items()},
+        is_count_deferred=cursor is None and record_count is None,
+    )
     return ChangePage(
         records=records,
         removed_record_ids=slices["records"].removed_ids,
@@ -80,10 +89,10 @@ async def build_page(
         documents=await load_slice(session, slices["documents"], DocumentRow, Document),
         removed_document_ids=slices["documents"].removed_ids,
         rejections=await load_slice(session, slices["rejections"], RejectionRow, Rejection),
-        cursor=FeedCursor(epoch=epoch, access_version=access_version, positions=positions).encode(),
+        cursor=next_cursor.encode(),
         has_more=any(feed_slice.has_more for feed_slice in slices.values()),
         is_full_resync=cursor is None,
-        total_record_count=None if cursor else await count_records(session, user_id=columns["id"]),
+        total_record_count=record_count,
         metadata_version=f"{epoch}:{columns['metadata_version']}",
     )
 
@@ -119,10 +128,20 @@ async def load_slice(
     return [items[row_id] for row_id in feed_slice.sequences_by_id]
 
 
-async def count_records(session: AsyncSession, *, user_id: str) -> int:
-    statement = (
-        select(func.count())
+async def count_records(
+    session: AsyncSession, cursor: FeedCursor | None, *, user_id: str
+) -> int | None:
+    """Count once in a full sync. A large count is deferred, as it would delay the first list."""
+    if cursor and not cursor.is_count_deferred:
+        return None
+    max_count = None if cursor else MAX_FIRST_PAGE_COUNT
+    visible_records = (
+        select(RecordRow.id)
         .join_from(UserRow, RecordRow, is_record_visible(UserRow))
         .where(UserRow.id == user_id)
+        .limit(max_count)
     )
-    return (await session.execute(statement)).scalar_one()
+    record_count = await session.scalar(
+        select(func.count()).select_from(visible_records.subquery())
+    )
+    return None if record_count == max_count else record_count

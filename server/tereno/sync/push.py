@@ -10,8 +10,8 @@ from tereno.core.batches import InvalidItem, list_valid_items, require_valid_ite
 from tereno.core.callers import Caller
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
-from tereno.core.events import Event, log_events
-from tereno.core.idempotency import AppliedChange, store_applied_changes
+from tereno.core.events import Event, build_event_write
+from tereno.core.idempotency import AppliedChange, build_applied_change_write
 from tereno.core.schemas import JsonObject
 from tereno.core.visibility import RecordHiddenError, RecordNotFoundError
 from tereno.records.changes import build_success
@@ -33,9 +33,11 @@ async def apply_changes(
     state = await load_push_state(session, user, list_valid_items(changes))
     push = Push(user, state, RecordWriter(counter, state.agendas, author_id=user.id))
     results = [push.decide_change(change) for change in changes]
-    await push.writer.store_records(session)
-    await log_events(session, push.events)
-    await store_applied_changes(session, user, push.new_applied_changes)
+    await push.writer.store_records(
+        session,
+        build_event_write(push.events),
+        build_applied_change_write(user, push.new_applied_changes),
+    )
     if push.conflict_base_versions:
         edits = await load_edits_since(session, push.conflict_base_versions)
         for result in results:

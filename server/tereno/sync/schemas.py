@@ -48,5 +48,7 @@ class ChangePage(ApiModel):
     cursor: str
     has_more: bool
     is_full_resync: bool = Field(description="True on the page that starts from the beginning.")
-    total_record_count: int | None = Field(description="Set where `isFullResync` is true.")
+    total_record_count: int | None = Field(
+        description="Set on the first page of a full sync, or if large on the second."
+    )
     metadata_version: str = Field(description="Changes with any user or agenda.")

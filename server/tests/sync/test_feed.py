@@ -27,6 +27,17 @@ def test_first_page_starts_a_full_sync_and_counts_the_visible_records(jana, main
     assert (page["isFullResync"], page["totalRecordCount"], page["hasMore"]) == (True, 3, True)
 
 
+def test_large_count_arrives_with_the_second_page_only(jana, monkeypatch):
+    monkeypatch.setattr("tereno.sync.feed.MAX_FIRST_PAGE_COUNT", 2)
+    push_changes(jana, *map(build_create, "abc"))
+
+    pages = [pull_page(jana, limit=1)]
+    while pages[-1]["hasMore"]:
+        pages.append(pull_page(jana, pages[-1]["cursor"], limit=1))
+
+    assert [page["totalRecordCount"] for page in pages] == [None, 3, None]
+
+
 def test_paging_resumes_inside_one_transaction(jana):
     push_changes(jana, *map(build_create, "abc"))
 
