@@ -557,7 +557,7 @@ export type ChangePage = {
     /**
      * Totalrecordcount
      *
-     * Set where `isFullResync` is true.
+     * Set on the first page of a full sync, or if large on the second.
      */
     totalRecordCount: number | null;
     /**
