@@ -97,7 +97,7 @@ def create_record_tables() -> None:
         sa.Column("reader_ids", TEXT_ARRAY),
         sa.Column("past_reader_ids", TEXT_ARRAY, server_default="{}"),
         sa.Column("search_text", sa.Text, nullable=False),
-        sa.Column("version", sa.Integer, nullable=False),
+        sa.Column("version", sa.BigInteger, nullable=False),
         sa.Column("updated_at", TIMESTAMP, nullable=False),
         sa.Column("updated_by", sa.Text),
         sa.Column("change_sequence", sa.BigInteger, nullable=False),
@@ -105,7 +105,7 @@ def create_record_tables() -> None:
     op.create_table(
         "record_edits",
         sa.Column("record_id", sa.Text, sa.ForeignKey("records.id"), primary_key=True),
-        sa.Column("version", sa.Integer, primary_key=True),
+        sa.Column("version", sa.BigInteger, primary_key=True),
         sa.Column("user_id", sa.Text),
         sa.Column("edited_at", TIMESTAMP, nullable=False),
         sa.Column("field_keys", TEXT_ARRAY, nullable=False),
@@ -143,6 +143,7 @@ def create_sync_tables() -> None:
         sa.Column("epoch_event_sequence", sa.BigInteger, nullable=False, server_default="0"),
         sa.Column("change_sequence", sa.BigInteger, nullable=False, server_default="0"),
         sa.Column("metadata_version", sa.BigInteger, nullable=False, server_default="0"),
+        sa.Column("min_record_version", sa.BigInteger, nullable=False, server_default="1"),
     )
     op.execute("INSERT INTO change_counter (epoch) VALUES (gen_random_uuid())")
     op.create_table(
@@ -150,8 +151,8 @@ def create_sync_tables() -> None:
         sa.Column("user_id", sa.Text, sa.ForeignKey("users.id"), primary_key=True),
         sa.Column("id", sa.Text, primary_key=True),
         sa.Column("entity_id", sa.Text, nullable=False),
-        sa.Column("previous_version", sa.Integer, nullable=False),
-        sa.Column("version", sa.Integer, nullable=False),
+        sa.Column("previous_version", sa.BigInteger, nullable=False),
+        sa.Column("version", sa.BigInteger, nullable=False),
     )
 
 
