@@ -30,13 +30,13 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, title ? styles.titledTexts : null]}>
           {title ? (
             <Text variant="label" color={tone}>
               {title}
             </Text>
           ) : null}
-          <Text variant="note" color={tone}>
+          <Text variant={title ? 'caption' : 'note'} color={tone}>
             {message}
           </Text>
         </View>
@@ -69,6 +69,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.sm },
+  titledTexts: { flexBasis: '100%' },
+  // Yoga ignores the basis of a row's only flexible child, so this one is flexible too.
+  action: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

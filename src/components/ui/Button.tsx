@@ -95,6 +95,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  // With `flexShrink`, Yoga would ignore the basis of a row's only growing button.
+  grow: { flexGrow: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

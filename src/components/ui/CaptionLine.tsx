@@ -32,14 +32,11 @@ export function CaptionLine({
         {text.split(SEPARATOR).map((fact, index) => (
           <View key={index} style={styles.fact}>
             {index > 0 && (
-              <Text
-                variant="caption"
-                color={color}
-                allowFontScaling={false}
-                style={styles.separator}
-              >
-                {SEPARATOR}
-              </Text>
+              <View style={styles.separator}>
+                <Text variant="caption" color={color}>
+                  {SEPARATOR}
+                </Text>
+              </View>
             )}
             <Text
               variant="caption"
@@ -75,6 +72,14 @@ const styles = StyleSheet.create({
   },
   fact: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, paddingLeft: SEPARATOR_WIDTH },
   factText: { flexShrink: 1 },
-  separator: { position: 'absolute', left: 0 },
-  trailing: { maxWidth: '100%', paddingVertical: spacing.xxs },
+  // Wider than the gap that it is centred on, to hold its spaces at a large text size.
+  separator: {
+    position: 'absolute',
+    left: -SEPARATOR_WIDTH,
+    width: 3 * SEPARATOR_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  // Yoga ignores the basis of a row's only flexible child, so this one is flexible too.
+  trailing: { flexShrink: 1, maxWidth: '100%', paddingVertical: spacing.xxs },
 });

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  trailing: { maxWidth: '100%' },
+  // Yoga ignores the basis of a row's only flexible child, so this one is flexible too.
+  trailing: { flexShrink: 1, maxWidth: '100%' },
   action: { paddingRight: spacing.xs },
 });

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   badge: { flexDirection: 'row', marginTop: spacing.xs },
 });
