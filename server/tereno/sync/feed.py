@@ -48,15 +48,17 @@ class FeedCursor(Cursor):
 async def read_change_page(
     session: AsyncSession, cache: RecordCache, *, session_id: str, since: str | None, limit: int
 ) -> ChangePage:
-    """Return rights, rows and cursor as of one snapshot, that of `SELECT_PAGE_KEYS`.
+    """Return rights, rows and cursor as of one snapshot.
 
-    A transaction would triple the round trips of a live pull. Instead, the page is read again
-    in the rare case that a row changes before its content is loaded.
+    A transaction would triple the round trips of a live pull, so one is used only in the rare
+    case that a row changes between reading its key and loading its content.
     """
     cursor = FeedCursor.decode(since) if since else None
-    while True:
-        with suppress(RowChangedError):
-            return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
+    with suppress(RowChangedError):
+        return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
+    await session.reset()
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
 
 
 async def build_page(
