@@ -3,11 +3,13 @@ import { Database } from './database';
 import { type Migration, MIGRATIONS } from './migrations';
 
 const PRAGMAS = [
+  // Rows of about 1 kB waste less space than in the default 4 kB. It must precede the first write.
+  'page_size = 8192',
   'journal_mode = WAL',
   // A saved form must survive a power loss.
   'synchronous = FULL',
   // Successive pages of a first sync rewrite the same index pages. Fewer checkpoints copy them less.
-  'wal_autocheckpoint = 8000',
+  'wal_autocheckpoint = 4000',
   // 16 MB, enough for the indexes that a list or a search reads.
   'cache_size = -16000',
   // Android gives SQLite no temporary directory.

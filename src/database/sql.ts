@@ -27,7 +27,8 @@ export async function insertRows(
     const chunk = rows.slice(offset, offset + chunkSize);
     await transaction.execute(
       `${insertSql} VALUES ${chunk.map(() => placeholders).join()}`,
-      chunk.flat(),
+      // `flat` is 40 times slower.
+      ([] as SqlValue[]).concat(...chunk),
     );
   }
 }

@@ -142,8 +142,13 @@ export function getReferringRecordPage(
 }
 
 export async function countRecords(reader: SqlReader, filter: RecordFilter): Promise<RecordCount> {
-  const selection = await buildRecordSelection(reader, filter);
   const isSearch = Boolean(filter.search?.trim());
+  const hasDateRange = filter.updatedFrom !== undefined || filter.updatedTo !== undefined;
+  // The search index applies all other filters itself, so its first matches suffice for a count.
+  const selection =
+    isSearch && !hasDateRange
+      ? selectMatches(buildSearchQuery(filter))
+      : await buildRecordSelection(reader, filter);
   const [{ count }] = await reader.query<{ count: number }>(
     `SELECT count(*) AS count FROM (SELECT 1 FROM records ${selection.sql} ${isSearch ? `LIMIT ${MAX_MATCH_COUNT + 1}` : ''})`,
     selection.parameters,

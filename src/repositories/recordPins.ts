@@ -21,10 +21,9 @@ export async function getAgendaPins(
   filter: RecordFilter = {},
 ): Promise<PinSet> {
   const selection = await buildRecordSelection(reader, { ...filter, agendaId });
-  // Without the ORDER BY, a date filter makes SQLite prefer an index that lacks the positions.
   const pins = await reader.query<Pin>(
     `SELECT id AS recordId, lat, lng FROM records ${selection.sql} AND lat IS NOT NULL
-     ORDER BY lat LIMIT ${MAX_PIN_COUNT + 1}`,
+     ORDER BY updated_at DESC LIMIT ${MAX_PIN_COUNT + 1}`,
     selection.parameters,
   );
   return { agendaId, pins: pins.slice(0, MAX_PIN_COUNT), isCapped: pins.length > MAX_PIN_COUNT };

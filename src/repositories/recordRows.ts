@@ -90,15 +90,16 @@ export async function insertRecordRows(
   const [{ firstRowId }] = await transaction.query<{ firstRowId: number }>(
     'SELECT coalesce(max(row_id), 0) + 1 AS firstRowId FROM records',
   );
+  // An error rolls back the whole transaction, so OR FAIL only spares SQLite a statement journal.
   await insertRows(
     transaction,
-    `INSERT INTO records (row_id, id, is_hidden, agenda_id, status, owner_id, updated_at, key,
+    `INSERT OR FAIL INTO records (row_id, id, is_hidden, agenda_id, status, owner_id, updated_at, key,
        sort_title, barcode, lat, lng, sync_state, edited_record, server_record)`,
     rows.map((row, index) => listColumnValues(firstRowId + index, row)),
   );
   await insertRows(
     transaction,
-    'INSERT INTO record_search (rowid, terms)',
+    'INSERT OR FAIL INTO record_search (rowid, terms)',
     rows.map(({ displayedRecord: record }, index) => [
       firstRowId + index,
       buildIndexEntry(record, agendas.get(record.agendaId)?.fieldDefs ?? []),

@@ -34,7 +34,7 @@ export const RECORDS_SCHEMA = [
     WHERE is_hidden = 0`,
   `CREATE INDEX records_by_key ON records (agenda_id, key, row_id, status, owner_id, updated_at)
     WHERE is_hidden = 0`,
-  `CREATE INDEX records_by_position ON records (agenda_id, lat, lng, id, status, owner_id, updated_at)
+  `CREATE INDEX records_by_position ON records (agenda_id, updated_at, lat, lng, id, status, owner_id)
     WHERE is_hidden = 0 AND lat IS NOT NULL`,
   `CREATE INDEX records_by_barcode ON records (barcode) WHERE barcode IS NOT NULL`,
 
@@ -43,6 +43,8 @@ export const RECORDS_SCHEMA = [
     terms, content = '', contentless_delete = 1, prefix = '1 2',
     tokenize = 'unicode61 remove_diacritics 0'
   )`,
+  // Each page of a first sync adds a segment. Merging more of them at once rewrites them less often.
+  `INSERT INTO record_search (record_search, rank) VALUES ('automerge', 16), ('crisismerge', 32)`,
 
   `CREATE TABLE recent_records (sequence INTEGER PRIMARY KEY, record_id TEXT NOT NULL UNIQUE)`,
 
