@@ -5,7 +5,6 @@ from typing import Any
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import ANY_OF_IDS
@@ -37,9 +36,8 @@ RECORD_LIST_ADAPTER = TypeAdapter(list[BusinessRecord])
 def aggregate_children(model: type[Base]) -> ColumnElement[Any]:
     """Select the record's rows in `model` as a JSON array, or NULL if it has none."""
     table = Base.metadata.tables[model.__tablename__]
-    children = func.json_agg(
-        aggregate_order_by(table.table_valued(), table.c.created_at, table.c.id)
-    )
+    # The schema sorts them. An ORDER BY would start a sort for each record, even for no rows.
+    children = func.json_agg(table.table_valued())
     return select(children).where(table.c.record_id == RecordRow.id).scalar_subquery()
 
 

@@ -1,7 +1,8 @@
 import datetime
+from operator import attrgetter
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from tereno.assets.schemas import AssetTransfer
 from tereno.attachments.schemas import Attachment
@@ -17,6 +18,8 @@ from tereno.core.schemas import (
 )
 from tereno.payments.schemas import Payment
 from tereno.tasks.schemas import WorkflowTask
+
+OLDEST_FIRST = AfterValidator(lambda children: sorted(children, key=attrgetter("created_at", "id")))
 
 
 class BusinessRecord(ApiModel):
@@ -39,10 +42,10 @@ class BusinessRecord(ApiModel):
     updated_at: datetime.datetime
     updated_by: str | None = None
     change_sequence: int
-    tasks: list[WorkflowTask] = Field(default_factory=list)
-    attachments: list[Attachment] = Field(default_factory=list)
-    transfers: list[AssetTransfer] = Field(default_factory=list)
-    payments: list[Payment] = Field(default_factory=list)
+    tasks: Annotated[list[WorkflowTask], OLDEST_FIRST] = Field(default_factory=list)
+    attachments: Annotated[list[Attachment], OLDEST_FIRST] = Field(default_factory=list)
+    transfers: Annotated[list[AssetTransfer], OLDEST_FIRST] = Field(default_factory=list)
+    payments: Annotated[list[Payment], OLDEST_FIRST] = Field(default_factory=list)
 
 
 class RecordPage(ApiModel):
