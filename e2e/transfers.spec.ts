@@ -139,7 +139,7 @@ test.describe('in a batch to Warehouse B that lists one asset', () => {
 
     await phone.restart();
     await phone.openTab('Scan');
-    await phone.getButton('Continue transfer of 1 asset').click();
+    await phone.getButton('Continue transfer (1)').click();
 
     await expect(phone.getButton('Location')).toContainText('Warehouse B');
     await expect(phone.getText('Vacuum pump VP-120')).toBeVisible();

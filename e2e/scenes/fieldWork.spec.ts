@@ -77,7 +77,7 @@ test('batch transfer', async ({ phone, captureScene }) => {
   await captureScene('transfer-batch');
 
   await phone.getButton('Close').click();
-  await expect(phone.getButton('Continue transfer of 3 assets')).toBeVisible();
+  await expect(phone.getButton('Continue transfer (3)')).toBeVisible();
   await captureScene('scan-unfinished-transfer');
 });
 
