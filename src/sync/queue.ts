@@ -39,12 +39,24 @@ async function addChange(
     ? await followOwnVersions(transaction, change.entityId, change.baseRecord.version)
     : null;
   await insertChange(transaction, { ...change, id, sequence, baseVersion });
-  await refreshRecords(transaction, [change.entityId]);
 }
 
-/** Appends a change and applies its local effect. */
+/** Appends `changes` and applies their local effects. */
+export async function enqueueChanges(
+  transaction: Transaction,
+  changes: readonly NewChange[],
+): Promise<void> {
+  for (const change of changes) {
+    await addChange(transaction, change, null);
+  }
+  await refreshRecords(
+    transaction,
+    changes.map(change => change.entityId),
+  );
+}
+
 export function enqueueChange(transaction: Transaction, change: NewChange): Promise<void> {
-  return addChange(transaction, change, null);
+  return enqueueChanges(transaction, [change]);
 }
 
 /**
@@ -61,6 +73,7 @@ export async function replaceChanges(
   if (replacedChanges.length > 0) {
     await deleteChanges(transaction, changeIds);
     await addChange(transaction, change, replacedChanges[0].sequence);
+    await refreshRecords(transaction, [change.entityId]);
   }
 }
 

@@ -3,7 +3,7 @@ import { type Asset, getAssets, getStoppedTransfer } from '../repositories/asset
 import { deleteDraft } from '../repositories/drafts';
 import { getCurrentUser } from '../repositories/users';
 import type { Account } from '../sync/account';
-import { enqueueChange, getChangeTarget, replaceChanges } from '../sync/queue';
+import { enqueueChanges, getChangeTarget, replaceChanges } from '../sync/queue';
 import type { NewChange } from '../types/changes';
 import {
   buildTransferRoute,
@@ -27,9 +27,7 @@ export function transferAssets(
     const user = await getCurrentUser(transaction);
     const assets = await getAssets(transaction, [...new Set(recordIds)]);
     const changes = assets.flatMap(asset => buildTransferChange(asset, user, details) ?? []);
-    for (const change of changes) {
-      await enqueueChange(transaction, change);
-    }
+    await enqueueChanges(transaction, changes);
     if (draftId) {
       await deleteDraft(transaction, draftId);
     }
