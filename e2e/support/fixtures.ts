@@ -26,7 +26,7 @@ async function openPhone(page: Page) {
 export const test = base.extend<Fixtures>({
   screenshotDirectory: [undefined, { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  // Playwright requires a destructuring pattern.
   mainSystem: async ({}, provide) => {
     const { TERENO_INTEGRATION_KEY } = readDevEnvironment();
     await provide(
