@@ -18,6 +18,8 @@ const reactNativeOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each worker starts a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
   projects: [
     {
       ...commonOptions,

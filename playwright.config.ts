@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: `test-results/${(process.env.TERENO_E2E_RUN_ID ??= String(process.pid))}`,
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
