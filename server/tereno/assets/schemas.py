@@ -19,6 +19,7 @@ class AssetTransfer(ApiModel):
     date: datetime.date
     note: str | None
     created_by: str
+    created_at: datetime.datetime = Field(exclude=True)
 
 
 class AssetTransferRequest(RequestModel):
