@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeProvider, useServices } from './src/context/RuntimeContext';
 import { useSettings } from './src/hooks/useSettings';
 import { I18nProvider } from './src/i18n';
-import { ScreenErrorBoundary } from './src/navigation/ScreenErrorBoundary';
+import { RouteErrorBoundary } from './src/navigation/RouteErrorBoundary';
 import { SessionRouter } from './src/navigation/SessionRouter';
 import type { Services } from './src/services';
 import { ThemeProvider } from './src/theme';
@@ -20,9 +20,9 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeProvider appearance={settings.appearance}>
       <I18nProvider language={settings.language} locale={locale}>
-        <ScreenErrorBoundary>
+        <RouteErrorBoundary>
           <SessionRouter />
-        </ScreenErrorBoundary>
+        </RouteErrorBoundary>
       </I18nProvider>
     </ThemeProvider>
   );

@@ -1,6 +1,6 @@
 export default {
   input: './server/openapi.json',
-  // The client's runtime uses DOM types that React Native lacks. Its call sites are still checked.
+  // The generated client compiles only with the DOM library. Its call sites are still checked.
   output: { path: 'src/api/generated', header: ['// @ts-nocheck'] },
   plugins: [
     '@hey-api/typescript',

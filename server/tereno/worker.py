@@ -15,7 +15,7 @@ JOBS_BY_NAME = {
     job.function.__name__: job
     for job in (*AUTH_JOBS, *ATTACHMENT_JOBS, *MAIL_JOBS, *PAYMENT_JOBS, *TASK_JOBS)
 }
-# Runs that piled up while no worker was running are dropped. The next run does their work.
+# Runs that were queued while no worker was running are dropped. The next run does their work.
 JOB_OPTIONS = {"expires": 600}
 
 settings = Settings()

@@ -80,14 +80,14 @@ def app(lifespan_client, database):
 
 @pytest.fixture
 def create_client(app, lifespan_client):
-    def create(token=None, **options):
+    def create_test_client(token=None, **options):
         options.setdefault("base_url", "https://testserver")
         client = TestClient(app, headers=build_authorization_header(token), **options)
         # The connection pool belongs to the event loop in which the application started.
         client.portal = lifespan_client.portal
         return client
 
-    return create
+    return create_test_client
 
 
 @pytest.fixture
@@ -105,10 +105,10 @@ def start_server(settings, database):
     """Starts uvicorn processes on the test database. Arguments override environment variables."""
     with ExitStack() as servers:
 
-        def start(**environment):
+        def start_live_server(**environment):
             server = LiveServer(build_environment(settings) | environment)
             servers.callback(server.stop)
             server.create_client().get("/health/live")
             return server
 
-        yield start
+        yield start_live_server

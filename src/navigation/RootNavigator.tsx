@@ -23,7 +23,7 @@ import { AssetTransferScreen } from '../screens/transfer/AssetTransferScreen';
 import { StoppedTransferScreen } from '../screens/transfer/StoppedTransferScreen';
 import { useTheme, type Theme } from '../theme';
 import { edgeSwipeOptions, formScreenOptions, RootStack } from './RootStack';
-import { renderStackScreen } from './ScreenErrorBoundary';
+import { renderStackScreen } from './RouteErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 function buildNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {

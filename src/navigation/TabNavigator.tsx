@@ -11,7 +11,7 @@ import { RecordListScreen } from '../screens/recordList/RecordListScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import type { AgendasStackParamList, TabParamList } from '../types/navigation';
-import { renderStackScreen, renderTabScreen } from './ScreenErrorBoundary';
+import { renderStackScreen, renderTabScreen } from './RouteErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();

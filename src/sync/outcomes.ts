@@ -34,7 +34,7 @@ export function classifyResult(change: PendingChange, result: ChangeResult): Out
     return { type: 'applied', ...result };
   }
   if (change.kind === 'deleteRecord' && (result.record?.deleted || result.status === 404)) {
-    // The record is gone, which is what the user asked for.
+    // The record is already deleted, so the change counts as applied.
     return { type: 'applied', record: result.record };
   }
   const { type, error } = classifyStatus(result.status, result.error);

@@ -3,7 +3,7 @@ import type { BusinessRecord } from '../api/generated';
 export type SyncState = 'synced' | 'pending' | 'failed' | 'conflict';
 
 /**
- * The server's last version with the pending changes applied in order. A record that the server
+ * The result of replaying the queued changes on the cached server record. One that the server
  * has not acknowledged yet has an empty `key` and `version` 0.
  */
 export interface DisplayedRecord extends BusinessRecord {

@@ -13,7 +13,7 @@ import type { FileTarget, StoredFile, TemporaryFile } from '../types/files';
 import { normalizeFileName } from '../utils/fileNames';
 
 export class FileRefusedError extends Error {
-  readonly reason: 'tooLarge' | 'empty' | 'unreadable' | 'parentGone';
+  readonly reason: 'tooLarge' | 'empty' | 'unreadable' | 'parentUnavailable';
   readonly fileName: string;
 
   constructor(reason: FileRefusedError['reason'], fileName: string, cause?: unknown) {
@@ -83,7 +83,7 @@ async function enqueueRecordFile(
 ): Promise<void> {
   const record = await getRecord(transaction, recordId);
   if (!record) {
-    throw new FileRefusedError('parentGone', file.fileName);
+    throw new FileRefusedError('parentUnavailable', file.fileName);
   }
   await enqueueUpload(transaction, 'record', getChangeTarget(record), file);
 }
@@ -116,7 +116,7 @@ async function enqueueCheckIn(
 ): Promise<void> {
   const document = await getDocument(transaction, documentId);
   if (!document) {
-    throw new FileRefusedError('parentGone', file.fileName);
+    throw new FileRefusedError('parentUnavailable', file.fileName);
   }
   const parent = { entityId: documentId, title: document.name };
   const attachment = await enqueueUpload(transaction, 'document', parent, file);

@@ -21,19 +21,19 @@ export function createDraftWriter<Content>(
   draftId: string,
   onWrite: (hasFailed: boolean) => void,
 ): DraftWriter<Content> {
-  let unsaved: { content: Content } | null = null;
+  let unsavedDraft: { content: Content } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isSubmitting = false;
 
   async function flushDraft(): Promise<void> {
     clearTimeout(timer);
-    const draft = unsaved;
+    const draft = unsavedDraft;
     if (!draft || isSubmitting) {
       return;
     }
     try {
       await database.transaction(transaction => saveDraft(transaction, draftId, draft.content));
-      unsaved = unsaved === draft ? null : unsaved;
+      unsavedDraft = unsavedDraft === draft ? null : unsavedDraft;
       onWrite(false);
     } catch (error) {
       logger.error('drafts', 'Saving a draft failed', error);
@@ -44,12 +44,12 @@ export function createDraftWriter<Content>(
   return {
     flushDraft,
     saveDraft(content) {
-      unsaved = { content };
+      unsavedDraft = { content };
       clearTimeout(timer);
       timer = setTimeout(() => void flushDraft(), DEBOUNCE_MS);
     },
     discardDraft() {
-      unsaved = null;
+      unsavedDraft = null;
       return database.transaction(async transaction => {
         await releaseDraftFiles(transaction, draftId);
         await deleteDraft(transaction, draftId);
@@ -59,7 +59,7 @@ export function createDraftWriter<Content>(
       isSubmitting = true;
       try {
         const result = await save();
-        unsaved = null;
+        unsavedDraft = null;
         return result;
       } finally {
         isSubmitting = false;

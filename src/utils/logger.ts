@@ -13,15 +13,15 @@ const MAX_DETAIL_DEPTH = 5;
 const REDACTED = '[redacted]';
 
 /** Credentials, contact details, positions and whatever a user typed. */
-const SENSITIVE_KEY_PATTERN =
+const REDACTED_KEY_PATTERN =
   /password|token|secret|authorization|email|phone|^(lat|lng|title|values|payload|comment|note|fileName)$/i;
 
 /** Bearer credentials, JSON Web Tokens, e-mail addresses and query strings. */
-const SENSITIVE_TEXT_PATTERN = /Bearer \S+|eyJ[\w.-]+|[^\s@"]+@[^\s@"]+|\?\w+=\S*/g;
+const REDACTED_TEXT_PATTERN = /Bearer \S+|eyJ[\w.-]+|[^\s@"]+@[^\s@"]+|\?\w+=\S*/g;
 
 function redactValue(value: unknown, depth = 0): unknown {
   if (typeof value === 'string') {
-    return value.replace(SENSITIVE_TEXT_PATTERN, REDACTED);
+    return value.replace(REDACTED_TEXT_PATTERN, REDACTED);
   }
   if (typeof value !== 'object' || value === null) {
     return value;
@@ -39,7 +39,7 @@ function redactValue(value: unknown, depth = 0): unknown {
   return Object.fromEntries(
     Object.entries(value).map(([key, item]) => [
       key,
-      SENSITIVE_KEY_PATTERN.test(key) ? REDACTED : redactValue(item, depth + 1),
+      REDACTED_KEY_PATTERN.test(key) ? REDACTED : redactValue(item, depth + 1),
     ]),
   );
 }

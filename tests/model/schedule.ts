@@ -29,7 +29,7 @@ const networkFault = fc.oneof(
   fc.constantFrom(...NETWORK_FAULTS),
 );
 
-function weighCommand<const Type extends string, Fields>(
+function buildWeightedCommand<const Type extends string, Fields>(
   weight: number,
   type: Type,
   fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> },
@@ -42,25 +42,25 @@ function weighCommand<const Type extends string, Fields>(
 
 const command = fc.oneof(
   // `faults` applies to the cycle's requests in order.
-  weighCommand(14, 'sync', {
+  buildWeightedCommand(14, 'sync', {
     isManual: fc.boolean(),
     faults: fc.array(networkFault, { maxLength: 3 }),
   }),
-  weighCommand(12, 'edit', { targetIndex, key: textField }),
-  weighCommand(3, 'openForm', { targetIndex }),
-  weighCommand(3, 'create', { parentIndex: fc.option(targetIndex, { freq: 2 }) }),
-  weighCommand(2, 'delete', { targetIndex }),
-  weighCommand(3, 'transfer', { targetIndex }),
-  weighCommand(2, 'decideTask', { targetIndex }),
-  weighCommand(2, 'runAction', { targetIndex, actionId: fc.constantFrom(...ACTION_IDS) }),
-  weighCommand(10, 'resolve', { side: fc.constantFrom('mine', 'theirs') }),
-  weighCommand(2, 'discard', { targetIndex }),
-  weighCommand(1, 'exhaustAttempts', {}),
-  weighCommand(1, 'restart', { isTokenExpired: fc.boolean() }),
-  weighCommand(2, 'deliverDelayedRequests', {}),
-  weighCommand(2, 'offsetClock', { offsetHours: fc.constantFrom(0, -1, 1, 24 * 365) }),
-  weighCommand(1, 'setAccess', { access: fc.constantFrom('full', 'readOnly', 'none') }),
-  weighCommand(1, 'toggleReader', { targetIndex }),
+  buildWeightedCommand(12, 'edit', { targetIndex, key: textField }),
+  buildWeightedCommand(3, 'openForm', { targetIndex }),
+  buildWeightedCommand(3, 'create', { parentIndex: fc.option(targetIndex, { freq: 2 }) }),
+  buildWeightedCommand(2, 'delete', { targetIndex }),
+  buildWeightedCommand(3, 'transfer', { targetIndex }),
+  buildWeightedCommand(2, 'decideTask', { targetIndex }),
+  buildWeightedCommand(2, 'runAction', { targetIndex, actionId: fc.constantFrom(...ACTION_IDS) }),
+  buildWeightedCommand(10, 'resolve', { side: fc.constantFrom('mine', 'theirs') }),
+  buildWeightedCommand(2, 'discard', { targetIndex }),
+  buildWeightedCommand(1, 'exhaustAttempts', {}),
+  buildWeightedCommand(1, 'restart', { isTokenExpired: fc.boolean() }),
+  buildWeightedCommand(2, 'deliverDelayedRequests', {}),
+  buildWeightedCommand(2, 'offsetClock', { offsetHours: fc.constantFrom(0, -1, 1, 24 * 365) }),
+  buildWeightedCommand(1, 'setAccess', { access: fc.constantFrom('full', 'readOnly', 'none') }),
+  buildWeightedCommand(1, 'toggleReader', { targetIndex }),
 );
 
 export const schedule = fc.array(command, { maxLength: 40, size: 'max' });

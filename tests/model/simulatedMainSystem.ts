@@ -121,7 +121,7 @@ export class SimulatedMainSystem {
     }
   }
 
-  mayRead(userId: string, { readerIds, ownerId }: BusinessRecord) {
+  canReadRecord(userId: string, { readerIds, ownerId }: BusinessRecord) {
     return (
       this.changedAccess.get(userId) !== 'none' &&
       (!readerIds || [...readerIds, ownerId].includes(userId))

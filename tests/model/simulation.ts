@@ -166,7 +166,7 @@ export class Simulation {
       ),
       readableRecords: this.clients.map(({ account }) =>
         serverRecords
-          .filter(record => this.mainSystem.mayRead(account.userId, record))
+          .filter(record => this.mainSystem.canReadRecord(account.userId, record))
           .map(record => ({ ...record, syncState: 'synced' })),
       ),
     };

@@ -11,7 +11,7 @@ jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 
-function runHeadlessTask(event: object) {
+function dispatchHeadlessEvent(event: object) {
   const [, getTask] = registerHeadlessTask.mock.lastCall!;
   return getTask()(event);
 }
@@ -35,7 +35,7 @@ test('runs the headless task before configuration completes', async () => {
   const task = jest.fn();
   void nativeBackgroundFetch.registerTask(task);
 
-  await runHeadlessTask({ taskId: 'task-1', timeout: false });
+  await dispatchHeadlessEvent({ taskId: 'task-1', timeout: false });
 
   expect(task).toHaveBeenCalledTimes(1);
 });
@@ -43,7 +43,7 @@ test('runs the headless task before configuration completes', async () => {
 test('finishes a task that rejects', async () => {
   await nativeBackgroundFetch.registerTask(jest.fn().mockRejectedValue(new Error('disk full')));
 
-  await Promise.allSettled([runHeadlessTask({ taskId: 'task-1', timeout: false })]);
+  await Promise.allSettled([dispatchHeadlessEvent({ taskId: 'task-1', timeout: false })]);
 
   expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('task-1');
 });

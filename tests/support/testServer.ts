@@ -15,8 +15,8 @@ export interface TestServer extends ApiServer {
 
 /** Starts the API on an empty database, which `stop` drops. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const temporary = await createTemporaryEnvironment();
-  const environment = { ...temporary.environment, ...options.environment };
+  const temporaryEnvironment = await createTemporaryEnvironment();
+  const environment = { ...temporaryEnvironment.environment, ...options.environment };
   const server = await startApiServer({ ...options, environment, port: await findFreePort() });
   return {
     ...server,
@@ -24,7 +24,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     environment,
     async stop() {
       await server.stop();
-      await temporary.remove();
+      await temporaryEnvironment.remove();
     },
   };
 }

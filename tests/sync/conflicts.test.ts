@@ -40,7 +40,7 @@ describe('an edit against an edit', () => {
     expect(await client.fetchRecord(recordId)).toMatchObject({ title: 'Their title' });
   });
 
-  test('preselects the side that changed where only one did', async () => {
+  test('preselects the edited value of a field that only one side edited', async () => {
     const { conflict } = await setUpFieldConflict();
 
     expect(conflict.fields).toMatchObject([

@@ -196,7 +196,7 @@ describe('the order of changes', () => {
     expect((await client.fetchRecord(recordId)).values).toEqual({ parent });
   });
 
-  test('discarding a create stops and lists what depended on it', async () => {
+  test('the dependents of a discarded create are stopped and listed', async () => {
     const { client, agendaId, recordId } = await setUpSyncedRecord(company);
     const parent = await client.createRecord(agendaId, 'Boiler room');
     await client.updateRecord(parent, { title: 'Basement' });

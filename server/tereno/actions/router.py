@@ -12,5 +12,5 @@ router = APIRouter(tags=["actions"])
 async def execute_agenda_action(
     record_id: PathId, request: AgendaActionRequest, session: DatabaseSession, user: CurrentUser
 ) -> ChangeResult:
-    """Set the action's `toStatus`, if it has one, and log an event for the main system."""
+    """Log a `record.action` event. An action with `toStatus` also changes the status."""
     return await apply_agenda_action(session, user, request, record_id=record_id)

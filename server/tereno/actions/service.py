@@ -16,7 +16,7 @@ from tereno.records.schemas import ChangeResult
 async def apply_agenda_action(
     session: AsyncSession, user: Caller, request: AgendaActionRequest, *, record_id: str
 ) -> ChangeResult:
-    async def apply(record: RecordRow, agenda: AgendaRow) -> None:
+    async def execute_action(record: RecordRow, agenda: AgendaRow) -> None:
         require_right(user, format_agenda_right(agenda.id, f"action:{request.action_id}"))
         action = get_action(agenda, request.action_id)
         if record.version != request.base_version:
@@ -35,7 +35,7 @@ async def apply_agenda_action(
         await log_event(session, event)
 
     return await apply_record_change(
-        session, user, change_id=request.id, record_id=record_id, apply=apply
+        session, user, change_id=request.id, record_id=record_id, apply_change=execute_action
     )
 
 

@@ -12,5 +12,5 @@ router = APIRouter(tags=["assets"])
 async def create_asset_transfer(
     transfer: AssetTransferRequest, session: DatabaseSession, user: CurrentUser
 ) -> ChangeResult:
-    """Move an asset. 409 `asset_moved` if `fromLocation` or `fromHolderId` is no longer true."""
+    """Move an asset. 409 `asset_moved` means a stale `fromLocation` or `fromHolderId`."""
     return await transfer_asset(session, user, transfer)

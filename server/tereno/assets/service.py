@@ -19,7 +19,7 @@ from tereno.records.validation import find_input_error
 async def transfer_asset(
     session: AsyncSession, user: Caller, transfer: AssetTransferRequest
 ) -> ChangeResult:
-    async def apply(record: RecordRow, agenda: AgendaRow) -> None:
+    async def move_asset(record: RecordRow, agenda: AgendaRow) -> None:
         require_right(user, format_agenda_right(agenda.id, "transfer"))
         if not agenda.is_asset:
             raise InvalidInputError(f"Agenda {agenda.id!r} holds no assets.", code="not_an_asset")
@@ -31,7 +31,11 @@ async def transfer_asset(
         await log_event(session, build_event(user, transfer))
 
     return await apply_record_change(
-        session, user, change_id=transfer.id, record_id=transfer.asset_record_id, apply=apply
+        session,
+        user,
+        change_id=transfer.id,
+        record_id=transfer.asset_record_id,
+        apply_change=move_asset,
     )
 
 

@@ -90,7 +90,7 @@ async def apply_upload(
 
     if target.parent_type == "record":
         return await apply_record_change(
-            session, user, change_id=target.id, record_id=target.parent_id, apply=attach_file
+            session, user, change_id=target.id, record_id=target.parent_id, apply_change=attach_file
         )
     await lock_change_counter(session)
     if not await find_applied_change(

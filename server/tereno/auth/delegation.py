@@ -23,7 +23,7 @@ class PasswordCheckResult(BaseModel):
 async def check_password_remotely(
     url: str, integration_key: SecretStr | None, user: UserRow, password: str
 ) -> bool:
-    """Return the main system's verdict. Any other answer is an outage, not a wrong password."""
+    """Return the response's `valid`. Any other response is an outage, not a wrong password."""
     body = {"userId": user.id, "systemLogin": user.system_login, "password": password}
     headers = {}
     if integration_key:

@@ -21,7 +21,7 @@ async def log_in(
 async def refresh_tokens(
     body: RefreshRequest, session: DatabaseSession, settings: AppSettings
 ) -> SessionTokens:
-    """Rotate the token pair. The old refresh token stays valid until the new one is used."""
+    """Rotate the token pair. The first use of the new refresh token revokes the old one."""
     return await rotate_tokens(session, settings, body.refresh_token)
 
 

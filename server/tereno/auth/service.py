@@ -24,7 +24,7 @@ async def start_session(
     throttle = LoginThrottle(session, login, client_address)
     await throttle.require_below_limit()
     user = await authenticate_user(session, settings, login, credentials.password)
-    # Concurrent guesses all pass the first check. This one withholds the verdicts past the limit.
+    # Concurrent guesses all pass the first check. This one refuses those beyond the limit.
     await throttle.lock_counts()
     await throttle.require_below_limit()
     if user is None:
@@ -63,7 +63,7 @@ async def check_password(settings: Settings, user: UserRow | None, password: str
 async def rotate_tokens(
     session: AsyncSession, settings: Settings, refresh_token: str
 ) -> SessionTokens:
-    """`refresh_token` stays valid until its successor is used, so a lost reply can be retried."""
+    """Accept `refresh_token` again while its successor is unused, to allow a retry."""
     claims = decode_token(settings, "refresh", refresh_token)
     user_session = await session.get(SessionRow, claims.session_id, with_for_update=True)
     if user_session is None or claims.generation < user_session.refresh_generation:

@@ -13,7 +13,7 @@ from tereno.models.users import LoginFailureRow
 
 WINDOW = timedelta(minutes=5)
 MAX_FAILURES_PER_ADDRESS = 5
-# Higher than the limit of one address, so that a single stranger cannot lock a user out.
+# Higher than the limit of one address, so that a single client cannot lock a user out.
 MAX_FAILURES_PER_LOGIN = 25
 
 

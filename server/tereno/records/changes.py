@@ -37,9 +37,9 @@ async def apply_record_change(
     *,
     change_id: str,
     record_id: str,
-    apply: Callable[[RecordRow, AgendaRow], Awaitable[None]],
+    apply_change: Callable[[RecordRow, AgendaRow], Awaitable[None]],
 ) -> ChangeResult:
-    """Call `apply` once for `change_id`, under the change counter's lock, on a visible record.
+    """Call `apply_change` once per `change_id`, on a visible record, with the counter locked.
 
     A replay gets the first outcome's versions, with the record as it is now.
     """
@@ -48,7 +48,7 @@ async def apply_record_change(
     if change is None:
         record = await get_visible_record(session, user, record_id=record_id)
         previous_version = record.version
-        await apply(record, await session.get_one(AgendaRow, record.agenda_id))
+        await apply_change(record, await session.get_one(AgendaRow, record.agenda_id))
         if record.version == previous_version:
             await touch_records(session, [record_id])
         change = AppliedChange(change_id, record_id, previous_version, record.version)

@@ -35,7 +35,7 @@ async def apply_task_action(
     if record_id is None:
         raise NotFoundError(f"Task {task_id!r} does not exist.")
 
-    async def apply(record: RecordRow, _agenda: AgendaRow) -> None:
+    async def store_decision(record: RecordRow, _agenda: AgendaRow) -> None:
         task = await session.get_one(WorkflowTaskRow, task_id)
         require_assignee(user, task)
         require_open_task(task)
@@ -52,7 +52,7 @@ async def apply_task_action(
         await log_event(session, build_task_event(task, record, new_task_id=new_task_id))
 
     return await apply_record_change(
-        session, user, change_id=action.id, record_id=record_id, apply=apply
+        session, user, change_id=action.id, record_id=record_id, apply_change=store_decision
     )
 
 

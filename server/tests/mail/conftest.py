@@ -14,12 +14,12 @@ from tests.support.tasks import APPROVER_RIGHTS
 def configure_mail(monkeypatch):
     """Sets mail settings through the environment, so that child processes inherit them."""
 
-    def configure(**settings):
+    def set_mail_settings(**settings):
         for name, value in settings.items():
             monkeypatch.setenv(f"TERENO_{name.upper()}", str(value))
         load_mail_settings.cache_clear()
 
-    yield configure
+    yield set_mail_settings
     load_mail_settings.cache_clear()
 
 
@@ -55,8 +55,8 @@ def jana(main_system):
 def deliver_mails(settings, smtp_server):
     """Runs the delivery job once, and returns the messages that the SMTP server received."""
 
-    def deliver():
+    def run_delivery_job():
         run_job(send_pending_mails, settings)
         return smtp_server.take_messages()
 
-    return deliver
+    return run_delivery_job

@@ -23,17 +23,17 @@ def overdue_task(main_system, jana, configure_mail, deliver_mails):
 def deliver_reminders(settings, deliver_mails):
     """Returns the reminders that a run of the job at the ISO time `now` causes."""
 
-    def deliver(now=REMINDER_TIME):
-        async def enqueue(session, _settings):
+    def run_reminder_job(now=REMINDER_TIME):
+        async def enqueue_reminders(session, _settings):
             await enqueue_overdue_reminders(
                 session, load_mail_settings(), datetime.fromisoformat(now)
             )
 
         deliver_mails()
-        run_job(enqueue, settings)
+        run_job(enqueue_reminders, settings)
         return deliver_mails()
 
-    return deliver
+    return run_reminder_job
 
 
 def test_each_user_gets_one_reminder_of_their_tasks(main_system, deliver_reminders):

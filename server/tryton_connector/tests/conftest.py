@@ -100,18 +100,18 @@ def connector(configuration_file, password_check_port):
 
 
 @pytest.fixture(scope="session")
-def sync(connector):
+def run_sync(connector):
     return lambda: run_sync_cycle(connector)
 
 
 @pytest.fixture(scope="session")
-def create_phone(tryton, tereno, sync):
-    def create(login, *group_names):
+def create_phone(tryton, tereno, run_sync):
+    def create_signed_in_phone(login, *group_names):
         user = tryton.create_user(login, *group_names)
-        sync()
+        run_sync()
         return Phone(tereno, user)
 
-    return create
+    return create_signed_in_phone
 
 
 @pytest.fixture(scope="session")
@@ -134,24 +134,24 @@ def new_phone(create_phone, tryton):
 
 
 @pytest.fixture
-def customer(tryton, sync):
+def customer(tryton, run_sync):
     tryton_id = tryton.create_customer(
         addresses=[["create", [{"street": "Husitská 7", "city": "Praha"}]]],
         contact_mechanisms=[["create", [{"type": "email", "value": "pekarna@example.test"}]]],
     )
-    sync()
+    run_sync()
     return SyncedRecord(f"customers:{tryton_id}", tryton_id)
 
 
 @pytest.fixture
-def invoice(tryton, sync):
+def invoice(tryton, run_sync):
     tryton_id = tryton.create_invoice(tryton.create_customer())
-    sync()
+    run_sync()
     return SyncedRecord(f"invoices:{tryton_id}", tryton_id)
 
 
 @pytest.fixture
-def requisition(tryton, sync):
+def requisition(tryton, run_sync):
     tryton_id = tryton.create_requisition()
-    sync()
+    run_sync()
     return SyncedRecord(f"requisitions:{tryton_id}", tryton_id)

@@ -18,19 +18,19 @@ def test_only_approvers_get_task(create_phone, phone, approver_phone, requisitio
     assert {int(task["assigneeId"]) for task in tasks} == {phone.user.id, approver_phone.user.id}
 
 
-def test_approval_reaches_tryton_under_its_author(tryton, sync, phone, requisition):
+def test_approval_reaches_tryton_under_its_author(tryton, run_sync, phone, requisition):
     phone.act_on_task(requisition.id, "approved")
 
-    sync()
+    run_sync()
 
     row = read_requisition(tryton, requisition)
     assert (row["state"], row["approved_by"]) == ("processing", phone.user.employee_id)
 
 
-def test_rejection_reaches_tryton_with_its_comment(tryton, sync, phone, requisition):
+def test_rejection_reaches_tryton_with_its_comment(tryton, run_sync, phone, requisition):
     phone.act_on_task(requisition.id, "rejected", comment="Příliš drahé")
 
-    sync()
+    run_sync()
 
     resource = f"purchase.requisition,{requisition.tryton_id}"
     [note] = tryton.search("ir.note", "message", resource=resource)
@@ -38,50 +38,52 @@ def test_rejection_reaches_tryton_with_its_comment(tryton, sync, phone, requisit
     assert read_requisition(tryton, requisition)["state"] == "rejected"
 
 
-def test_decision_withdraws_tasks_of_other_approvers(sync, phone, approver_phone, requisition):
+def test_decision_withdraws_tasks_of_other_approvers(run_sync, phone, approver_phone, requisition):
     phone.act_on_task(requisition.id, "approved")
 
-    sync()
+    run_sync()
 
     assert approver_phone.list_open_tasks(requisition.id) == []
 
 
-def test_approval_after_rejection_in_tryton_is_rejected(tryton, sync, phone, requisition):
+def test_approval_after_rejection_in_tryton_is_rejected(tryton, run_sync, phone, requisition):
     press_button(tryton, requisition, "reject")
     phone.act_on_task(requisition.id, "approved")
 
-    sync()
+    run_sync()
 
     assert phone.list_rejections(requisition.id) == [CHANGED_MESSAGE]
     assert phone.find_record(requisition.id)["status"] == "rejected"
 
 
-def test_approval_of_changed_lines_is_rejected_and_asked_again(tryton, sync, phone, requisition):
+def test_approval_of_changed_lines_is_rejected_and_asked_again(
+    tryton, run_sync, phone, requisition
+):
     [line_id] = read_requisition(tryton, requisition)["lines"]
     tryton.write("purchase.requisition.line", line_id, quantity=1000)
     phone.act_on_task(requisition.id, "approved")
 
-    sync()
+    run_sync()
 
     assert phone.list_rejections(requisition.id) == [CHANGED_MESSAGE]
     assert len(phone.list_open_tasks(requisition.id)) == 1
 
 
-def test_resubmitted_requisition_gets_new_task(tryton, sync, phone, requisition):
+def test_resubmitted_requisition_gets_new_task(tryton, run_sync, phone, requisition):
     phone.act_on_task(requisition.id, "rejected", comment="Not now")
-    sync()
+    run_sync()
     press_button(tryton, requisition, "draft")
     press_button(tryton, requisition, "wait")
 
-    sync()
+    run_sync()
 
     assert len(phone.list_open_tasks(requisition.id)) == 1
 
 
-def test_forwarding_is_rejected_and_undone(sync, phone, approver_phone, requisition):
+def test_forwarding_is_rejected_and_undone(run_sync, phone, approver_phone, requisition):
     phone.act_on_task(requisition.id, "forwarded", targetUserId=str(approver_phone.user.id))
 
-    sync()
+    run_sync()
 
     [message] = phone.list_rejections(requisition.id)
     assert "can’t be forwarded" in message

@@ -39,19 +39,19 @@ def test_invoice_arrives_with_its_lines(phone, invoice):
     }
 
 
-def test_card_payment_is_booked_with_terminal_reference(tryton, sync, phone, invoice):
+def test_card_payment_is_booked_with_terminal_reference(tryton, run_sync, phone, invoice):
     phone.pay_invoice(invoice.id)
 
-    sync()
+    run_sync()
 
     assert tryton.list_payments(invoice.tryton_id) == [CARD_PAYMENT]
     assert tryton.read("account.invoice", invoice.tryton_id, "state")["state"] == "paid"
 
 
-def test_payment_in_tryton_marks_record_paid(tryton, sync, phone, invoice):
+def test_payment_in_tryton_marks_record_paid(tryton, run_sync, phone, invoice):
     tryton.pay_invoice(invoice.tryton_id, Decimal("124.80"))
 
-    sync()
+    run_sync()
 
     record = phone.find_record(invoice.id)
     assert (record["status"], record["paid"], record["values"]["amount"]) == ("paid", True, 0)
@@ -62,12 +62,12 @@ def test_payment_in_tryton_marks_record_paid(tryton, sync, phone, invoice):
     [(Decimal("124.80"), "was paid or changed in Tryton"), (Decimal(100), "amount greater than")],
 )
 def test_card_payment_after_payment_in_tryton_is_rejected(
-    tryton, sync, phone, invoice, office_amount, expected_message
+    tryton, run_sync, phone, invoice, office_amount, expected_message
 ):
     tryton.pay_invoice(invoice.tryton_id, office_amount)
     phone.pay_invoice(invoice.id)
 
-    sync()
+    run_sync()
 
     [message] = phone.list_rejections(invoice.id)
     assert expected_message in message
@@ -75,13 +75,13 @@ def test_card_payment_after_payment_in_tryton_is_rejected(
 
 
 def test_card_payment_is_booked_after_its_author_was_deactivated(
-    tryton, sync, connector, create_phone, invoice, monkeypatch
+    tryton, run_sync, connector, create_phone, invoice, monkeypatch
 ):
     monkeypatch.setitem(connector.configuration.terminals, "cashier", "T05")
     phone = create_phone("cashier", "Account")
     phone.pay_invoice(invoice.id)
     tryton.write("res.user", phone.user.id, active=False)
 
-    sync()
+    run_sync()
 
     assert tryton.list_payments(invoice.tryton_id) == [CARD_PAYMENT]

@@ -120,7 +120,9 @@ def test_kill_around_every_write_delivers_rejection_once(tryton, connector, phon
     assert phone.find_record(customer.id)["title"] == "From the office"
 
 
-def test_record_sent_just_before_kill_is_removed_later(tryton, sync, connector, phone, monkeypatch):
+def test_record_sent_just_before_kill_is_removed_later(
+    tryton, run_sync, connector, phone, monkeypatch
+):
     def kill_after_records(response):
         if response.url.path.endswith("/records"):
             monkeypatch.undo()
@@ -129,24 +131,24 @@ def test_record_sent_just_before_kill_is_removed_later(tryton, sync, connector, 
     tryton_id = tryton.create_customer()
     monkeypatch.setitem(connector.tereno.http.event_hooks, "response", [kill_after_records])
     with pytest.raises(SimulatedKill):
-        sync()
+        run_sync()
     tryton.delete("party.party", tryton_id)
 
-    sync()
+    run_sync()
 
     assert phone.find_record(f"customers:{tryton_id}") is None
 
 
-def test_sigkill_between_events_applies_each_event_once(sync, configuration_file, field_work):
+def test_sigkill_between_events_applies_each_event_once(run_sync, configuration_file, field_work):
     with start_connector_process(configuration_file):
         wait_until(field_work.count_created_customers)
 
-    sync()
+    run_sync()
 
     field_work.assert_applied_once()
 
 
-def test_requests_overlapping_after_restart_apply_each_event_once(sync, connector, field_work):
+def test_requests_overlapping_after_restart_apply_each_event_once(run_sync, connector, field_work):
     def run_cycle_allowing_lock_errors(configuration):
         with suppress(TrytonError):
             run_sync_cycle(create_connector(configuration))
@@ -154,7 +156,7 @@ def test_requests_overlapping_after_restart_apply_each_event_once(sync, connecto
     with ThreadPoolExecutor() as executor:
         list(executor.map(run_cycle_allowing_lock_errors, [connector.configuration] * 2))
 
-    sync()
+    run_sync()
 
     field_work.assert_applied_once()
 
@@ -180,12 +182,12 @@ def test_sign_in_during_tryton_outage_reports_outage(tryton_server, tereno, phon
     assert (response.status_code, response.json()["code"]) == (503, "main_system_unavailable")
 
 
-def test_replay_of_processed_events_changes_nothing(sync, connector, field_work):
+def test_replay_of_processed_events_changes_nothing(run_sync, connector, field_work):
     cursor = connector.state.get_cursor()
-    sync()
+    run_sync()
     connector.state.store_cursor(cursor)
 
-    sync()
+    run_sync()
 
     field_work.assert_applied_once()
 

@@ -32,26 +32,26 @@ def test_login_of_deactivated_user_can_be_reused(tryton, create_phone, new_phone
     assert successor_phone.fetch_profile()["id"] == str(successor_phone.user.id)
 
 
-def test_password_change_ends_sessions(tryton, sync, new_phone):
+def test_password_change_ends_sessions(tryton, run_sync, new_phone):
     tryton.write("res.user", new_phone.user.id, password="nový klíč 2030")
 
-    sync()
+    run_sync()
 
     assert new_phone.client.get("/me").status_code == 401
 
 
-def test_name_change_keeps_sessions(tryton, sync, new_phone):
+def test_name_change_keeps_sessions(tryton, run_sync, new_phone):
     tryton.write("res.user", new_phone.user.id, name="Eva Malá")
 
-    sync()
+    run_sync()
 
     assert new_phone.fetch_profile()["displayName"] == "Eva Malá"
 
 
-def test_deactivation_ends_sessions(tryton, sync, new_phone):
+def test_deactivation_ends_sessions(tryton, run_sync, new_phone):
     tryton.write("res.user", new_phone.user.id, active=False)
 
-    sync()
+    run_sync()
 
     assert new_phone.client.get("/me").status_code == 401
 

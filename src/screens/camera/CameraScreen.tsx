@@ -50,7 +50,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
     }
   }, [isFinished, navigation]);
 
-  function continueShooting(): void {
+  function startNextPhoto(): void {
     setSavedCount(savedCount + 1);
     setPhotoUri(null);
   }
@@ -61,7 +61,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
         uri={photoUri}
         target={route.params.target}
         onRetake={() => setPhotoUri(null)}
-        onContinue={continueShooting}
+        onContinue={startNextPhoto}
         onFinish={() => setIsFinished(true)}
       />
     );

@@ -27,10 +27,10 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
   const sides: ConflictSide[] = canKeepMine ? ['mine', 'theirs'] : ['theirs'];
 
   function leaveResolver(keptRecordId: string | null): void {
-    const isOriginalGone = keptRecordId !== conflict.record.id;
+    const isOriginalDeleted = keptRecordId !== conflict.record.id;
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'RecordDetail';
-    navigation.pop(isOriginalGone && isAboveDetail ? 2 : 1);
-    if (isOriginalGone && keptRecordId) {
+    navigation.pop(isOriginalDeleted && isAboveDetail ? 2 : 1);
+    if (isOriginalDeleted && keptRecordId) {
       navigation.navigate('RecordDetail', { recordId: keptRecordId });
     }
   }

@@ -22,8 +22,10 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
   const showToast = useToast();
   const fields = useFieldComparisons(conflict, agenda);
   const [choices, setChoices] = useState<Partial<Record<string, ConflictSide>>>({});
-  const contestedFields = fields.filter(field => !field.isLocked && field.preselectedSide === null);
-  const preselectedFields = fields.filter(field => !contestedFields.includes(field));
+  const conflictingFields = fields.filter(
+    field => !field.isLocked && field.preselectedSide === null,
+  );
+  const preselectedFields = fields.filter(field => !conflictingFields.includes(field));
 
   function getSide(field: FieldComparison): ConflictSide | null {
     return choices[getChoiceKey(field)] ?? field.preselectedSide;
@@ -48,7 +50,7 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
       showToast(t('resolved'));
     },
   );
-  const undecidedCount = contestedFields.filter(field => getSide(field) === null).length;
+  const undecidedCount = conflictingFields.filter(field => getSide(field) === null).length;
   const saveLabel = undecidedCount > 0 ? t('undecidedCount', { count: undecidedCount }) : t('save');
 
   return (
@@ -64,28 +66,28 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
         />
       }
     >
-      {contestedFields.length > 0 && (
+      {conflictingFields.length > 0 && (
         <Section
           title={t('changedByBoth')}
           right={
-            contestedFields.length > 1 && (
+            conflictingFields.length > 1 && (
               <Row>
                 <Button
                   variant="link"
                   label={t('allMine')}
-                  onPress={() => chooseSide(contestedFields, 'mine')}
+                  onPress={() => chooseSide(conflictingFields, 'mine')}
                 />
                 <Button
                   variant="link"
                   label={t('allTheirs')}
-                  onPress={() => chooseSide(contestedFields, 'theirs')}
+                  onPress={() => chooseSide(conflictingFields, 'theirs')}
                 />
               </Row>
             )
           }
         >
           <Column>
-            {contestedFields.map(field => (
+            {conflictingFields.map(field => (
               <Card key={field.key} isPadded>
                 <Column gap="sm">
                   <Text variant="label" color="textSecondary">

@@ -92,8 +92,8 @@ export function DocumentDetailScreen({ route }: RootScreenProps<'DocumentDetail'
         {() => (
           <UnavailableState
             icon="document-outline"
-            title={t('detail.goneTitle')}
-            message={t('detail.goneMessage')}
+            title={t('detail.unavailableTitle')}
+            message={t('detail.unavailableMessage')}
           />
         )}
       </QueryState>

@@ -37,8 +37,8 @@ export function FileViewerScreen({
           {() => (
             <UnavailableState
               icon="document-outline"
-              title={t('viewer.goneTitle')}
-              message={t('viewer.goneMessage')}
+              title={t('viewer.unavailableTitle')}
+              message={t('viewer.unavailableMessage')}
             />
           )}
         </QueryState>

@@ -42,8 +42,8 @@ export const documents = {
     openFile: 'Otevřít {{name}}',
     versions: 'Verze',
     mainSystem: 'Firemní systém',
-    goneTitle: 'Dokument není dostupný',
-    goneMessage: 'Byl smazán, nebo k němu už nemáte přístup.',
+    unavailableTitle: 'Dokument není dostupný',
+    unavailableMessage: 'Byl smazán, nebo k němu už nemáte přístup.',
     heldByYou:
       'Rezervovali jste ho {{time}}. Dokud neodevzdáte novou verzi, ostatní ho mohou jen číst.',
     heldByOther: 'Do konce rezervace můžete dokument jen číst.',

@@ -17,7 +17,7 @@ export const files = {
     tooLarge: 'Soubor „{{fileName}}“ přesahuje limit 25\u00a0MB a nebyl přidán.',
     empty: 'Soubor „{{fileName}}“ je prázdný a nebyl přidán.',
     unreadable: 'Soubor „{{fileName}}“ se nepodařilo přečíst a nebyl přidán.',
-    parentGone:
+    parentUnavailable:
       'Soubor „{{fileName}}“ nebyl přidán, protože záznam nebo dokument už není dostupný.',
   },
   exportFailure: {
@@ -92,8 +92,8 @@ export const files = {
     noPreviewMessage: 'Tereno zobrazuje fotky a soubory PDF. Tento soubor otevře jiná aplikace.',
     unreadableMessage: 'Soubor je poškozený nebo chráněný heslem. Možná ho otevře jiná aplikace.',
     openInAnotherApp: 'Otevřít v jiné aplikaci',
-    goneTitle: 'Soubor není dostupný',
-    goneMessage: 'V telefonu už není. Otevřete ho z jeho záznamu nebo dokumentu.',
+    unavailableTitle: 'Soubor není dostupný',
+    unavailableMessage: 'V telefonu už není. Otevřete ho z jeho záznamu nebo dokumentu.',
   },
   storage: {
     title: 'Úložiště',

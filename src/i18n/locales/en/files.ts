@@ -15,7 +15,7 @@ export const files = {
     tooLarge: '“{{fileName}}” is over the 25\u00a0MB limit and was not added.',
     empty: '“{{fileName}}” is empty and was not added.',
     unreadable: '“{{fileName}}” could not be read and was not added.',
-    parentGone:
+    parentUnavailable:
       '“{{fileName}}” was not added, because its record or document is no longer available.',
   },
   exportFailure: {
@@ -84,8 +84,8 @@ export const files = {
     noPreviewMessage: 'Tereno shows photos and PDF files. Another app can open this one.',
     unreadableMessage: 'The file is damaged or protected by a password. Another app may open it.',
     openInAnotherApp: 'Open in another app',
-    goneTitle: 'File not available',
-    goneMessage: 'It is no longer on this phone. Open it from its record or document.',
+    unavailableTitle: 'File not available',
+    unavailableMessage: 'It is no longer on this phone. Open it from its record or document.',
   },
   storage: {
     title: 'Storage',

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from '../../src/components/ui';
 import { RootStack } from '../../src/navigation/RootStack';
-import { renderStackScreen } from '../../src/navigation/ScreenErrorBoundary';
+import { renderStackScreen } from '../../src/navigation/RouteErrorBoundary';
 import { renderUi } from '../support/renderUi';
 
 jest.mock('../../src/context/RuntimeContext', () => ({

@@ -3,16 +3,16 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { ErrorState, Screen, ScreenHeader } from '../components/ui';
 import { useRuntime } from '../context/RuntimeContext';
 
-interface ScreenErrorBoundaryProps {
+interface RouteErrorBoundaryProps {
   hasBackButton?: boolean;
   children: ReactNode;
 }
 
 /** Replaces a screen that throws while rendering with a message and Retry. */
-export function ScreenErrorBoundary({
+export function RouteErrorBoundary({
   hasBackButton,
   children,
-}: ScreenErrorBoundaryProps): ReactElement {
+}: RouteErrorBoundaryProps): ReactElement {
   const { logger } = useRuntime();
 
   function renderFallback({
@@ -46,12 +46,12 @@ const STACK_ROOT_ROUTES = ['Tabs', 'Agendas'];
 
 export function renderStackScreen({ route, children }: StackScreenLayoutProps): ReactElement {
   return (
-    <ScreenErrorBoundary hasBackButton={!STACK_ROOT_ROUTES.includes(route.name)}>
+    <RouteErrorBoundary hasBackButton={!STACK_ROOT_ROUTES.includes(route.name)}>
       {children}
-    </ScreenErrorBoundary>
+    </RouteErrorBoundary>
   );
 }
 
 export function renderTabScreen({ children }: { children: ReactElement }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return <RouteErrorBoundary>{children}</RouteErrorBoundary>;
 }
