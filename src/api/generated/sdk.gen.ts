@@ -60,7 +60,7 @@ export const logIn = <ThrowOnError extends boolean = true>(options: Options<LogI
 /**
  * Refresh Tokens
  *
- * Rotate the token pair. The old refresh token stays valid until the new one is used.
+ * Rotate the token pair. The first use of the new refresh token revokes the old one.
  */
 export const refreshTokens = <ThrowOnError extends boolean = true>(options: Options<RefreshTokensData, ThrowOnError>): RequestResult<RefreshTokensResponses, RefreshTokensErrors, ThrowOnError> => (options.client ?? client).post<RefreshTokensResponses, RefreshTokensErrors, ThrowOnError>({
     responseType: 'json',
@@ -224,7 +224,7 @@ export const fetchChanges = <ThrowOnError extends boolean = true>(options?: Opti
 /**
  * Execute Agenda Action
  *
- * Set the action's `toStatus`, if it has one, and log an event for the main system.
+ * Log a `record.action` event. An action with `toStatus` also changes the status.
  */
 export const executeAgendaAction = <ThrowOnError extends boolean = true>(options: Options<ExecuteAgendaActionData, ThrowOnError>): RequestResult<ExecuteAgendaActionResponses, ExecuteAgendaActionErrors, ThrowOnError> => (options.client ?? client).post<ExecuteAgendaActionResponses, ExecuteAgendaActionErrors, ThrowOnError>({
     responseType: 'json',
@@ -283,7 +283,7 @@ export const actOnTask = <ThrowOnError extends boolean = true>(options: Options<
 /**
  * Create Asset Transfer
  *
- * Move an asset. 409 `asset_moved` if `fromLocation` or `fromHolderId` is no longer true.
+ * Move an asset. 409 `asset_moved` means a stale `fromLocation` or `fromHolderId`.
  */
 export const createAssetTransfer = <ThrowOnError extends boolean = true>(options: Options<CreateAssetTransferData, ThrowOnError>): RequestResult<CreateAssetTransferResponses, CreateAssetTransferErrors, ThrowOnError> => (options.client ?? client).post<CreateAssetTransferResponses, CreateAssetTransferErrors, ThrowOnError>({
     responseType: 'json',
