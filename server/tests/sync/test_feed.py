@@ -88,6 +88,22 @@ def test_record_hidden_while_its_page_is_read_is_not_delivered(jana, main_system
     assert (page["records"], page["removedRecordIds"]) == ([], ["r1"])
 
 
+def test_page_is_read_at_most_twice_under_continuous_edits(jana, main_system, monkeypatch):
+    main_system.put_record(id="r1")
+    base_versions = iter(range(1, 10))
+
+    async def edit_and_find_records(session, record_ids):
+        version = next(base_versions)
+        await asyncio.to_thread(
+            main_system.put_record, id="r1", baseVersion=version, title=f"Edit {version}"
+        )
+        return await find_records(session, record_ids)
+
+    monkeypatch.setattr("tereno.sync.record_cache.find_records", edit_and_find_records)
+
+    assert [record["title"] for record in pull_page(jana)["records"]] == ["Edit 1"]
+
+
 def test_no_record_is_skipped_while_writers_commit_concurrently(jana, petr):
     expected_ids = {f"r{index}" for index in range(60)}
     pulled_ids, cursor, is_finished = set(), "", False
