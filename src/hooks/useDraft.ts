@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAccount } from '../context/AccountContext';
-import { type Draft, getDraft, getDrafts } from '../repositories/drafts';
+import { countActiveDrafts, type Draft, getDraft, getDrafts } from '../repositories/drafts';
 import { createDraftWriter, type DraftWriter } from '../usecases/draftWriter';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -46,5 +46,13 @@ export function useDrafts<Content>(idPrefix: string): UseQueryResult<Draft<Conte
     queryKey: ['drafts', idPrefix],
     tables: ['drafts'],
     read: database => getDrafts<Content>(database, idPrefix),
+  });
+}
+
+export function useActiveDraftCount(): UseQueryResult<number> {
+  return useDatabaseQuery({
+    queryKey: ['activeDraftCount'],
+    tables: ['drafts', 'assigned_tasks'],
+    read: countActiveDrafts,
   });
 }

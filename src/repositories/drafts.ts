@@ -6,6 +6,12 @@ export interface Draft<Content> {
   updatedAt: number;
 }
 
+const COMMENT_ID_PREFIX = 'taskComment:';
+
+export function getCommentDraftId(taskId: string): string {
+  return COMMENT_ID_PREFIX + taskId;
+}
+
 async function queryDrafts<Content>(
   reader: SqlReader,
   condition: string,
@@ -29,6 +35,16 @@ export async function getDraft<Content>(
 /** Returns the drafts whose id starts with `idPrefix`, newest first. */
 export function getDrafts<Content>(reader: SqlReader, idPrefix: string): Promise<Draft<Content>[]> {
   return queryDrafts(reader, 'instr(id, ?) = 1', idPrefix);
+}
+
+/** Excludes the comments of tasks that are no longer open, which no screen shows. */
+export async function countActiveDrafts(reader: SqlReader): Promise<number> {
+  const [{ count }] = await reader.query<{ count: number }>(
+    `SELECT count(*) AS count FROM drafts
+     WHERE instr(id, ?) != 1 OR id IN (SELECT ? || id FROM assigned_tasks WHERE is_open = 1)`,
+    [COMMENT_ID_PREFIX, COMMENT_ID_PREFIX],
+  );
+  return count;
 }
 
 export function saveDraft(

@@ -1,5 +1,5 @@
 import type { BusinessRecord } from '../api/generated';
-import { deleteDraft } from '../repositories/drafts';
+import { deleteDraft, getCommentDraftId } from '../repositories/drafts';
 import { getAssignedTask, getNextOpenTaskId } from '../repositories/tasks';
 import type { Account } from '../sync/account';
 import { enqueueChange, getChangeTarget, removeChange } from '../sync/queue';
@@ -20,10 +20,6 @@ interface DecideTaskInput extends TaskDecision {
   taskId: string;
   /** The record as the user saw it. The server refuses the decision for any other version. */
   baseRecord: BusinessRecord;
-}
-
-export function getCommentDraftId(taskId: string): string {
-  return `taskComment:${taskId}`;
 }
 
 function validateDecision({ state, comment, targetUserId }: TaskDecision): void {

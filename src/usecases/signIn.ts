@@ -2,7 +2,7 @@ import { HttpError, TransportError } from '../api/errors';
 import { logIn, type SessionTokens } from '../api/generated';
 import { createHttpClient } from '../api/httpClient';
 import { parseServerUrl, type ServerUrlError } from '../api/serverUrl';
-import { getDrafts } from '../repositories/drafts';
+import { countActiveDrafts } from '../repositories/drafts';
 import { getChanges } from '../repositories/pendingChanges';
 import type { Services } from '../services';
 import { eraseAccount, openAccount } from '../session/accounts';
@@ -73,7 +73,7 @@ async function requestLogin(
 }
 
 /** The data of an expired session outlives another user's sign-in only if it holds unsent work. */
-async function eraseUnneededAccount(
+async function erasePreviousAccount(
   runtime: Runtime,
   { serverUrl, userId }: Identity,
 ): Promise<void> {
@@ -86,8 +86,8 @@ async function eraseUnneededAccount(
   }
   runtime.logger.clearLines();
   const { database } = await openAccount(runtime, previous);
-  const unsentWork = [...(await getChanges(database)), ...(await getDrafts(database, ''))];
-  if (unsentWork.length === 0) {
+  const unsentCount = (await getChanges(database)).length + (await countActiveDrafts(database));
+  if (unsentCount === 0) {
     await eraseAccount(runtime, previous);
   }
 }
@@ -98,7 +98,7 @@ async function startSession(
   { tokens, metadata }: Login,
 ): Promise<void> {
   const identity = { serverUrl, userId: tokens.user.id, systemLogin: tokens.user.systemLogin };
-  await eraseUnneededAccount(runtime, identity);
+  await erasePreviousAccount(runtime, identity);
   const account = await openAccount(runtime, identity);
   await account.database.transaction(transaction => storeMetadata(transaction, metadata));
   await writeTokens(runtime.services.keychain, tokens);

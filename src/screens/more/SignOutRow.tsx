@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, useConfirm, useToast } from '../../components/ui';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useDrafts } from '../../hooks/useDraft';
+import { useActiveDraftCount } from '../../hooks/useDraft';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { signOut } from '../../usecases/signOut';
 
@@ -13,7 +13,7 @@ export function SignOutRow(): ReactElement {
   const confirm = useConfirm();
   const showToast = useToast();
   const { unsyncedCount } = useSyncStatus();
-  const draftCount = useDrafts('').data?.length ?? 0;
+  const draftCount = useActiveDraftCount().data ?? 0;
   const { mutate, isPending } = useMutation({
     mutationFn: () => signOut(runtime),
     onError: () => showToast(t('signOut.failed'), 'error'),

@@ -7,9 +7,10 @@ import { useToast } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
 import { useAccount } from '../../context/AccountContext';
 import { useDraft } from '../../hooks/useDraft';
+import { getCommentDraftId } from '../../repositories/drafts';
 import type { TaskDecision } from '../../types/changes';
 import type { AssignedTask } from '../../types/tasks';
-import { decideTask, getCommentDraftId, TaskDecisionError } from '../../usecases/decideTask';
+import { decideTask, TaskDecisionError } from '../../usecases/decideTask';
 
 export interface DecisionControls {
   comment: string;
