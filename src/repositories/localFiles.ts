@@ -75,6 +75,18 @@ export async function filterLocalAttachmentIds(
   return rows.map(row => row.id);
 }
 
+/** Returns those of `paths` that have no `local_files` row. */
+export async function filterUnregisteredPaths(
+  reader: SqlReader,
+  paths: readonly string[],
+): Promise<string[]> {
+  const rows = await reader.query<{ path: string }>(
+    'SELECT value AS path FROM json_each(?) EXCEPT SELECT path FROM local_files',
+    [JSON.stringify(paths)],
+  );
+  return rows.map(row => row.path);
+}
+
 export async function getStorageUsage(reader: SqlReader): Promise<StorageUsage> {
   const [usage] = await reader.query<StorageUsage>(
     `WITH files AS MATERIALIZED (

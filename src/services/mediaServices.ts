@@ -13,6 +13,8 @@ export interface FileStore {
   /** Moves the temporary file at `uri` to `path`. */
   importFile(uri: string, path: string): Promise<void>;
   hasFile(path: string): Promise<boolean>;
+  /** Returns the paths of the files in `accountDirectory`, which may be absent. */
+  listFiles(accountDirectory: string): Promise<string[]>;
   getDigest(path: string): Promise<FileDigest>;
   /** Returns a URI for `Image` or `PdfView`. It is valid only until the app restarts. */
   getUri(path: string): Promise<string>;

@@ -1,3 +1,4 @@
+import { deleteUnregisteredFiles } from '../sync/localFiles';
 import { eraseAccount, openAccount, showExpiredSession } from './accounts';
 import { type Runtime, setSession } from './runtime';
 import { getStoredSession } from './storedSession';
@@ -7,7 +8,9 @@ import { loadSettings } from './storedSettings';
 async function applyStoredSession(runtime: Runtime): Promise<void> {
   const stored = await getStoredSession(runtime.services);
   if (stored.state === 'active') {
-    setSession(runtime, { status: 'signedIn', account: await openAccount(runtime, stored) });
+    const account = await openAccount(runtime, stored);
+    await deleteUnregisteredFiles(account);
+    setSession(runtime, { status: 'signedIn', account });
     return;
   }
   if (stored.state === 'expired') {

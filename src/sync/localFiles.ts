@@ -3,6 +3,7 @@ import { sendAuthorizedTransfer } from '../api/fileTransfers';
 import type { Attachment } from '../api/generated';
 import {
   deleteLocalFileRows,
+  filterUnregisteredPaths,
   getLocalFile,
   saveLocalFile,
   type LocalFile,
@@ -89,5 +90,21 @@ export async function deleteLocalFiles(
   await account.database.transaction(transaction => deleteLocalFileRows(transaction, paths));
   for (const path of paths) {
     await account.services.fileStore.deleteFile(path);
+  }
+}
+
+/**
+ * Deletes the files that a killed process stored without a row. It must finish before an import or
+ * a download starts, because their files have no row yet either. Never rejects.
+ */
+export async function deleteUnregisteredFiles(account: Account): Promise<void> {
+  const { fileStore } = account.services;
+  try {
+    const paths = await fileStore.listFiles(account.storageName);
+    for (const path of await filterUnregisteredPaths(account.database, paths)) {
+      await fileStore.deleteFile(path);
+    }
+  } catch (error) {
+    account.logger.warn('files', 'Deleting unregistered files failed', error);
   }
 }

@@ -43,6 +43,7 @@ export class TestDevice {
         : runInProcess(operation);
     const fileStore: Partial<FileStore> = {
       deleteAccountFiles: async directory => void this.deletedFileDirectories.push(directory),
+      listFiles: async () => [],
       getFreeBytes: async () => 1e9,
     };
     const services: Partial<Services> = {

@@ -37,6 +37,11 @@ export class TestMedia {
       await fs.rm(uri);
     },
     hasFile: path => Promise.resolve(existsSync(this.resolvePath(path))),
+    listFiles: async directory => {
+      const absolutePath = this.resolvePath(directory);
+      const fileNames = existsSync(absolutePath) ? await fs.readdir(absolutePath) : [];
+      return fileNames.map(fileName => `${directory}/${fileName}`);
+    },
     getDigest: async path => {
       const content = await fs.readFile(this.resolvePath(path));
       return {

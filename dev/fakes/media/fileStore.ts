@@ -22,7 +22,14 @@ export async function readTemporaryBlob(uri: string): Promise<Blob> {
   return response.blob();
 }
 
+async function listFiles(accountDirectory: string): Promise<string[]> {
+  const paths = await keys<string>(blobStore);
+  return paths.filter(path => path.startsWith(`${accountDirectory}/`));
+}
+
 export const fakeFileStore: FileStore = {
+  listFiles,
+
   async importFile(uri, path) {
     await writeBlob(path, await readTemporaryBlob(uri));
     URL.revokeObjectURL(uri);
@@ -53,10 +60,6 @@ export const fakeFileStore: FileStore = {
   deleteTemporaryFile: uri => Promise.resolve(URL.revokeObjectURL(uri)),
 
   async deleteAccountFiles(accountDirectory) {
-    const paths = await keys<string>(blobStore);
-    await delMany(
-      paths.filter(path => path.startsWith(`${accountDirectory}/`)),
-      blobStore,
-    );
+    await delMany(await listFiles(accountDirectory), blobStore);
   },
 };

@@ -21,6 +21,12 @@ export const fileStore: FileStore = {
 
   hasFile: path => fs.exists(resolveStorePath(path)),
 
+  async listFiles(accountDirectory) {
+    const absolutePath = resolveStorePath(accountDirectory);
+    const fileNames = (await fs.exists(absolutePath)) ? await fs.ls(absolutePath) : [];
+    return fileNames.map(fileName => `${accountDirectory}/${fileName}`);
+  },
+
   async getDigest(path) {
     const absolutePath = resolveStorePath(path);
     const { size } = await fs.stat(absolutePath);

@@ -47,6 +47,17 @@ test('the digest has a numeric size and the SHA-256', async () => {
   });
 });
 
+test('the files of one account are listed by their store paths', async () => {
+  await importFile('jana/1.jpg');
+  await importFile('petr/2.jpg');
+
+  expect(await fileStore.listFiles('jana')).toEqual(['jana/1.jpg']);
+});
+
+test('an absent directory lists no files', async () => {
+  expect(await fileStore.listFiles('jana')).toEqual([]);
+});
+
 test('deleting an absent file succeeds', async () => {
   await expect(fileStore.deleteFile('jana/1.jpg')).resolves.toBeUndefined();
 });

@@ -35,6 +35,7 @@ export const blobUtilModule = {
     fs.existsSync(path)
       ? Promise.reject(new Error('EEXIST'))
       : fs.promises.mkdir(path, { recursive: true }),
+  ls: (path: string) => fs.promises.readdir(path),
   mv: fs.rename,
   cp: (source: string, target: string, callback: Callback) =>
     fs.copyFile(source, target, fs.constants.COPYFILE_EXCL, callback),
