@@ -9,9 +9,15 @@ export interface Money {
 /** A card terminal accepts at most eight integer digits. */
 const AMOUNT_LIMIT = 100_000_000;
 
+/** Codes that ISO 4217 added after the list in `currency-codes`, which dates from 2024-06-25. */
+const ADDITIONAL_EXPONENTS = new Map([
+  ['XAD', 2],
+  ['XCG', 2],
+]);
+
 /** The ISO 4217 exponent. Intl has its own, which differs for currencies such as HUF and IQD. */
 export function getCurrencyExponent(currency: string): number | undefined {
-  return findCurrency(currency)?.digits;
+  return findCurrency(currency)?.digits ?? ADDITIONAL_EXPONENTS.get(currency.toUpperCase());
 }
 
 function getMinorUnitFactor(currency: string): Big {
