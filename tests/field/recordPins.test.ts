@@ -1,4 +1,5 @@
-import { getAgendaPins, getFieldPin } from '../../src/repositories/recordPins';
+import { insertRows } from '../../src/database/sql';
+import { getAgendaPins, getFieldPin, MAX_PIN_COUNT } from '../../src/repositories/recordPins';
 import type { TestClient } from '../support/testClient';
 import { setUpTestCompany } from '../support/testCompany';
 import { createAssetAgenda } from './assetAgenda';
@@ -32,6 +33,25 @@ test("pins follow the list's filter", async () => {
   const { pins } = await getAgendaPins(client.account.database, agendaId, { search: 'boil' });
 
   expect(pins).toEqual([{ recordId: boilerId, ...PRAGUE }]);
+});
+
+test('past the limit, the most recently changed record keeps its pin', async () => {
+  const { database } = client.account;
+  await database.transaction(transaction =>
+    insertRows(
+      transaction,
+      `INSERT INTO records
+        (id, agenda_id, updated_at, lat, lng, is_hidden, status, key, sort_title, sync_state)`,
+      Array.from({ length: MAX_PIN_COUNT }, (_, index) => {
+        return [`older-${index}`, agendaId, index, 0, 0, 0, '', '', '', 'synced'];
+      }),
+    ),
+  );
+
+  const { pins, isCapped } = await getAgendaPins(database, agendaId);
+
+  expect(isCapped).toBe(true);
+  expect(pins.map(pin => pin.recordId)).toContain(pumpId);
 });
 
 test("a record's pin is at the value of the requested field", async () => {
