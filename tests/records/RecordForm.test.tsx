@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { FormPhotos } from '../../src/components/attachments/FormPhotos';
 import { RootStack } from '../../src/navigation/RootStack';
@@ -19,7 +20,11 @@ jest.mock('../../src/screens/recordForm/FieldInput', () => ({
 
 const SUBJECT = {
   recordId: 'record-1',
-  agenda: buildAgenda([buildField('town', 'text'), buildField('hours', 'number')]),
+  agenda: buildAgenda([
+    buildField('town', 'text'),
+    buildField('note', 'text', { multiline: true }),
+    buildField('hours', 'number'),
+  ]),
   baseRecord: null,
 };
 
@@ -57,6 +62,26 @@ test('a keystroke re-renders only its own field', async () => {
 
   expect(jest.mocked(FieldInput).mock.calls.map(([{ field }]) => field.key)).toEqual(['town']);
   expect(FormPhotos).not.toHaveBeenCalled();
+});
+
+test('the return key focuses the next text input', async () => {
+  await renderForm();
+
+  await fireEvent(screen.getByLabelText('Title'), 'submitEditing');
+
+  expect(jest.mocked(TextInput.prototype).focus.mock.contexts).toMatchObject([
+    { props: { 'aria-label': 'town' } },
+  ]);
+});
+
+test.each([
+  ['town', 'next'],
+  ['note', undefined],
+  ['hours', 'done'],
+])('the return key hint of %s is %s', async (label, expectedHint) => {
+  await renderForm();
+
+  expect(screen.getByLabelText(label).props.enterKeyHint).toBe(expectedHint);
 });
 
 test('a failed save is reported and keeps the input', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldInputProps } from '../records/fieldInputProps';
+import type { FieldInputProps, FocusProps } from '../records/fieldInputProps';
 import { Button, IconButton, TextField, useDisclosure } from '../ui';
 import { SingleScanSheet } from './SingleScanSheet';
 
@@ -10,13 +10,15 @@ export function BarcodeInput({
   onChange,
   isRequired,
   error,
-}: FieldInputProps<string>): ReactElement {
+  ...focusProps
+}: FieldInputProps<string> & FocusProps): ReactElement {
   const { t } = useTranslation('scan');
   const sheet = useDisclosure();
   const scanLabel = t('scanIntoField', { label });
   return (
     <>
       <TextField
+        {...focusProps}
         label={label}
         required={isRequired}
         error={error}

@@ -4,6 +4,7 @@ import { Platform, type TextInputProps } from 'react-native';
 import type { Agenda, FieldDef } from '../../api/generated';
 import { LocationInput } from '../../components/location/LocationInput';
 import { ChoiceInput } from '../../components/records/ChoiceInput';
+import type { FocusProps } from '../../components/records/fieldInputProps';
 import { ReferenceInput } from '../../components/records/ReferenceInput';
 import { UserInput } from '../../components/records/UserInput';
 import { BarcodeInput } from '../../components/scan/BarcodeInput';
@@ -29,6 +30,7 @@ interface FieldInputProps {
   agenda: Agenda;
   input: unknown;
   error?: string;
+  focusProps?: FocusProps;
   onChange: (input: unknown) => void;
 }
 
@@ -38,6 +40,7 @@ export function FieldInput({
   agenda,
   input,
   error,
+  focusProps,
   onChange,
 }: FieldInputProps): ReactElement {
   const { label, required } = field;
@@ -69,13 +72,14 @@ export function FieldInput({
     case 'reference':
       return <ReferenceInput {...inputProps} agendaId={field.referenceAgendaId ?? agenda.id} />;
     case 'barcode':
-      return <BarcodeInput {...inputProps} />;
+      return <BarcodeInput {...inputProps} {...focusProps} />;
     case 'location':
       return <LocationInput {...inputProps} value={locationSchema.safeParse(input).data ?? null} />;
     default:
       return (
         <TextField
           {...KEYBOARD_PROPS[field.type]}
+          {...focusProps}
           label={label}
           required={required}
           error={error}

@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import type { Agenda, FieldDef } from '../../api/generated';
 import { Card, ScrollContent, SectionHeader } from '../../components/ui';
 import { spacing } from '../../theme';
 import { groupFieldsBySection } from '../../utils/recordFields';
+import { buildFocusProps } from './focusOrder';
 import { FormField, type FormControl } from './FormField';
 
 /** Leaves room for the section title above a field that is scrolled into view. */
@@ -30,6 +31,7 @@ export function FormContent({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
+  const focusPropsByKey = useMemo(() => buildFocusProps(fields), [fields]);
 
   const scrollToView = useCallback(
     (view: View) => {
@@ -57,6 +59,7 @@ export function FormContent({
                   index={fields.indexOf(field)}
                   field={field}
                   agenda={agenda}
+                  focusProps={focusPropsByKey.get(field.key)}
                   scrollToView={scrollToView}
                 />
               ))}

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Agenda, FieldDef } from '../../api/generated';
+import type { FocusProps } from '../../components/records/fieldInputProps';
 import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
 import type { FlatPatch } from '../../utils/recordPatch';
 import { FieldInput } from './FieldInput';
@@ -15,6 +16,7 @@ interface FormFieldProps {
   index: number;
   field: FieldDef;
   agenda: Agenda;
+  focusProps?: FocusProps;
   scrollToView: (view: View) => void;
 }
 
@@ -24,6 +26,7 @@ export const FormField = memo(function FormFieldView({
   index,
   field,
   agenda,
+  focusProps,
   scrollToView,
 }: FormFieldProps): ReactElement {
   const viewRef = useRef<View>(null);
@@ -47,6 +50,7 @@ export const FormField = memo(function FormFieldView({
         agenda={agenda}
         input={value}
         error={error?.message && getErrorMessage(error.message, field)}
+        focusProps={focusProps}
         onChange={onChange}
       />
     </View>
