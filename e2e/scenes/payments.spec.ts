@@ -62,6 +62,20 @@ test('payments that the office settles', async ({
   await captureScene('payment-checking');
 });
 
+test('a payment that a server restore removed', async ({ phone, terminal, captureScene }) => {
+  await terminal.setNextResult(NO_CARD);
+  await chargeCard(phone);
+  await expect(phone.getButton('Cancel')).toBeEnabled();
+
+  await phone.page.route(/\/payments\/[\da-f-]{36}$/, route =>
+    route.fulfill({ status: 404, json: { code: 'payment_not_found', message: 'Not found.' } }),
+  );
+
+  await expectStage(phone, 'Payment result unknown');
+  await captureScene('payment-outcome-unknown');
+  await terminal.presentCard();
+});
+
 test('payment confirmation', async ({ phone, mainSystem, invoice, captureScene }) => {
   await phone.setConnection('offline');
   await expect(phone.getButton('Take payment')).toBeDisabled();

@@ -25,16 +25,19 @@ export function usePaymentAttempts(): UseQueryResult<PaymentAttempt[]> {
   });
 }
 
-/** Polls the server for `paymentId` and stores each answer. Null stops the polling. */
+/** Polls the server for `attempt` and stores each answer. Null stops the polling. */
 export function usePaymentPolling(
-  paymentId: string | null,
+  attempt: PaymentAttempt | null,
   isSubmitting: boolean,
 ): { isConnected: boolean; isNotReceived: boolean } {
   const account = useAccount();
   const isOnline = useIsOnline();
+  const paymentId = attempt?.request.id;
+  const isAcknowledged = Boolean(attempt?.payment);
   const { data, isError } = useQuery({
-    // A "not received" from before the request ended, or the connection dropped, proves nothing now.
-    queryKey: ['paymentPolling', paymentId, isSubmitting, isOnline],
+    // A "not received" proves nothing once the server has acknowledged the payment, the request
+    // has ended or the connection has dropped.
+    queryKey: ['paymentPolling', paymentId, isAcknowledged, isSubmitting, isOnline],
     queryFn: paymentId && isOnline ? () => followPayment(account, paymentId) : skipToken,
     refetchInterval: POLL_INTERVAL_MS,
   });

@@ -14,5 +14,6 @@ export type PaymentStatus =
 export type PaymentRefusal =
   'alreadyPaid' | 'invalidAmount' | 'noRights' | 'noTerminal' | 'unsentChanges' | 'notStarted';
 
-/** What the payment screen shows. */
-export type PaymentStage = PaymentStatus | PaymentRefusal | 'confirm' | 'amountChanged';
+/** What the payment screen shows. `outcomeUnknown` is a pending payment that a server restore removed. */
+export type PaymentStage =
+  PaymentStatus | PaymentRefusal | 'confirm' | 'amountChanged' | 'outcomeUnknown';

@@ -24,6 +24,9 @@ interface NewPaymentState {
 
 export function getStartedPaymentStage(state: StartedPaymentState): PaymentStage {
   const status = state.payment && getPaymentStatus(state.payment);
+  if (status && isPendingStage(status) && state.isNotReceived) {
+    return 'outcomeUnknown';
+  }
   if (status && status !== 'waiting') {
     return status;
   }

@@ -39,6 +39,8 @@ describe('the stage of a started payment', () => {
     ['checking', 'the terminal did not answer', { payment: UNRESOLVED }],
     ['checking', '"not received" cannot be confirmed', { isNotReceived: true, isConnected: false }],
     ['notStarted', 'the server never received it', { isNotReceived: true }],
+    ['outcomeUnknown', 'a restore removed it', { payment: STARTED, isNotReceived: true }],
+    ['outcomeUnknown', 'it was removed unresolved', { payment: UNRESOLVED, isNotReceived: true }],
     ['declined', 'it was declined before going offline', { payment: DECLINED, isConnected: false }],
     ['partial', 'only part was charged', { payment: PARTIAL }],
     ['refunded', 'its charge was returned', { payment: REFUNDED }],

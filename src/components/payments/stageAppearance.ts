@@ -7,6 +7,7 @@ export const STAGE_APPEARANCE: Record<PaymentStage, { icon: IconName; tone: Tone
   amountChanged: { icon: 'swap-vertical', tone: 'amber' },
   waiting: { icon: 'card-outline', tone: 'blue' },
   checking: { icon: 'hourglass-outline', tone: 'amber' },
+  outcomeUnknown: { icon: 'help', tone: 'amber' },
   approved: { icon: 'checkmark', tone: 'green' },
   partial: { icon: 'pie-chart-outline', tone: 'amber' },
   refunded: { icon: 'arrow-undo-outline', tone: 'violet' },

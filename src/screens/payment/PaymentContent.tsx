@@ -42,6 +42,9 @@ function AmountText({ amount }: { amount: Money }): ReactElement {
 function PaymentBanner({ flow }: { flow: PaymentFlow }): ReactElement | null {
   const { t } = useTranslation('payments');
   const { stage, payment, record, agenda } = flow;
+  if (stage === 'outcomeUnknown') {
+    return <Banner tone="amber" message={t('outcomeUnknownHint')} />;
+  }
   if (payment?.isUnresolved) {
     return <Banner tone="amber" message={t('unresolvedHint')} />;
   }
@@ -62,6 +65,7 @@ export function PaymentContent({ flow }: { flow: PaymentFlow }): ReactElement {
   const title = t(`titles.${stage}`);
   const message = usePaymentMessage(flow);
   const details = usePaymentDetails(flow);
+  const showsBadge = stage !== 'notStarted' && stage !== 'outcomeUnknown';
   useOutcomeFeedback(stage, title);
 
   return (
@@ -84,7 +88,7 @@ export function PaymentContent({ flow }: { flow: PaymentFlow }): ReactElement {
           title={record.title}
           subtitle={record.key}
           leading={<AgendaIcon agenda={agenda} />}
-          trailing={stage !== 'notStarted' && <PaidBadge record={record} agenda={agenda} />}
+          trailing={showsBadge && <PaidBadge record={record} agenda={agenda} />}
         />
         {details.map(detail => (
           <ValueRow key={detail.label} {...detail} />

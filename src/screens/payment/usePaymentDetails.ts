@@ -18,7 +18,8 @@ export function usePaymentDetails(flow: PaymentFlow): PaymentDetail[] {
   const getUserName = useUserName();
   const { stage, record, user } = flow;
   const payment = stage === 'alreadyPaid' ? findBlockingPayment(record) : flow.payment;
-  const showsTerminal = isConfirmStage(stage) || isPendingStage(stage);
+  const showsTerminal =
+    isConfirmStage(stage) || isPendingStage(stage) || stage === 'outcomeUnknown';
   const digits = payment?.cardLastDigits;
 
   const rows = [

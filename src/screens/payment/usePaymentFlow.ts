@@ -56,8 +56,8 @@ export function usePaymentFlow(input: PaymentFlowInput): PaymentFlow {
   const submission = usePaymentSubmission(record.id, recordAmount);
   const current = findCurrentPayment(record, attempt, paymentId);
   const payment = current?.payment ?? null;
-  const pendingId = current && isAttemptPending(current) ? current.request.id : null;
-  const polling = usePaymentPolling(pendingId, submission.isSubmitting);
+  const pendingAttempt = current && isAttemptPending(current) ? current : null;
+  const polling = usePaymentPolling(pendingAttempt, submission.isSubmitting);
 
   const stage = current
     ? getStartedPaymentStage({ ...polling, payment, isSubmitting: submission.isSubmitting })

@@ -38,6 +38,7 @@ export const payments = {
     noTerminal: 'Nemáte přiřazený terminál',
     unsentChanges: 'Změny nejsou odeslané',
     notStarted: 'Platba nebyla zahájena',
+    outcomeUnknown: 'Výsledek platby není znám',
   },
   messages: {
     confirm: 'Potvrďte si částku se zákazníkem a odešlete ji do terminálu.',
@@ -60,7 +61,9 @@ export const payments = {
     unsentChanges:
       'Před platbou je nutné odeslat vaše změny záznamu. Zatím jsou uložené v telefonu.',
     notStarted: 'Server tuto platbu nezahájil. Zkontrolujte připojení a zkuste to znovu.',
+    outcomeUnknown: 'Server už tuto platbu neeviduje.\nČástka mohla být stržena.',
   },
+  outcomeUnknownHint: 'Než platbu zopakujete, ověřte ji na terminálu nebo se zeptejte v kanceláři.',
   unresolvedHint: 'Nechte terminál zapnutý. Pokud neodpoví, může platbu uzavřít vaše kancelář.',
   failureReasons: {
     partial_approval:

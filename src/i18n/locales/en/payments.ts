@@ -38,6 +38,7 @@ export const payments = {
     noTerminal: 'No terminal assigned',
     unsentChanges: 'Changes not sent yet',
     notStarted: 'Payment not started',
+    outcomeUnknown: 'Payment result unknown',
   },
   messages: {
     confirm: 'Check the amount with the customer, then send it to the terminal.',
@@ -62,7 +63,10 @@ export const payments = {
     unsentChanges:
       'Your changes to this record must reach the server before it can be paid. They are safe on this phone.',
     notStarted: 'The server did not start this payment. Check your connection and try again.',
+    outcomeUnknown: 'The server no longer has this payment.\nThe card may have been charged.',
   },
+  outcomeUnknownHint:
+    'Before you take the payment again, look it up on the terminal or ask your office.',
   unresolvedHint:
     'Keep the terminal switched on. If it never answers, your office can settle the payment.',
   failureReasons: {
