@@ -28,6 +28,9 @@ type FieldErrorFormatter = (
 export function useFieldErrorMessage(): FieldErrorFormatter {
   const { t } = useTranslation('recordForm');
   return (errorCode, { label, maxLength }) => {
+    if (errorCode === 'too_long' && !maxLength) {
+      return t('errors.too_long_unknown_limit');
+    }
     const key = TRANSLATED_CODES.find(code => code === errorCode) ?? 'invalid_value';
     return t(`errors.${key}`, { label, maxLength: maxLength ?? '' });
   };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Agenda, FieldDef } from '../../api/generated';
 import type { FocusProps } from '../../components/records/fieldInputProps';
+import { useAgenda } from '../../hooks/useAgendas';
 import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
 import type { FlatPatch } from '../../utils/recordPatch';
 import { FieldInput } from './FieldInput';
@@ -31,6 +32,8 @@ export const FormField = memo(function FormFieldView({
 }: FormFieldProps): ReactElement {
   const viewRef = useRef<View>(null);
   const getErrorMessage = useFieldErrorMessage();
+  // The server may have refused a value under a limit that arrives after the form has opened.
+  const latestField = useAgenda(agenda.id).data?.fieldDefs.find(({ key }) => key === field.key);
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -49,7 +52,7 @@ export const FormField = memo(function FormFieldView({
         field={field}
         agenda={agenda}
         input={value}
-        error={error?.message && getErrorMessage(error.message, field)}
+        error={error?.message && getErrorMessage(error.message, latestField ?? field)}
         focusProps={focusProps}
         onChange={onChange}
       />

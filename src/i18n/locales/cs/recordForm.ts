@@ -23,6 +23,7 @@ export const recordForm = {
   errors: {
     required: 'Pole „{{label}}“ je povinné.',
     too_long: 'Nejvyšší povolený počet znaků je {{maxLength}}.',
+    too_long_unknown_limit: 'Text je příliš dlouhý. Zkraťte ho.',
     invalid_number: 'Zadejte číslo s nejvýše 15 číslicemi, například 1234,50.',
     ambiguous_number: 'Tečka může oddělovat tisíce i desetinná místa. Pište 1234, nebo 1,234.',
     invalid_date: 'Vyberte platné datum.',

@@ -24,6 +24,7 @@ export const recordForm = {
   errors: {
     required: '{{label}} is required.',
     too_long: 'Use at most {{maxLength}} characters.',
+    too_long_unknown_limit: 'This text is too long. Shorten it.',
     invalid_number: 'Enter a number of up to 15 digits, such as 1234.50.',
     ambiguous_number: 'The comma could mean thousands or decimals. Write it like 1234 or 1.234.',
     invalid_date: 'Choose a valid date.',
