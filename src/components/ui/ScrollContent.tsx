@@ -10,6 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, spacing } from '../../theme';
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
@@ -27,7 +28,11 @@ interface Viewport {
 const IsInScrollContentContext = createContext(false);
 
 /** Reveals the focused input with its error line, which the keyboard or the action bar may cover. */
-function scrollToFocusedInput(scrollView: ScrollView | null, viewport: Viewport): void {
+function scrollToFocusedInput(
+  scrollView: ScrollView | null,
+  viewport: Viewport,
+  isAnimated: boolean,
+): void {
   const container = scrollView?.getNativeScrollRef();
   if (!scrollView || !container) {
     return;
@@ -38,7 +43,7 @@ function scrollToFocusedInput(scrollView: ScrollView | null, viewport: Viewport)
     (_left, top, _width, height) => {
       const requiredOffset = top + height + spacing.xxl - viewport.height;
       if (requiredOffset > viewport.offset) {
-        scrollView.scrollTo({ y: requiredOffset });
+        scrollView.scrollTo({ y: requiredOffset, animated: isAnimated });
       }
     },
   );
@@ -51,6 +56,7 @@ export function ScrollContent({
   children,
 }: ScrollContentProps): ReactElement {
   const styles = useStyles();
+  const isAnimated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportRef = useRef<Viewport>({ offset: 0, height: 0 });
   const [isScrolled, setIsScrolled] = useState(false);
@@ -58,10 +64,10 @@ export function ScrollContent({
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollToFocusedInput(scrollViewRef.current, viewportRef.current),
+      scrollToFocusedInput(scrollViewRef.current, viewportRef.current, isAnimated),
     );
     return () => subscription.remove();
-  }, []);
+  }, [isAnimated]);
 
   return (
     <>
@@ -75,7 +81,7 @@ export function ScrollContent({
           viewportRef.current.height = nativeEvent.layout.height;
           // On Android the viewport shrinks only after `keyboardDidShow`.
           if (Keyboard.isVisible()) {
-            scrollToFocusedInput(scrollViewRef.current, viewportRef.current);
+            scrollToFocusedInput(scrollViewRef.current, viewportRef.current, isAnimated);
           }
         }}
         onScroll={({ nativeEvent }) => {
