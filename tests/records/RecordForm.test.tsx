@@ -12,6 +12,7 @@ import { buildAgenda, buildField } from './fixtures';
 
 jest.mock('../../src/context/AccountContext', () => ({ useAccount: () => ({}) }));
 jest.mock('../../src/hooks/useNetwork', () => ({ useIsOnline: () => true }));
+jest.mock('../../src/hooks/useAgendas', () => ({ useAgenda: () => ({ data: null }) }));
 jest.mock('../../src/hooks/useDraftFiles', () => ({ useDraftFiles: () => ({ data: [] }) }));
 jest.mock('../../src/components/attachments/FormPhotos', () => ({ FormPhotos: jest.fn() }));
 jest.mock('../../src/screens/recordForm/FieldInput', () => ({
