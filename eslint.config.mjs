@@ -53,7 +53,9 @@ export default [
   ...typescriptEslint.configs.recommended.map(config => ({ ...config, files: ['**/*.{ts,tsx}'] })),
   {
     files: ['**/*.{ts,tsx}'],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: {
+      parserOptions: { projectService: { allowDefaultProject: ['playwright.config.ts'] } },
+    },
     rules: {
       // `void` marks a promise that is deliberately not awaited.
       'no-void': 'off',
