@@ -50,7 +50,7 @@ export function RecordPickerSheet({
       selectedValue={selectedId ?? undefined}
       emptyMessage={t('picker.noRecords')}
       onSearch={setSearch}
-      onEndReached={() => hasNextPage && void fetchNextPage()}
+      onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
     />
   );
 }

@@ -89,5 +89,6 @@ export function AgendaActionButtons({ record, agenda }: RecordViewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%' },
+  // Two short labels share the row equally, in line with the tiles above them.
+  action: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
 });

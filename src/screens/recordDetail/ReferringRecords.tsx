@@ -24,7 +24,9 @@ export function ReferringRecords({ recordId }: { recordId: string }): ReactEleme
         <Button
           variant="link"
           label={t('showMore')}
-          onPress={() => (isExpanded ? void fetchNextPage() : setIsExpanded(true))}
+          onPress={() =>
+            isExpanded ? void fetchNextPage({ cancelRefetch: false }) : setIsExpanded(true)
+          }
         />
       )}
     </Section>
