@@ -90,3 +90,11 @@ export function useDatabasePages<Item, Cursor>({
     structuralSharing: shareItemsById,
   });
 }
+
+export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
+  // Waits for a running refetch, because cancelling it would leave the loaded pages outdated.
+  if (query.isRefetching) {
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
+}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAgenda } from '../../hooks/useAgendas';
+import { loadNextPage } from '../../hooks/useDatabaseQuery';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useRecordList } from '../../hooks/useRecords';
 import type { RecordWithTitles } from '../../types/records';
@@ -27,11 +28,8 @@ export function RecordPickerSheet({
   const { data: agenda } = useAgenda(agendaId);
   const formatValue = useFieldFormatter();
   const [search, setSearch] = useState('');
-  const {
-    data: records = [],
-    hasNextPage,
-    fetchNextPage,
-  } = useRecordList({ agendaId, search }, 'title');
+  const query = useRecordList({ agendaId, search }, 'title');
+  const { data: records = [], hasNextPage } = query;
 
   function describeRecord(record: RecordWithTitles): string {
     const summary = agenda ? formatRecordSummary(formatValue, record, agenda) : [];
@@ -50,7 +48,7 @@ export function RecordPickerSheet({
       selectedValue={selectedId ?? undefined}
       emptyMessage={t('picker.noRecords')}
       onSearch={setSearch}
-      onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => hasNextPage && void loadNextPage(query)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
+import { loadNextPage } from '../../hooks/useDatabaseQuery';
 import { listContentStyle } from '../ui';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
@@ -8,14 +9,6 @@ interface SyncedListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** Loads its next page as the user nears the end of the list. */
   pagedQuery?: UseInfiniteQueryResult;
-}
-
-async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
-  // Waits for a running refetch, because cancelling it would leave the loaded pages outdated.
-  if (query.isRefetching) {
-    await query.refetch({ cancelRefetch: false });
-  }
-  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 /** A virtualized list of cached data, whose pull to refresh runs a sync. */

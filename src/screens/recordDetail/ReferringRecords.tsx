@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordCard } from '../../components/records/RecordCard';
 import { Button, Section } from '../../components/ui';
+import { loadNextPage } from '../../hooks/useDatabaseQuery';
 import { useReferringRecords } from '../../hooks/useRecords';
 
 const INITIAL_ROW_COUNT = 5;
@@ -10,7 +11,8 @@ const INITIAL_ROW_COUNT = 5;
 /** The records whose reference fields point to `recordId`. */
 export function ReferringRecords({ recordId }: { recordId: string }): ReactElement | null {
   const { t } = useTranslation('records');
-  const { data: records = [], hasNextPage, fetchNextPage } = useReferringRecords(recordId);
+  const query = useReferringRecords(recordId);
+  const { data: records = [], hasNextPage } = query;
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRecords = isExpanded ? records : records.slice(0, INITIAL_ROW_COUNT);
 
@@ -24,9 +26,7 @@ export function ReferringRecords({ recordId }: { recordId: string }): ReactEleme
         <Button
           variant="link"
           label={t('showMore')}
-          onPress={() =>
-            isExpanded ? void fetchNextPage({ cancelRefetch: false }) : setIsExpanded(true)
-          }
+          onPress={() => (isExpanded ? void loadNextPage(query) : setIsExpanded(true))}
         />
       )}
     </Section>
