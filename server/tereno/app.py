@@ -32,6 +32,7 @@ from tereno.payments.nexo.terminal import get_terminal
 from tereno.payments.router import router as payments_router
 from tereno.records.router import router as records_router
 from tereno.sync.hub import NotificationHub
+from tereno.sync.pull_gate import PullGate
 from tereno.sync.record_cache import RecordCache
 from tereno.sync.router import router as sync_router
 from tereno.tasks.router import router as tasks_router
@@ -65,6 +66,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     database = app.state.database = Database(settings)
     hub = app.state.notification_hub = NotificationHub()
+    app.state.pull_gate = PullGate()
     app.state.record_cache = RecordCache()
     tune_garbage_collector()
     async with hub.listen(settings.database_url):

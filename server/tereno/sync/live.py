@@ -21,7 +21,7 @@ UNAUTHORIZED_CLOSE_CODE = 4401
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # Each message causes a pull, so commits within this interval share one message. The range
 # spreads the pulls of clients that were woken by the same commit.
-MESSAGE_INTERVAL_SECONDS = (0.7, 0.95)
+MESSAGE_INTERVAL_SECONDS = (0.88, 1.0)
 
 router = APIRouter()
 

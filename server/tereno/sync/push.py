@@ -8,7 +8,7 @@ from tereno.agendas.access import require_operation
 from tereno.agendas.schemas import PAYABLE_FIELD_KEYS
 from tereno.core.batches import InvalidItem, list_valid_items, require_valid_item
 from tereno.core.callers import Caller
-from tereno.core.change_counter import lock_change_counter
+from tereno.core.change_counter import LockedCounter
 from tereno.core.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
 from tereno.core.events import Event, build_event_write
 from tereno.core.idempotency import AppliedChange, build_applied_change_write
@@ -27,9 +27,11 @@ CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
 
 
 async def apply_changes(
-    session: AsyncSession, user: Caller, changes: Sequence[RecordChange | InvalidItem]
+    session: AsyncSession,
+    counter: LockedCounter,
+    user: Caller,
+    changes: Sequence[RecordChange | InvalidItem],
 ) -> list[ChangeResult]:
-    counter = await lock_change_counter(session)
     state = await load_push_state(session, user, list_valid_items(changes))
     push = Push(user, state, RecordWriter(counter, state.agendas, author_id=user.id))
     results = [push.decide_change(change) for change in changes]
