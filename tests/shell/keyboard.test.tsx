@@ -42,5 +42,5 @@ test('the focused input scrolls into a viewport that shrinks after the keyboard 
 
   await fireEvent(screen.getByText('Form'), 'layout', { nativeEvent: { layout: { height: 400 } } });
 
-  expect(scrollViewRef.current!.scrollTo).toHaveBeenCalledWith({ y: 280 });
+  expect(scrollViewRef.current!.scrollTo).toHaveBeenCalledWith({ y: 280, animated: true });
 });
