@@ -52,6 +52,13 @@ function flattenPages<Item>(data: InfiniteData<Page<Item, unknown>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
+/** An empty placeholder would report "no results" for a search that is still running. */
+function keepNonEmptyPages<Data extends InfiniteData<Page<unknown, unknown>, unknown>>(
+  previous: Data | undefined,
+): Data | undefined {
+  return previous?.pages.some(page => page.items.length > 0) ? previous : undefined;
+}
+
 /**
  * Keeps the identity of unchanged items even when they move, so that a memoized row renders only
  * when its own item changes. The default compares items at the same index.
@@ -82,7 +89,7 @@ export function useDatabasePages<Item, Cursor>({
     enabled,
     meta: { tables },
     staleTime: Infinity,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousData ? keepNonEmptyPages : undefined,
     initialPageParam: null as Cursor | null,
     queryFn: ({ pageParam }) => read(database, pageParam as Cursor | null),
     getNextPageParam: lastPage => lastPage.nextCursor,
