@@ -53,9 +53,9 @@ function flattenPages<Item>(data: InfiniteData<Page<Item, unknown>>): Item[] {
 }
 
 /** An empty placeholder would report "no results" for a search that is still running. */
-function keepNonEmptyPages<Data extends InfiniteData<Page<unknown, unknown>, unknown>>(
-  previous: Data | undefined,
-): Data | undefined {
+function keepNonEmptyPages<Item, Cursor>(
+  previous: InfiniteData<Page<Item, Cursor>, Cursor | null> | undefined,
+): typeof previous {
   return previous?.pages.some(page => page.items.length > 0) ? previous : undefined;
 }
 
@@ -89,7 +89,7 @@ export function useDatabasePages<Item, Cursor>({
     enabled,
     meta: { tables },
     staleTime: Infinity,
-    placeholderData: keepsPreviousData ? keepNonEmptyPages : undefined,
+    placeholderData: keepsPreviousData ? keepNonEmptyPages<Item, Cursor> : undefined,
     initialPageParam: null as Cursor | null,
     queryFn: ({ pageParam }) => read(database, pageParam as Cursor | null),
     getNextPageParam: lastPage => lastPage.nextCursor,
