@@ -126,6 +126,17 @@ describe('useRecordList', () => {
       await waitFor(() => expect(result.current).toMatchObject([{ title }]));
     }
   });
+
+  test('does not keep an empty result while the next search runs', async () => {
+    const { result, rerender } = await renderList();
+    await rerender('Ladder');
+    await waitFor(() => expect(result.current).toEqual([]));
+    jest.spyOn(account.database, 'query').mockReturnValue(new Promise(() => {}));
+
+    await rerender('Pump');
+
+    expect(result.current).toBeUndefined();
+  });
 });
 
 describe('useDraft', () => {
