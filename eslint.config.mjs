@@ -48,7 +48,9 @@ const layerConfigs = LAYERS.flatMap((directories, layerIndex) =>
 );
 
 export default [
-  { ignores: ['android', 'ios', 'server', 'src/api/generated', '.data', 'test-results'] },
+  {
+    ignores: ['android', 'ios', 'server', 'src/api/generated', '.data', 'test-results', '**/build'],
+  },
   ...reactNativeConfig,
   ...typescriptEslint.configs.recommended.map(config => ({ ...config, files: ['**/*.{ts,tsx}'] })),
   {
