@@ -1,63 +1,66 @@
 import type { SqlReader, Transaction } from '../database/database';
 import { JSON_LIST } from '../database/sql';
-import type { ChangeState, DeliveryState, NewChange, PendingChange } from '../types/changes';
+import type {
+  ChangeState,
+  ChangeWithBase,
+  DeliveryState,
+  NewChange,
+  PendingChange,
+} from '../types/changes';
 import type { VersionStep } from './ownVersions';
 
 export type ChangeCounts = Record<ChangeState, number>;
 
-type JsonColumn = 'payload' | 'baseRecord' | 'requiredIds' | 'error';
+/** One JSON object in place of many columns, because the driver converts each cell separately. */
+const CHANGE_OBJECT = `json_object(
+  'sequence', sequence, 'id', id, 'kind', kind, 'entityId', entity_id, 'agendaId', agenda_id,
+  'title', title, 'payload', json(payload), 'baseVersion', base_version, 'createdId', created_id,
+  'requiredIds', json(required_ids), 'state', state, 'attempts', attempts,
+  'nextAttemptAt', next_attempt_at, 'error', json(error), 'createdAt', created_at)`;
 
-type ChangeRow = Omit<PendingChange, JsonColumn> & Record<JsonColumn, string>;
-
-function parseChange(row: ChangeRow): PendingChange {
-  const jsonValues: Record<JsonColumn, unknown> = {
-    payload: JSON.parse(row.payload),
-    baseRecord: JSON.parse(row.baseRecord),
-    requiredIds: JSON.parse(row.requiredIds),
-    error: JSON.parse(row.error),
-  };
-  return { ...row, ...jsonValues } as PendingChange;
+/** Returns the whole queue, oldest first. It leaves out the base records, which are large. */
+export async function getChanges(reader: SqlReader): Promise<PendingChange[]> {
+  const [{ changes }] = await reader.query<{ changes: string }>(
+    `SELECT json_group_array(${CHANGE_OBJECT}) AS changes
+     FROM (SELECT * FROM pending_changes ORDER BY sequence)`,
+  );
+  return JSON.parse(changes) as PendingChange[];
 }
 
 async function queryChanges(
   reader: SqlReader,
   condition: string,
-  parameters: string[] = [],
-): Promise<PendingChange[]> {
-  const rows = await reader.query<ChangeRow>(
-    `SELECT sequence, id, kind, entity_id AS entityId, agenda_id AS agendaId, title, payload,
-       base_version AS baseVersion, base_record AS baseRecord, created_id AS createdId,
-       required_ids AS requiredIds, state, attempts, next_attempt_at AS nextAttemptAt, error,
-       created_at AS createdAt
-     FROM pending_changes WHERE ${condition} ORDER BY sequence`,
+  parameters: string[],
+): Promise<ChangeWithBase[]> {
+  const rows = await reader.query<{ change: string; base_record: string }>(
+    `SELECT ${CHANGE_OBJECT} AS change, base_record FROM pending_changes
+     WHERE ${condition} ORDER BY sequence`,
     parameters,
   );
-  return rows.map(parseChange);
-}
-
-/** Returns the whole queue, oldest first. */
-export function getChanges(reader: SqlReader): Promise<PendingChange[]> {
-  return queryChanges(reader, 'TRUE');
+  return rows.map(row => ({
+    ...(JSON.parse(row.change) as PendingChange),
+    baseRecord: JSON.parse(row.base_record) as ChangeWithBase['baseRecord'],
+  }));
 }
 
 export function getEntityChanges(
   reader: SqlReader,
   entityIds: readonly string[],
-): Promise<PendingChange[]> {
+): Promise<ChangeWithBase[]> {
   return queryChanges(reader, `entity_id IN ${JSON_LIST}`, [JSON.stringify(entityIds)]);
 }
 
 export function getChangesByIds(
   reader: SqlReader,
   changeIds: readonly string[],
-): Promise<PendingChange[]> {
+): Promise<ChangeWithBase[]> {
   return queryChanges(reader, `id IN ${JSON_LIST}`, [JSON.stringify(changeIds)]);
 }
 
 export async function getChange(
   reader: SqlReader,
   changeId: string,
-): Promise<PendingChange | null> {
+): Promise<ChangeWithBase | null> {
   const changes = await getChangesByIds(reader, [changeId]);
   return changes.at(0) ?? null;
 }

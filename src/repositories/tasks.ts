@@ -1,6 +1,6 @@
 import type { WorkflowTask } from '../api/generated';
 import type { SqlReader } from '../database/database';
-import type { PendingChange } from '../types/changes';
+import type { ChangeWithBase } from '../types/changes';
 import type { Page } from '../types/pages';
 import type { AssignedTask, TaskFilter } from '../types/tasks';
 import { foldAccents } from '../utils/foldAccents';
@@ -27,7 +27,7 @@ const START_CURSOR: TaskCursor = { id: '', sortValue: Number.MIN_SAFE_INTEGER };
 async function getChangesByTaskId(
   reader: SqlReader,
   recordIds: string[],
-): Promise<Map<string, PendingChange<'taskAction'>>> {
+): Promise<Map<string, ChangeWithBase<'taskAction'>>> {
   const changes = await getEntityChanges(reader, recordIds);
   return new Map(
     changes

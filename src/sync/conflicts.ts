@@ -4,7 +4,7 @@ import type { SqlReader } from '../database/database';
 import { getAgenda } from '../repositories/agendas';
 import { getEntityChanges } from '../repositories/pendingChanges';
 import { getRecordIncludingHidden, getServerRecord } from '../repositories/records';
-import type { RecordChange } from '../types/changes';
+import type { RecordChangeWithBase } from '../types/changes';
 import type { Conflict, ConflictField, ConflictSide } from '../types/conflicts';
 import { type FlatPatch, flattenPatch, isFieldWritable } from '../utils/recordPatch';
 import { buildAbsentRecord } from './displayedRecord';
@@ -24,7 +24,7 @@ function preselectSide({
 
 function compareFields(
   agenda: Agenda,
-  edits: RecordChange[],
+  edits: RecordChangeWithBase[],
   theirRecord: BusinessRecord,
 ): ConflictField[] {
   const base = flattenPatch(edits[0].baseRecord ?? {});
@@ -42,7 +42,7 @@ function compareFields(
     .map(field => ({ ...field, preselectedSide: preselectSide(field) }));
 }
 
-function getConflictType(edits: RecordChange[], theirs: BusinessRecord): Conflict['type'] {
+function getConflictType(edits: RecordChangeWithBase[], theirs: BusinessRecord): Conflict['type'] {
   if (edits.at(-1)?.kind === 'deleteRecord') {
     return 'deletedByMe';
   }

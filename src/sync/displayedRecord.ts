@@ -1,6 +1,6 @@
 import type { Agenda, BusinessRecord } from '../api/generated';
 import type { RecordRow } from '../repositories/recordRows';
-import type { PendingChange } from '../types/changes';
+import type { ChangeWithBase, PendingChange } from '../types/changes';
 import { locationSchema } from '../utils/fieldValidation';
 import { getSyncState } from '../utils/syncState';
 import { getChangeKind } from './changeKinds';
@@ -31,7 +31,7 @@ function deriveIndexedValues(
 }
 
 /** Stands in for a record that the server does not have, whether not yet or no longer. */
-export function buildAbsentRecord(changes: readonly PendingChange[]): BusinessRecord | null {
+export function buildAbsentRecord(changes: readonly ChangeWithBase[]): BusinessRecord | null {
   const baseRecord = changes.find(isRecordChange)?.baseRecord;
   return baseRecord ? { ...baseRecord, deleted: true } : null;
 }
@@ -39,7 +39,7 @@ export function buildAbsentRecord(changes: readonly PendingChange[]): BusinessRe
 /** Applies a record's queued changes to its server version. Returns null when no row is needed. */
 export function buildRecordRow(
   serverRecord: BusinessRecord | null,
-  queuedChanges: readonly PendingChange[],
+  queuedChanges: readonly ChangeWithBase[],
   agendas: ReadonlyMap<string, Agenda>,
 ): RecordRow | null {
   const changes = queuedChanges.filter(change => change.state !== 'undone');

@@ -11,7 +11,7 @@ import {
 } from '../repositories/recordRows';
 import { unmarkStaleRecords } from '../repositories/staleRecords';
 import { indexTasks } from '../repositories/taskIndex';
-import type { PendingChange } from '../types/changes';
+import type { ChangeWithBase } from '../types/changes';
 import { buildRecordRow } from './displayedRecord';
 
 type ServerRecordSelector = (
@@ -19,8 +19,8 @@ type ServerRecordSelector = (
   recordId: string,
 ) => BusinessRecord | null;
 
-function groupByEntity(changes: readonly PendingChange[]): Map<string, PendingChange[]> {
-  const groups = new Map<string, PendingChange[]>();
+function groupByEntity(changes: readonly ChangeWithBase[]): Map<string, ChangeWithBase[]> {
+  const groups = new Map<string, ChangeWithBase[]>();
   for (const change of changes) {
     groups.set(change.entityId, [...(groups.get(change.entityId) ?? []), change]);
   }

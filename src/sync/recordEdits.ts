@@ -1,4 +1,9 @@
-import type { ChangeState, PendingChange, RecordChange, RecordPatch } from '../types/changes';
+import type {
+  ChangeState,
+  ChangeWithBase,
+  RecordChangeWithBase,
+  RecordPatch,
+} from '../types/changes';
 import { type FlatPatch, flattenPatch } from '../utils/recordPatch';
 import { isRecordChange } from './changeKinds/recordChanges';
 
@@ -7,9 +12,9 @@ import { isRecordChange } from './changeKinds/recordChanges';
  * server has applied none of them, so they may be replaced.
  */
 export function selectEditsFrom(
-  changes: readonly PendingChange[],
+  changes: readonly ChangeWithBase[],
   state: Extract<ChangeState, 'invalid' | 'conflict'>,
-): RecordChange[] {
+): RecordChangeWithBase[] {
   const edits = changes.filter(isRecordChange).filter(edit => edit.state !== 'undone');
   const index = edits.findIndex(edit => edit.state === state);
   return index < 0 ? [] : edits.slice(index);

@@ -81,7 +81,7 @@ export interface DeliveryState {
   error: ChangeError | null;
 }
 
-interface PendingChangeFields extends Required<NewChangeFields>, DeliveryState {
+interface PendingChangeFields extends Required<Omit<NewChangeFields, 'baseRecord'>>, DeliveryState {
   /** The position in the queue. */
   sequence: number;
   baseVersion: number | null;
@@ -102,6 +102,11 @@ export type PendingChange<Kind extends ChangeKindName = ChangeKindName> = WithPa
   Kind
 >;
 
+export type ChangeWithBase<Kind extends ChangeKindName = ChangeKindName> = PendingChange<Kind> &
+  Required<Pick<NewChangeFields, 'baseRecord'>>;
+
 export type RecordChangeKindName = 'createRecord' | 'updateRecord' | 'deleteRecord';
 
 export type RecordChange = PendingChange<RecordChangeKindName>;
+
+export type RecordChangeWithBase = ChangeWithBase<RecordChangeKindName>;

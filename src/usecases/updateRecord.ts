@@ -4,7 +4,7 @@ import { getEntityChanges } from '../repositories/pendingChanges';
 import type { Account } from '../sync/account';
 import { enqueueChange, getChangeTarget, replaceChanges } from '../sync/queue';
 import { mergePatches, selectEditsFrom } from '../sync/recordEdits';
-import type { RecordChange, RecordPatch } from '../types/changes';
+import type { RecordChangeWithBase, RecordPatch } from '../types/changes';
 import { applyPatch, isEmptyPatch, selectWritableFields } from '../utils/recordPatch';
 import {
   buildCreateChange,
@@ -25,7 +25,7 @@ interface UpdateRecordInput {
 async function fixInvalidEdits(
   transaction: Transaction,
   agenda: Agenda,
-  edits: RecordChange[],
+  edits: RecordChangeWithBase[],
   { baseRecord, changes: correction }: UpdateRecordInput,
 ): Promise<void> {
   const [invalidChange] = edits;

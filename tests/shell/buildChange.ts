@@ -9,7 +9,6 @@ export function buildChange(overrides: Partial<PendingChange<'updateRecord'>>): 
     entityId: 'pump',
     title: 'Pump 7',
     agendaId: 'assets',
-    baseRecord: null,
     baseVersion: 1,
     createdId: null,
     requiredIds: [],

@@ -9,7 +9,9 @@ const OPERATIONS = {
   deleteRecord: 'delete',
 } as const;
 
-export function isRecordChange(change: PendingChange): change is RecordChange {
+export function isRecordChange<Change extends PendingChange>(
+  change: Change,
+): change is Change & RecordChange {
   return change.kind in OPERATIONS;
 }
 

@@ -1,5 +1,6 @@
 import { actOnTask } from '../../api/generated';
 import type { SqlReader } from '../../database/database';
+import { getChange } from '../../repositories/pendingChanges';
 import { getServerRecord } from '../../repositories/records';
 import type { PendingChange } from '../../types/changes';
 import { findRecordDifferences } from '../../utils/recordDifferences';
@@ -11,10 +12,10 @@ import { type ChangeKind, UnsendableChangeError } from './changeKind';
  */
 async function requireSeenValues(reader: SqlReader, change: PendingChange): Promise<void> {
   const record = await getServerRecord(reader, change.entityId);
+  const baseRecord = (await getChange(reader, change.id))?.baseRecord;
   if (
     record?.version === change.baseVersion &&
-    change.baseRecord &&
-    findRecordDifferences(change.baseRecord, record).length > 0
+    (!baseRecord || findRecordDifferences(baseRecord, record).length > 0)
   ) {
     throw new UnsendableChangeError('version_conflict');
   }
