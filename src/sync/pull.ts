@@ -1,5 +1,6 @@
+import { fetchChangePage } from '../api/changeFeed';
 import { HttpError } from '../api/errors';
-import { type ChangePage, fetchChanges } from '../api/generated';
+import type { ChangePage } from '../api/generated';
 import type { Transaction } from '../database/database';
 import { type FeedState, getFeedState, saveFeedState } from '../repositories/feedState';
 import { insertRejections } from '../repositories/rejections';
@@ -15,12 +16,11 @@ const PAGE_SIZE = 1000;
 
 async function fetchPage(context: CycleContext, cursor: string | null): Promise<ChangePage> {
   try {
-    const { data } = await fetchChanges({
+    return await fetchChangePage({
       client: context.account.api.client,
       signal: context.signal,
       query: cursor === null ? { limit: FIRST_PAGE_SIZE } : { limit: PAGE_SIZE, since: cursor },
     });
-    return data;
   } catch (error) {
     // An upgraded server may no longer read the cursors that it once issued.
     if (cursor !== null && error instanceof HttpError && error.body?.code === 'invalid_cursor') {
