@@ -9,6 +9,18 @@ export interface SqlFragment {
 /** The right-hand side of `IN` for a list of any length, bound as one JSON array. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+export function joinConditions(conditions: readonly SqlFragment[]): SqlFragment {
+  return {
+    sql: conditions.map(condition => condition.sql).join(' AND '),
+    parameters: conditions.flatMap(condition => condition.parameters),
+  };
+}
+
+/** Returns `(?,?,?)` with one placeholder for each of `values`. */
+export function buildPlaceholders(values: readonly unknown[]): string {
+  return `(${values.map(() => '?').join()})`;
+}
+
 /** SQLITE_MAX_VARIABLE_NUMBER. */
 const MAX_PARAMETER_COUNT = 32_766;
 
@@ -21,7 +33,7 @@ export async function insertRows(
   if (rows.length === 0) {
     return;
   }
-  const placeholders = `(${rows[0].map(() => '?').join()})`;
+  const placeholders = buildPlaceholders(rows[0]);
   const chunkSize = Math.floor(MAX_PARAMETER_COUNT / rows[0].length);
   for (let offset = 0; offset < rows.length; offset += chunkSize) {
     const chunk = rows.slice(offset, offset + chunkSize);

@@ -3,18 +3,15 @@ import { useEffect } from 'react';
 import { useAccount } from '../context/AccountContext';
 import type { Database } from '../database/database';
 import { addRecentRecord, getRecentRecords } from '../repositories/recentRecords';
-import {
-  countRecords,
-  getRecordPage,
-  getReferringRecordPage,
-  type RecordCursor,
-} from '../repositories/recordList';
+import type { RecordCursor } from '../repositories/recordFilters';
+import { countRecords, getRecordPage, getReferringRecordPage } from '../repositories/recordList';
 import { addReferenceTitles, getRecordTitles } from '../repositories/recordReferences';
 import { getRecords } from '../repositories/records';
 import { lookUpRecords } from '../sync/lookup';
 import type { Page } from '../types/pages';
 import type {
-  DisplayedRecord,
+  ListedRecord,
+  ListedRecordWithTitles,
   RecordCount,
   RecordFilter,
   RecordSort,
@@ -28,8 +25,8 @@ const RECORD_TABLES = ['records', 'agendas'];
 
 async function addTitlesToPage(
   database: Database,
-  page: Page<DisplayedRecord, RecordCursor>,
-): Promise<Page<RecordWithTitles, RecordCursor>> {
+  page: Page<ListedRecord, RecordCursor>,
+): Promise<Page<ListedRecordWithTitles, RecordCursor>> {
   return { ...page, items: await addReferenceTitles(database, page.items) };
 }
 
@@ -50,7 +47,7 @@ function useServerSearch({ search = '', agendaId }: RecordFilter): void {
 export function useRecordList(
   filter: RecordFilter,
   sort: RecordSort = 'newest',
-): UseInfiniteQueryResult<RecordWithTitles[]> {
+): UseInfiniteQueryResult<ListedRecordWithTitles[]> {
   useServerSearch(filter);
   return useDatabasePages({
     queryKey: ['recordList', filter, sort],
@@ -95,7 +92,9 @@ export function useRecordTitles(
   });
 }
 
-export function useReferringRecords(recordId: string): UseInfiniteQueryResult<RecordWithTitles[]> {
+export function useReferringRecords(
+  recordId: string,
+): UseInfiniteQueryResult<ListedRecordWithTitles[]> {
   return useDatabasePages({
     queryKey: ['referringRecords', recordId],
     tables: RECORD_TABLES,

@@ -33,7 +33,7 @@ export function getKeptItems(reader: SqlReader): Promise<KeptItem[]> {
   return reader.query<KeptItem>(
     `SELECT parent_type AS parentType, parent_id AS parentId, title, total(size_bytes) AS sizeBytes
     FROM (
-      SELECT parent_type, parent_id, displayed_record ->> 'title' AS title FROM ${KEPT_RECORDS}
+      SELECT parent_type, parent_id, listed_part ->> 'title' AS title FROM ${KEPT_RECORDS}
       UNION ALL
       SELECT parent_type, parent_id, document ->> 'name' FROM ${KEPT_DOCUMENTS}
     ) LEFT JOIN local_files USING (parent_type, parent_id)
@@ -47,7 +47,7 @@ export async function getMissingKeptAttachments(reader: SqlReader): Promise<Atta
   const rows = await reader.query<{ attachment: string }>(
     `SELECT attachment FROM (
       SELECT item.value AS attachment
-      FROM ${KEPT_RECORDS}, json_each(server_record, '$.attachments') AS item
+      FROM ${KEPT_RECORDS}, json_each(server_details, '$.attachments') AS item
       UNION ALL
       SELECT document -> '$.versions[#-1].attachment' FROM ${KEPT_DOCUMENTS}
     ) WHERE attachment ->> 'id' NOT IN (SELECT attachment_id FROM local_files)`,

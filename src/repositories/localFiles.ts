@@ -18,7 +18,7 @@ const IS_UNSENT = `(draft_id IS NOT NULL OR attachment_id IN (
 const IS_KEPT = '((parent_type, parent_id) IN (SELECT parent_type, parent_id FROM kept_parents))';
 
 const IS_LISTED_BY_PARENT = `(EXISTS (
-  SELECT 1 FROM records, json_each(server_record, '$.attachments') AS item
+  SELECT 1 FROM records, json_each(server_details, '$.attachments') AS item
   WHERE records.id = parent_id AND item.value ->> 'id' = attachment_id
 ) OR EXISTS (
   SELECT 1 FROM documents, json_each(document, '$.versions') AS item

@@ -38,7 +38,7 @@ export function deleteObsoleteOwnVersions(
 ): Promise<void> {
   return transaction.execute(
     `DELETE FROM own_versions WHERE record_id IN ${JSON_LIST} AND NOT EXISTS (
-       SELECT 1 FROM records WHERE id = record_id AND server_record ->> 'version' >= version
+       SELECT 1 FROM records WHERE id = record_id AND server_details ->> 'version' >= version
      )`,
     [JSON.stringify(recordIds)],
   );

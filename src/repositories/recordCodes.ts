@@ -1,22 +1,32 @@
 import type { SqlReader } from '../database/database';
-import { JSON_LIST } from '../database/sql';
+import { buildPlaceholders } from '../database/sql';
 import type { DisplayedRecord } from '../types/records';
-import { queryRecords } from './records';
+import {
+  DISPLAYED_RECORD_COLUMNS,
+  type DisplayedRecordRow,
+  parseDisplayedRecord,
+} from './recordParts';
 
 const MAX_MATCH_COUNT = 50;
 
-/** Returns the records whose barcode or key is one of `codes`. Keys ignore letter case. */
-export function getRecordsByCodes(reader: SqlReader, codes: string[]): Promise<DisplayedRecord[]> {
-  const codeList = JSON.stringify(codes);
-  // The key index starts with agenda_id, so the lookup has to name the agendas.
-  return queryRecords(
-    reader,
-    `WHERE row_id IN (
-       SELECT row_id FROM records WHERE is_hidden = 0 AND agenda_id IN (SELECT id FROM agendas) AND key IN ${JSON_LIST}
-       UNION ALL
-       SELECT row_id FROM records WHERE is_hidden = 0 AND barcode IN ${JSON_LIST}
-       LIMIT ${MAX_MATCH_COUNT}
-     ) ORDER BY sort_title, key`,
-    [codeList, codeList],
+/** Returns the records whose barcode or key is one of `codes`, by title. Keys ignore letter case. */
+export async function getRecordsByCodes(
+  reader: SqlReader,
+  codes: string[],
+): Promise<DisplayedRecord[]> {
+  const codeList = buildPlaceholders(codes);
+  // The key index starts with agenda_id, so the lookup has to go through the agendas.
+  const rows = await reader.query<DisplayedRecordRow>(
+    `SELECT ${DISPLAYED_RECORD_COLUMNS} FROM records WHERE is_hidden = 0 AND barcode IN ${codeList}
+     UNION ALL
+     SELECT ${DISPLAYED_RECORD_COLUMNS} FROM agendas CROSS JOIN records INDEXED BY records_by_key
+     WHERE is_hidden = 0 AND agenda_id = agendas.id AND key IN ${codeList}
+     LIMIT ${MAX_MATCH_COUNT}`,
+    [...codes, ...codes],
+  );
+  const recordsById = new Map(rows.map(parseDisplayedRecord).map(record => [record.id, record]));
+  return [...recordsById.values()].sort(
+    (first, second) =>
+      first.title.localeCompare(second.title) || first.key.localeCompare(second.key),
   );
 }

@@ -1,6 +1,6 @@
 import type { SqlReader } from '../database/database';
 import { JSON_LIST } from '../database/sql';
-import type { DisplayedRecord, RecordWithTitles } from '../types/records';
+import type { ListedRecord, ReferenceTitles } from '../types/records';
 import { listReferencedIds } from '../utils/recordPatch';
 import { getAgendasById } from './agendas';
 
@@ -10,16 +10,16 @@ export async function getRecordTitles(
   recordIds: readonly string[],
 ): Promise<Record<string, string>> {
   const rows = await reader.query<{ id: string; title: string }>(
-    `SELECT id, displayed_record ->> 'title' AS title FROM records WHERE id IN ${JSON_LIST} AND is_hidden = 0`,
+    `SELECT id, listed_part ->> 'title' AS title FROM records WHERE id IN ${JSON_LIST} AND is_hidden = 0`,
     [JSON.stringify(recordIds)],
   );
   return Object.fromEntries(rows.map(row => [row.id, row.title]));
 }
 
-export async function addReferenceTitles(
+export async function addReferenceTitles<Item extends ListedRecord>(
   reader: SqlReader,
-  records: readonly DisplayedRecord[],
-): Promise<RecordWithTitles[]> {
+  records: readonly Item[],
+): Promise<(Item & ReferenceTitles)[]> {
   const agendas = await getAgendasById(reader);
   const referencedIds = records.map(record =>
     listReferencedIds(agendas.get(record.agendaId), record),

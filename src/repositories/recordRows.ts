@@ -4,7 +4,14 @@ import { insertRows, JSON_LIST } from '../database/sql';
 import type { SqlValue } from '../services/sqlite';
 import type { SyncState } from '../types/records';
 import { foldAccents } from '../utils/foldAccents';
-import { buildIndexEntry } from './recordSearch';
+import { getIndexedFields, type IndexedFields } from './indexedFields';
+import {
+  parseServerRecord,
+  serializeRecordParts,
+  SERVER_RECORD_COLUMNS,
+  type ServerRecordRow,
+} from './recordParts';
+import { buildSearchText } from './recordSearch';
 
 export interface CachedRecord {
   rowId: number;
@@ -20,17 +27,18 @@ export interface RecordRow {
   syncState: SyncState;
 }
 
+/** The JavaScript thread is free to render between two statements, so each has to be quick to build. */
+const ROWS_PER_STATEMENT = 100;
+
 export async function getCachedRecords(
   reader: SqlReader,
   recordIds: readonly string[],
 ): Promise<Map<string, CachedRecord>> {
-  const rows = await reader.query<{
-    id: string;
-    row_id: number;
-    server_record: string | null;
-    is_stale: number;
-  }>(
-    `SELECT id, row_id, server_record, id IN stale_records AS is_stale FROM records WHERE id IN ${JSON_LIST}`,
+  const rows = await reader.query<
+    ServerRecordRow & { id: string; row_id: number; is_stale: number }
+  >(
+    `SELECT id, row_id, id IN stale_records AS is_stale, ${SERVER_RECORD_COLUMNS}
+     FROM records WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(recordIds)],
   );
   return new Map(
@@ -38,8 +46,7 @@ export async function getCachedRecords(
       row.id,
       {
         rowId: row.row_id,
-        serverRecord:
-          row.server_record === null ? null : (JSON.parse(row.server_record) as BusinessRecord),
+        serverRecord: parseServerRecord(row),
         isStale: row.is_stale === 1,
       },
     ]),
@@ -54,16 +61,20 @@ export async function deleteRecordRows(
     return;
   }
   const rowIds = JSON.stringify(records.map(record => record.rowId));
+  await transaction.execute(
+    `INSERT INTO record_search (record_search, rowid, search_text)
+     SELECT 'delete', row_id, search_text FROM records WHERE row_id IN ${JSON_LIST}`,
+    [rowIds],
+  );
   await transaction.execute(`DELETE FROM records WHERE row_id IN ${JSON_LIST}`, [rowIds]);
-  await transaction.execute(`DELETE FROM record_search WHERE rowid IN ${JSON_LIST}`, [rowIds]);
 }
 
 function listColumnValues(
-  rowId: number,
   { serverRecord, displayedRecord: record, syncState }: RecordRow,
+  fields: IndexedFields = getIndexedFields(),
 ): SqlValue[] {
+  const isEdited = record !== serverRecord;
   return [
-    rowId,
     record.id,
     Number(record.deleted),
     record.agendaId,
@@ -75,9 +86,10 @@ function listColumnValues(
     record.barcode,
     record.lat,
     record.lng,
-    syncState,
-    record === serverRecord ? null : JSON.stringify(record),
-    serverRecord && JSON.stringify(serverRecord),
+    Number(isEdited),
+    buildSearchText(record, fields),
+    ...serializeRecordParts(record, syncState, fields.summaryKeys),
+    isEdited && serverRecord ? JSON.stringify(serverRecord) : null,
   ];
 }
 
@@ -87,22 +99,26 @@ export async function insertRecordRows(
   rows: readonly RecordRow[],
   agendas: ReadonlyMap<string, Agenda>,
 ): Promise<void> {
-  const [{ firstRowId }] = await transaction.query<{ firstRowId: number }>(
-    'SELECT coalesce(max(row_id), 0) + 1 AS firstRowId FROM records',
+  const fieldsByAgendaId = new Map(
+    [...agendas].map(([id, agenda]) => [id, getIndexedFields(agenda.fieldDefs)]),
   );
-  // An error rolls back the whole transaction, so OR FAIL only spares SQLite a statement journal.
-  await insertRows(
-    transaction,
-    `INSERT OR FAIL INTO records (row_id, id, is_hidden, agenda_id, status, owner_id, updated_at, key,
-       sort_title, barcode, lat, lng, sync_state, edited_record, server_record)`,
-    rows.map((row, index) => listColumnValues(firstRowId + index, row)),
+  const [{ lastRowId }] = await transaction.query<{ lastRowId: number }>(
+    'SELECT coalesce(max(row_id), 0) AS lastRowId FROM records',
   );
-  await insertRows(
-    transaction,
-    'INSERT OR FAIL INTO record_search (rowid, terms)',
-    rows.map(({ displayedRecord: record }, index) => [
-      firstRowId + index,
-      buildIndexEntry(record, agendas.get(record.agendaId)?.fieldDefs ?? []),
-    ]),
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
+    // An error rolls back the whole transaction, so OR FAIL only spares SQLite a statement journal.
+    await insertRows(
+      transaction,
+      `INSERT OR FAIL INTO records (id, is_hidden, agenda_id, status, owner_id, updated_at, key,
+         sort_title, barcode, lat, lng, is_edited, search_text, listed_part, detail_part, server_record)`,
+      rows
+        .slice(offset, offset + ROWS_PER_STATEMENT)
+        .map(row => listColumnValues(row, fieldsByAgendaId.get(row.displayedRecord.agendaId))),
+    );
+  }
+  await transaction.execute(
+    `INSERT OR FAIL INTO record_search (rowid, search_text)
+     SELECT row_id, search_text FROM records WHERE row_id > ?`,
+    [lastRowId],
   );
 }

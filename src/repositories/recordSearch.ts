@@ -1,30 +1,25 @@
-import type { BusinessRecord, FieldDef } from '../api/generated';
+import type { BusinessRecord } from '../api/generated';
+import { joinConditions, type SqlFragment } from '../database/sql';
 import type { RecordFilter } from '../types/records';
 import { foldAccents } from '../utils/foldAccents';
-import { listReferencedIds } from '../utils/recordPatch';
+import type { IndexedFields } from './indexedFields';
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
-const SEARCHED_FIELD_TYPES = new Set([
-  'text',
-  'number',
-  'choice',
-  'phone',
-  'email',
-  'url',
-  'barcode',
-]);
+// The lookahead spares most characters the slow test of Unicode properties.
+const PUNCTUATION_PATTERN = /(?![ a-z0-9])[^\p{L}\p{N}]/gu;
 
-// The search index also holds tags: terms that stand for an id. They start with a private-use
-// character, which the tokenizer keeps and which no typed word contains.
-const TAG_PREFIXES = { agenda: '\ue000', status: '\ue001', owner: '\ue002', reference: '\ue003' };
-const TAG_ESCAPE = '\ue004';
+// The search text also holds tags: terms that stand for an id. No typed word starts with "#".
+const TAG_PREFIXES = { agenda: '#a', status: '#s', owner: '#o', reference: '#r' };
 
-/** Escapes the characters that the tokenizer would split at or fold, so that distinct ids stay distinct. */
+/** The characters that the tokenizer would split at or fold, which would make distinct ids equal. */
+const ESCAPED_CHARACTER_PATTERN = /[^a-z0-9-]/g;
+
+function escapeCharacter(character: string): string {
+  return `%${character.charCodeAt(0)}%`;
+}
+
 function buildTag(type: keyof typeof TAG_PREFIXES, id: string): string {
-  return (
-    TAG_PREFIXES[type] +
-    id.replace(/[^a-z0-9]/g, character => `${TAG_ESCAPE}${character.charCodeAt(0)}x`)
-  );
+  return TAG_PREFIXES[type] + id.replace(ESCAPED_CHARACTER_PATTERN, escapeCharacter);
 }
 
 /** Terms match by prefix, so indexing the suffixes of a key's words finds any part of them. */
@@ -39,50 +34,69 @@ function listKeySuffixes(key: string): string[] {
 }
 
 /** Returns the folded text by which a user finds the record. */
-export function buildSearchTerms(record: BusinessRecord, fieldDefs: readonly FieldDef[]): string {
+export function buildSearchTerms(record: BusinessRecord, searchedKeys: readonly string[]): string {
   const texts = [record.title, record.key, ...listKeySuffixes(record.key), record.barcode];
-  for (const field of fieldDefs) {
-    const value = record.values[field.key];
-    if (
-      SEARCHED_FIELD_TYPES.has(field.type) &&
-      (typeof value === 'string' || typeof value === 'number')
-    ) {
+  for (const key of searchedKeys) {
+    const value = record.values[key];
+    if (typeof value === 'string' || typeof value === 'number') {
       texts.push(String(value));
     }
   }
   return foldAccents(texts.join(' '));
 }
 
-/** Returns the content of the record's row in `record_search`. */
-export function buildIndexEntry(record: BusinessRecord, fieldDefs: FieldDef[]): string {
+/** Returns the value of `records.search_text`. A space precedes each of its terms. */
+export function buildSearchText(record: BusinessRecord, fields: IndexedFields): string {
+  const referencedIds = fields.referenceKeys
+    .map(key => record.values[key])
+    .filter(value => typeof value === 'string');
   return [
-    buildSearchTerms(record, fieldDefs),
+    '',
+    buildSearchTerms(record, fields.searchedKeys).replace(PUNCTUATION_PATTERN, ' '),
     buildTag('agenda', record.agendaId),
     buildTag('status', record.status),
     buildTag('owner', record.ownerId ?? ''),
-    ...listReferencedIds({ fieldDefs }, record).map(id => buildTag('reference', id)),
+    ...referencedIds.map(id => buildTag('reference', id)),
   ].join(' ');
 }
 
+export function isSearch({ search = '' }: RecordFilter): boolean {
+  return search.trim() !== '';
+}
+
+function listSearchWords({ search = '' }: RecordFilter): string[] {
+  return foldAccents(search).match(WORD_PATTERN) ?? [];
+}
+
+/** Tests one row, without the index, for a term that starts with each word of `filter.search`. */
+export function buildSearchCondition(filter: RecordFilter): SqlFragment {
+  const words = listSearchWords(filter);
+  return words.length > 0
+    ? joinConditions(
+        words.map(word => ({ sql: 'instr(search_text, ?)', parameters: [` ${word}`] })),
+      )
+    : { sql: 'FALSE', parameters: [] };
+}
+
+function buildTagQuery(type: keyof typeof TAG_PREFIXES, ids: readonly string[]): string {
+  return `(${ids.map(id => `"${buildTag(type, id)}"`).join(' OR ')})`;
+}
+
 /**
- * Returns the FTS5 query for records in which each word of `filter.search` starts a term. It
- * includes the other filters except the dates, which keeps the number of matches small.
+ * Returns the FTS5 query for the rows of `buildSearchCondition`. It includes the other filters
+ * except the dates, which keeps the number of matches small.
  */
-export function buildSearchQuery({
-  search = '',
-  agendaId,
-  ownerId,
-  statuses = [],
-}: RecordFilter): string {
-  const words = foldAccents(search).match(WORD_PATTERN);
-  if (!words) {
+export function buildSearchQuery(filter: RecordFilter): string {
+  const { agendaId, ownerId, statuses = [] } = filter;
+  const words = listSearchWords(filter);
+  if (words.length === 0) {
     return '""';
   }
   return [
     ...words.map(word => `"${word}"*`),
-    agendaId !== undefined && buildTag('agenda', agendaId),
-    ownerId !== undefined && buildTag('owner', ownerId),
-    statuses.length > 0 && `(${statuses.map(status => buildTag('status', status)).join(' OR ')})`,
+    agendaId !== undefined && buildTagQuery('agenda', [agendaId]),
+    ownerId !== undefined && buildTagQuery('owner', [ownerId]),
+    statuses.length > 0 && buildTagQuery('status', statuses),
   ]
     .filter(Boolean)
     .join(' AND ');
@@ -90,5 +104,5 @@ export function buildSearchQuery({
 
 /** Returns the FTS5 query for records with a reference field that holds `recordId`. */
 export function buildReferenceQuery(recordId: string): string {
-  return buildTag('reference', recordId);
+  return buildTagQuery('reference', [recordId]);
 }

@@ -2,20 +2,15 @@ import type { BusinessRecord } from '../api/generated';
 import type { SqlReader } from '../database/database';
 import { JSON_LIST } from '../database/sql';
 import type { SqlValue } from '../services/sqlite';
-import type { DisplayedRecord, SyncState } from '../types/records';
-
-export interface DisplayedRecordRow {
-  displayed_record: string;
-  sync_state: SyncState;
-}
-
-export const DISPLAYED_RECORD_COLUMNS = 'displayed_record, sync_state';
-
-export function parseDisplayedRecord(row: DisplayedRecordRow): DisplayedRecord {
-  return Object.assign(JSON.parse(row.displayed_record) as BusinessRecord, {
-    syncState: row.sync_state,
-  });
-}
+import type { DisplayedRecord } from '../types/records';
+import {
+  DISPLAYED_RECORD_COLUMNS,
+  type DisplayedRecordRow,
+  parseDisplayedRecord,
+  parseServerRecord,
+  SERVER_RECORD_COLUMNS,
+  type ServerRecordRow,
+} from './recordParts';
 
 /** `clauses` is the SQL after `FROM records`. */
 export async function queryRecords(
@@ -61,9 +56,9 @@ export async function getServerRecord(
   reader: SqlReader,
   recordId: string,
 ): Promise<BusinessRecord | null> {
-  const rows = await reader.query<{ server_record: string }>(
-    'SELECT server_record FROM records WHERE id = ? AND server_record IS NOT NULL',
+  const rows = await reader.query<ServerRecordRow>(
+    `SELECT ${SERVER_RECORD_COLUMNS} FROM records WHERE id = ?`,
     [recordId],
   );
-  return rows.length > 0 ? (JSON.parse(rows[0].server_record) as BusinessRecord) : null;
+  return rows.length > 0 ? parseServerRecord(rows[0]) : null;
 }

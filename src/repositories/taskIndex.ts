@@ -2,16 +2,16 @@ import type { Agenda, BusinessRecord, WorkflowTask } from '../api/generated';
 import type { Transaction } from '../database/database';
 import { insertRows, JSON_LIST } from '../database/sql';
 import { foldAccents } from '../utils/foldAccents';
+import { isSummaryField } from '../utils/recordFields';
 import { getTaskSortValue } from '../utils/taskDates';
 import { getAgendasById } from './agendas';
+import { getIndexedFields } from './indexedFields';
 import { buildSearchTerms } from './recordSearch';
 import { getCurrentUser } from './users';
 
-function buildSearchText(task: WorkflowTask, record: BusinessRecord, agenda?: Agenda): string {
-  const summaryFields = agenda?.fieldDefs.filter(
-    field => field.showInSummary && field.type !== 'reference',
-  );
-  return `${foldAccents(task.step)} ${buildSearchTerms(record, summaryFields ?? [])}`;
+function buildTaskSearchText(task: WorkflowTask, record: BusinessRecord, agenda?: Agenda): string {
+  const { searchedKeys } = getIndexedFields(agenda?.fieldDefs.filter(isSummaryField));
+  return `${foldAccents(task.step)} ${buildSearchTerms(record, searchedKeys)}`;
 }
 
 /** Replaces the `assigned_tasks` rows of `recordIds` with the user's tasks in `visibleRecords`. */
@@ -37,7 +37,7 @@ export async function indexTasks(
         getTaskSortValue(task),
         task.id,
         record.id,
-        buildSearchText(task, record, agendas.get(record.agendaId)),
+        buildTaskSearchText(task, record, agendas.get(record.agendaId)),
       ]),
   );
   await insertRows(

@@ -2,6 +2,7 @@ import { TransportError } from '../api/errors';
 import type { CycleContext } from './account';
 import { pullNextPage } from './pull';
 import { pushNextChanges, pushNextUpload } from './push';
+import { reindexNextRecords } from './reindex';
 import { syncFiles } from './syncFiles';
 
 /**
@@ -28,7 +29,8 @@ export async function runCycle(
     }
     const hasMorePages = await runStep(pullNextPage);
     const hasUploaded = await runStep(pushNextUpload);
-    hasMoreWork = hasMorePages || hasUploaded;
+    const hasReindexed = await runStep(reindexNextRecords);
+    hasMoreWork = hasMorePages || hasUploaded || hasReindexed;
   }
   await runStep(syncFiles);
 }

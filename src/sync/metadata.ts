@@ -10,6 +10,7 @@ import type { Client } from '../api/generated/client';
 import type { Transaction } from '../database/database';
 import { replaceAgendas } from '../repositories/agendas';
 import { replaceUserDirectory, saveCurrentUser } from '../repositories/users';
+import { scheduleReindex } from './reindex';
 
 export interface Metadata {
   user: User;
@@ -28,6 +29,7 @@ export async function fetchMetadata(client: Client, signal?: AbortSignal): Promi
 
 export async function storeMetadata(transaction: Transaction, metadata: Metadata): Promise<void> {
   await saveCurrentUser(transaction, metadata.user);
+  await scheduleReindex(transaction, metadata.agendas);
   await replaceAgendas(transaction, metadata.agendas);
   await replaceUserDirectory(transaction, metadata.directory);
 }

@@ -10,10 +10,20 @@ export interface DisplayedRecord extends BusinessRecord {
   syncState: SyncState;
 }
 
-export interface RecordWithTitles extends DisplayedRecord {
+/** What a list row shows. `values` holds only the agenda's summary fields. */
+export type ListedRecord = Pick<
+  DisplayedRecord,
+  'id' | 'agendaId' | 'key' | 'title' | 'status' | 'values' | 'paid' | 'payments' | 'syncState'
+>;
+
+export interface ReferenceTitles {
   /** Titles of the cached records that the reference fields point to, by record id. */
   referenceTitles: Record<string, string>;
 }
+
+export type RecordWithTitles = DisplayedRecord & ReferenceTitles;
+
+export type ListedRecordWithTitles = ListedRecord & ReferenceTitles;
 
 export interface RecordFilter {
   agendaId?: string;

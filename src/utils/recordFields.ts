@@ -62,6 +62,10 @@ export function getAmountCurrency(values: FieldValues): string | undefined {
     : undefined;
 }
 
+export function isSummaryField(field: FieldDef): boolean {
+  return field.showInSummary && field.type !== 'table';
+}
+
 /** Returns the fields that have a value to show. The currency is shown as part of the amount. */
 export function getFilledFields(agenda: Agenda, values: FieldValues): FieldDef[] {
   return agenda.fieldDefs.filter(

@@ -12,6 +12,8 @@ const AGENDA = {
   fieldDefs: [
     { key: 'note', type: 'text' },
     { key: 'customer', type: 'reference' },
+    { key: 'amount', type: 'number', showInSummary: true },
+    { key: 'currency', type: 'text' },
   ],
 } as Agenda;
 

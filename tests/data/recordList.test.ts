@@ -34,7 +34,8 @@ async function listIds(database: Database, filter: RecordFilter, sort: RecordSor
   return records.map(record => record.id);
 }
 
-describe('search', () => {
+// A short agenda is scanned, and a search of all agendas uses the index.
+describe.each([AGENDA_ID, undefined])('a search with agendaId %s', agendaId => {
   const records = [
     {
       title: 'Žádost o převod',
@@ -62,33 +63,37 @@ describe('search', () => {
     '"zadost',
     'zadost*',
   ])('"%s" finds the record', async search => {
-    expect(await listIds(await createDatabase(records), { search })).toEqual(['0']);
+    expect(await listIds(await createDatabase(records), { search, agendaId })).toEqual(['0']);
   });
 
-  test.each(['zadost pump', 'zadost OR pump', '%', "'; --", 'acme', 'orders', 'jana'])(
-    '"%s" finds nothing',
-    async search => {
-      expect(await listIds(await createDatabase(records), { search })).toEqual([]);
-    },
-  );
+  test.each([
+    'zadost pump',
+    'zadost OR pump',
+    '%',
+    "'; --",
+    'acme',
+    'orders',
+    '#aorders',
+    'jana',
+    'dost',
+  ])('"%s" finds nothing', async search => {
+    expect(await listIds(await createDatabase(records), { search, agendaId })).toEqual([]);
+  });
 
   test('forgets a replaced title', async () => {
     const database = await createDatabase(records);
 
     await cacheRecords(database, [{ id: '1', title: 'Boiler' }]);
 
-    expect(await listIds(database, { search: 'pump' })).toEqual([]);
-    expect(await listIds(database, { search: 'boiler' })).toEqual(['1']);
+    expect(await listIds(database, { search: 'pump', agendaId })).toEqual([]);
+    expect(await listIds(database, { search: 'boiler', agendaId })).toEqual(['1']);
   });
+});
 
-  test('without an agenda covers all of them', async () => {
-    const database = await createDatabase([
-      { title: 'Pump' },
-      { title: 'Pump', agendaId: 'assets' },
-    ]);
+test('a search without an agenda covers all of them', async () => {
+  const database = await createDatabase([{ title: 'Pump' }, { title: 'Pump', agendaId: 'assets' }]);
 
-    expect(await listIds(database, { search: 'pump', agendaId: undefined })).toEqual(['1', '0']);
-  });
+  expect(await listIds(database, { search: 'pump', agendaId: undefined })).toEqual(['1', '0']);
 });
 
 describe.each(['', 'pump'])('with the search text "%s"', search => {
@@ -111,6 +116,32 @@ describe.each(['', 'pump'])('with the search text "%s"', search => {
       count: expectedIds.length,
       isCapped: false,
     });
+  });
+});
+
+describe('a search whose matches lie beyond the scanned rows', () => {
+  let database: Database;
+
+  beforeAll(async () => {
+    const matches = [
+      { status: 'new' },
+      { status: 'In progress' },
+      { status: 'done', ownerId: 'res.user,7' },
+      { agendaId: 'assets' },
+    ].map(fields => ({ title: 'Pump', ...fields }));
+    database = await createDatabase([...matches, ...Array(3000).fill({ title: 'Boiler' })]);
+  });
+
+  test.each<[RecordFilter, string[]]>([
+    [{}, ['2', '1', '0']],
+    [{ statuses: ['new', 'In progress'] }, ['1', '0']],
+    [{ ownerId: 'jana' }, ['1', '0']],
+    [{ updatedFrom: 1000 }, ['2', '1']],
+  ])('with the filter %j selects and counts %j', async (fields, expectedIds) => {
+    const filter = { ...fields, agendaId: AGENDA_ID, search: 'pump' };
+
+    expect(await listIds(database, filter, 'newest')).toEqual(expectedIds);
+    expect(await countRecords(database, filter)).toMatchObject({ count: expectedIds.length });
   });
 });
 
@@ -145,6 +176,30 @@ describe('paging', () => {
       await countRecords(await createDatabase(records), { agendaId: AGENDA_ID, search: 'common' }),
     ).toEqual({ count: 1000, isCapped: true });
   });
+});
+
+test('a listed record holds only the summary values and their currency', async () => {
+  const database = await createDatabase([{ values: { note: 'Long', amount: 5, currency: 'CZK' } }]);
+
+  const { items } = await getRecordPage(database, { agendaId: AGENDA_ID });
+
+  expect(items[0].values).toEqual({ amount: 5, currency: 'CZK' });
+});
+
+test('a whole record holds all values', async () => {
+  const values = { note: 'Long', amount: 5, currency: 'CZK' };
+
+  expect(await getRecords(await createDatabase([{ values }]), ['0'])).toMatchObject([{ values }]);
+});
+
+test('the search index agrees with the table after records are replaced and removed', async () => {
+  const database = await createDatabase([{ title: 'Pump' }, { title: 'Žádost' }]);
+
+  await cacheRecords(database, [{ deleted: true }, { title: 'Boiler' }]);
+
+  await expect(
+    database.query("INSERT INTO record_search (record_search, rank) VALUES ('integrity-check', 1)"),
+  ).resolves.toEqual([]);
 });
 
 test('a pending delete leaves the list and the count together', async () => {

@@ -1,5 +1,5 @@
-import { insertRows } from '../../src/database/sql';
 import { getAgendaPins, getFieldPin, MAX_PIN_COUNT } from '../../src/repositories/recordPins';
+import { storeServerRecords } from '../../src/sync/recordCache';
 import type { TestClient } from '../support/testClient';
 import { setUpTestCompany } from '../support/testCompany';
 import { createAssetAgenda } from './assetAgenda';
@@ -37,16 +37,13 @@ test("pins follow the list's filter", async () => {
 
 test('past the limit, the most recently changed record keeps its pin', async () => {
   const { database } = client.account;
-  await database.transaction(transaction =>
-    insertRows(
-      transaction,
-      `INSERT INTO records
-        (id, agenda_id, updated_at, lat, lng, is_hidden, status, key, sort_title, sync_state)`,
-      Array.from({ length: MAX_PIN_COUNT }, (_, index) => {
-        return [`older-${index}`, agendaId, index, 0, 0, 0, '', '', '', 'synced'];
-      }),
-    ),
-  );
+  const pump = await client.requireRecord(pumpId);
+  const olderRecords = Array.from({ length: MAX_PIN_COUNT }, (_, index) => ({
+    ...pump,
+    id: `older-${index}`,
+    updatedAt: new Date(index).toISOString(),
+  }));
+  await database.transaction(transaction => storeServerRecords(transaction, olderRecords));
 
   const { pins, isCapped } = await getAgendaPins(database, agendaId);
 

@@ -81,6 +81,19 @@ describe('the feed', () => {
     expect(await client.listTitles()).toEqual(['Pump 8']);
   });
 
+  test('stores nothing of a page that violates the schema', async () => {
+    const { client, recordId, transport } = await setUpSyncedRecord(company);
+    await company.updateRecord(recordId, { title: 'Pump 8' });
+    transport.interceptNext('GET /changes', async send => {
+      const response = await send();
+      return { ...response, data: response.data.replace('"transfers":[]', '"transfers":"none"') };
+    });
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Pump 7']);
+  });
+
   test('starts from the beginning when the server cannot read the cursor', async () => {
     const { client, recordId } = await setUpSyncedRecord(company);
     await client.account.database.query("UPDATE feed_state SET cursor = 'old-format'");

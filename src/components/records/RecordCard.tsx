@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useAgendas } from '../../hooks/useAgendas';
-import type { RecordWithTitles } from '../../types/records';
+import type { ListedRecordWithTitles } from '../../types/records';
 import { Card } from '../ui';
 import { RecordRow } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
 /** A card with a few records from any agendas. */
-export function RecordCard({ records }: { records: RecordWithTitles[] }): ReactElement {
+export function RecordCard({ records }: { records: ListedRecordWithTitles[] }): ReactElement {
   const { data: agendas } = useAgendas();
   const openRecord = useOpenRecord();
   return (

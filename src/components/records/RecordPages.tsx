@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAgendas } from '../../hooks/useAgendas';
 import { useRecordCount, useRecordList } from '../../hooks/useRecords';
-import type { RecordFilter, RecordSort, RecordWithTitles } from '../../types/records';
+import type { RecordFilter, RecordSort, ListedRecordWithTitles } from '../../types/records';
 import { SyncedList } from '../sync/SyncedList';
 import { CardItem, Column, QueryState, SectionHeader } from '../ui';
 import { RecordRow } from './RecordRow';
@@ -34,7 +34,7 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
   const { data: agendas } = useAgendas();
   const openRecord = useOpenRecord();
   const records = query.data ?? [];
-  const listRef = useRef<FlashListRef<RecordWithTitles>>(null);
+  const listRef = useRef<FlashListRef<ListedRecordWithTitles>>(null);
   const filterHash = hashKey([filter]);
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
     item,
     index,
   }: {
-    item: RecordWithTitles;
+    item: ListedRecordWithTitles;
     index: number;
   }): ReactElement | null {
     const agenda = agendas?.find(({ id }) => id === item.agendaId);

@@ -5,7 +5,7 @@ import { useAgenda } from '../../hooks/useAgendas';
 import { loadNextPage } from '../../hooks/useDatabaseQuery';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useRecordList } from '../../hooks/useRecords';
-import type { RecordWithTitles } from '../../types/records';
+import type { ListedRecordWithTitles } from '../../types/records';
 import { OptionSheet } from '../ui';
 import { formatRecordSummary } from './useRecordSummary';
 
@@ -31,7 +31,7 @@ export function RecordPickerSheet({
   const query = useRecordList({ agendaId, search }, 'title');
   const { data: records = [], hasNextPage } = query;
 
-  function describeRecord(record: RecordWithTitles): string {
+  function describeRecord(record: ListedRecordWithTitles): string {
     const summary = agenda ? formatRecordSummary(formatValue, record, agenda) : [];
     return [record.key || t('newRecord'), ...summary].join(' · ');
   }

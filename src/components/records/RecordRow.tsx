@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { PaidBadge } from '../payments/PaidBadge';
 import { CaptionLine, ListRow } from '../ui';
-import type { RecordViewProps } from './recordViewProps';
+import type { ListedRecordProps } from './recordViewProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
 import { PendingIcon, SyncProblem } from './SyncIndicators';
 import { formatRecordSummary } from './useRecordSummary';
 
-interface RecordRowProps extends RecordViewProps {
+interface RecordRowProps extends ListedRecordProps {
   /** `withAgenda` names the agenda in place of the summary, for lists that mix agendas. */
   variant?: 'summary' | 'withAgenda';
   onPress: (recordId: string) => void;
 }
 
-interface SummaryLinesProps extends RecordViewProps {
+interface SummaryLinesProps extends ListedRecordProps {
   recordKey: string;
 }
 

@@ -6,8 +6,9 @@ export const RECORDS_SCHEMA = [
   // A revoked agenda has no position.
   `CREATE TABLE agendas (id TEXT PRIMARY KEY, position INTEGER, agenda TEXT NOT NULL)`,
 
-  // server_record is null until a create is acknowledged, and edited_record while no change is
-  // pending. The other columns repeat the displayed values that are filtered or sorted.
+  // The displayed record is split into two JSON objects, so that a list parses only listed_part.
+  // server_record is null while it would equal them, and until a create is acknowledged.
+  // The other columns repeat the displayed values that are filtered, sorted or searched.
   `CREATE TABLE records (
     row_id INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -21,10 +22,12 @@ export const RECORDS_SCHEMA = [
     barcode TEXT,
     lat REAL,
     lng REAL,
-    sync_state TEXT NOT NULL,
-    edited_record TEXT,
+    is_edited INTEGER NOT NULL,
+    search_text TEXT NOT NULL,
+    listed_part TEXT NOT NULL,
+    detail_part TEXT NOT NULL,
     server_record TEXT,
-    displayed_record TEXT AS (coalesce(edited_record, server_record))
+    server_details TEXT AS (iif(is_edited, server_record, detail_part))
   )`,
 
   // Each list index covers every filter column, so that filtering never reads the wide rows.
@@ -37,11 +40,13 @@ export const RECORDS_SCHEMA = [
   `CREATE INDEX records_by_position ON records (agenda_id, updated_at, lat, lng, id, status, owner_id)
     WHERE is_hidden = 0 AND lat IS NOT NULL`,
   `CREATE INDEX records_by_barcode ON records (barcode) WHERE barcode IS NOT NULL`,
+  // Sorts the matches of a search without reading the wide rows.
+  `CREATE INDEX records_by_row_id ON records (row_id, updated_at, key, sort_title) WHERE is_hidden = 0`,
 
-  // Its rowid is records.row_id. The text arrives folded, so the tokenizer only splits it.
+  // search_text is already folded and split into words. The tokenchars occur only in its tags.
   `CREATE VIRTUAL TABLE record_search USING fts5(
-    terms, content = '', contentless_delete = 1, prefix = '1 2',
-    tokenize = 'unicode61 remove_diacritics 0'
+    search_text, content = records, content_rowid = row_id, columnsize = 0, prefix = '1 2',
+    tokenize = 'ascii tokenchars ''#%-'''
   )`,
   // Each page of a first sync adds a segment. Merging more of them at once rewrites them less often.
   `INSERT INTO record_search (record_search, rank) VALUES ('automerge', 16), ('crisismerge', 32)`,

@@ -30,6 +30,9 @@ export const SYNC_SCHEMA = [
   // The cached records that the running full resync has not delivered yet.
   `CREATE TABLE stale_records (record_id TEXT PRIMARY KEY) WITHOUT ROWID`,
 
+  // The records whose rows were built from earlier field definitions.
+  `CREATE TABLE reindex_queue (record_id TEXT PRIMARY KEY) WITHOUT ROWID`,
+
   `CREATE TABLE feed_state (
     cursor TEXT,
     metadata_version TEXT,
