@@ -2,7 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, useContext, useEffect, useMemo } from 'react';
 import { useSyncScheduler } from '../hooks/useSyncScheduler';
 import type { Account } from '../sync/account';
-import { createQueryClient, refetchOnCommit } from './queryClient';
+import { createQueryClient } from './queryClient';
+import { refetchOnCommit } from './refetchOnCommit';
 
 const AccountContext = createContext<Account | null>(null);
 
@@ -14,7 +15,7 @@ interface AccountProviderProps {
 /** Keeps `account` in sync. Its own query cache ensures that no result reaches the next user. */
 export function AccountProvider({ account, children }: AccountProviderProps): ReactNode {
   const queryClient = useMemo(() => createQueryClient(account.logger), [account]);
-  useEffect(() => refetchOnCommit(queryClient, account.database), [queryClient, account]);
+  useEffect(() => refetchOnCommit(queryClient, account), [queryClient, account]);
   useSyncScheduler(account);
 
   return (

@@ -73,6 +73,7 @@ export async function pullNextPage(context: CycleContext): Promise<boolean> {
       ? null
       : await fetchMetadata(account.api.client, signal);
 
+  account.sync.activity.setState({ hasMorePages: page.hasMore });
   await account.database.transaction(async transaction => {
     // The field definitions decide how the page's records are indexed, so they are stored first.
     if (metadata) {

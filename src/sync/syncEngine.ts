@@ -12,6 +12,8 @@ type CycleResult = 'completed' | 'interrupted' | 'failed';
 
 interface SyncActivity {
   isSyncing: boolean;
+  /** The `hasMore` of the latest feed page. */
+  hasMorePages: boolean;
   /** The number of cycles in a row that did not complete. */
   incompleteCycleCount: number;
   lastResult: CycleResult | null;
@@ -42,6 +44,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export class SyncEngine {
   readonly activity = createStore<SyncActivity>(() => ({
     isSyncing: false,
+    hasMorePages: false,
     incompleteCycleCount: 0,
     lastResult: null,
     upload: null,
