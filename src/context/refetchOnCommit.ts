@@ -1,7 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Account } from '../sync/account';
 
-/** Each page of a long download can replace a whole list, which would then be too unsteady to use. */
+/** Unthrottled, a long download replaces the rows of a newest-first list several times a second. */
 const DOWNLOAD_REFETCH_INTERVAL_MS = 3000;
 
 /** Never cancels a running fetch: under a stream of commits, a long list would then never finish. */

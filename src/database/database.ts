@@ -27,6 +27,13 @@ export class Database implements SqlReader {
     return this.runExclusively(() => this.connection.execute<Row>(sql, parameters));
   }
 
+  /** Runs several reads with no write between them. `work` must use only its `reader`. */
+  readSnapshot<Result>(work: (reader: SqlReader) => Promise<Result>): Promise<Result> {
+    return this.runExclusively(() =>
+      work({ query: (sql, parameters) => this.connection.execute(sql, parameters) }),
+    );
+  }
+
   /** `work` must use only its `transaction`: a call on the database itself would wait forever. */
   transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return this.runExclusively(async () => {

@@ -1,7 +1,7 @@
 import type { FieldDef } from '../api/generated';
-import { isSummaryField } from '../utils/recordFields';
+import { isSummaryField, MONEY_FIELD_KEYS } from '../utils/recordFields';
 
-/** All that a record's row depends on in its agenda. When this changes, the row is rebuilt. */
+/** The fields in a row's search text and listed part. When they change, the row is rebuilt. */
 export interface IndexedFields {
   searchedKeys: string[];
   referenceKeys: string[];
@@ -10,9 +10,6 @@ export interface IndexedFields {
 
 const SEARCHED_FIELD_TYPES = ['text', 'number', 'choice', 'phone', 'email', 'url', 'barcode'];
 
-/** An amount is shown together with its currency. */
-const MONEY_FIELD_KEYS = ['amount', 'currency'];
-
 export function getIndexedFields(fieldDefs: readonly FieldDef[] = []): IndexedFields {
   const listKeys = (predicate: (field: FieldDef) => boolean): string[] =>
     fieldDefs
@@ -20,6 +17,7 @@ export function getIndexedFields(fieldDefs: readonly FieldDef[] = []): IndexedFi
       .map(field => field.key)
       .sort();
   const isMoneyField = (field: FieldDef): boolean => MONEY_FIELD_KEYS.includes(field.key);
+  // An amount is shown together with its currency.
   const showsMoney = fieldDefs.filter(isMoneyField).some(isSummaryField);
   return {
     searchedKeys: listKeys(field => SEARCHED_FIELD_TYPES.includes(field.type)),

@@ -21,8 +21,7 @@ const CHANGE_OBJECT = `json_object(
 /** Returns the whole queue, oldest first. It leaves out the base records, which are large. */
 export async function getChanges(reader: SqlReader): Promise<PendingChange[]> {
   const [{ changes }] = await reader.query<{ changes: string }>(
-    `SELECT json_group_array(${CHANGE_OBJECT}) AS changes
-     FROM (SELECT * FROM pending_changes ORDER BY sequence)`,
+    `SELECT json_group_array(${CHANGE_OBJECT} ORDER BY sequence) AS changes FROM pending_changes`,
   );
   return JSON.parse(changes) as PendingChange[];
 }

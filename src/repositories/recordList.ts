@@ -1,15 +1,15 @@
-import type { SqlReader } from '../database/database';
+import type { Database, SqlReader } from '../database/database';
 import type { SqlFragment } from '../database/sql';
 import type { Page } from '../types/pages';
 import type { ListedRecord, RecordCount, RecordFilter, RecordSort } from '../types/records';
 import { buildOrderClause, type RecordCursor, SORT_ORDERS } from './recordFilters';
-import { buildReferenceQuery, buildSearchQuery, isSearch } from './recordSearch';
+import { buildReferenceQuery, buildSearchQuery, hasSearchText } from './recordSearch';
 import {
   LAST_STORED_FIRST,
   type ListRange,
-  selectFilteredRows,
-  selectIndexedMatches,
-  selectScannedMatches,
+  buildFilterSelection,
+  buildMatchSelection,
+  scanMatches,
 } from './recordSelection';
 
 type RecordPage = Page<ListedRecord, RecordCursor>;
@@ -29,6 +29,7 @@ async function getPage(
   { order, limit }: ListRange,
 ): Promise<RecordPage> {
   // Each column leaves SQLite as one text, because the driver converts each cell separately.
+  // CROSS JOIN makes the sorted subquery the outer loop, so the texts keep its order.
   const [columns] = await reader.query<Record<'records' | 'cursors', string | null>>(
     `SELECT group_concat(listed_part) AS records, group_concat(cursor) AS cursors
      FROM (SELECT row_id, json_array(${order.columns.join()}) AS cursor
@@ -47,30 +48,33 @@ async function getPage(
 function getLastStoredMatches(
   reader: SqlReader,
   query: string,
+  filter: RecordFilter,
   cursor: RecordCursor | null,
 ): Promise<RecordPage> {
   const range = { order: LAST_STORED_FIRST, cursor, limit: PAGE_SIZE + 1 };
-  return getPage(reader, selectIndexedMatches(query, {}, range), range);
+  return getPage(reader, buildMatchSelection(query, filter, range), range);
 }
 
 /** A search across agendas ignores `sort` and lists the most recently stored records first. */
-export async function getRecordPage(
-  reader: SqlReader,
+export function getRecordPage(
+  database: Database,
   filter: RecordFilter,
   sort: RecordSort = 'newest',
   cursor: RecordCursor | null = null,
 ): Promise<RecordPage> {
   const range = { order: SORT_ORDERS[sort], cursor, limit: PAGE_SIZE + 1 };
-  if (!isSearch(filter)) {
-    return getPage(reader, selectFilteredRows(filter, range), range);
+  if (!hasSearchText(filter)) {
+    return getPage(database, buildFilterSelection(filter, range), range);
   }
   const query = buildSearchQuery(filter);
   if (filter.agendaId === undefined) {
-    return getLastStoredMatches(reader, query, cursor);
+    return getLastStoredMatches(database, query, filter, cursor);
   }
   // Sorting all matches from the index is slow for a common word, which a short scan finds instead.
-  const scannedMatches = await selectScannedMatches(reader, filter, range, PAGE_SCAN_LIMIT);
-  return getPage(reader, scannedMatches ?? selectIndexedMatches(query, filter, range), range);
+  return database.readSnapshot(async reader => {
+    const scannedMatches = await scanMatches(reader, filter, range, PAGE_SCAN_LIMIT);
+    return getPage(reader, scannedMatches ?? buildMatchSelection(query, filter, range), range);
+  });
 }
 
 export function getReferringRecordPage(
@@ -78,7 +82,7 @@ export function getReferringRecordPage(
   recordId: string,
   cursor: RecordCursor | null = null,
 ): Promise<RecordPage> {
-  return getLastStoredMatches(reader, buildReferenceQuery(recordId), cursor);
+  return getLastStoredMatches(reader, buildReferenceQuery(recordId), {}, cursor);
 }
 
 async function countRows(
@@ -93,17 +97,22 @@ async function countRows(
   return count;
 }
 
-export async function countRecords(reader: SqlReader, filter: RecordFilter): Promise<RecordCount> {
+export async function countRecords(database: Database, filter: RecordFilter): Promise<RecordCount> {
   const range = { order: SORT_ORDERS.newest, cursor: null, limit: MAX_MATCH_COUNT + 1 };
-  if (!isSearch(filter)) {
-    return { count: await countRows(reader, selectFilteredRows(filter, range)), isCapped: false };
+  if (!hasSearchText(filter)) {
+    return {
+      count: await countRows(database, buildFilterSelection(filter, range)),
+      isCapped: false,
+    };
   }
   // The search index applies every filter but the dates, so it is slow only for a short date range.
   const hasDateRange = filter.updatedFrom !== undefined || filter.updatedTo !== undefined;
-  const scannedMatches = hasDateRange
-    ? await selectScannedMatches(reader, filter, range, COUNT_SCAN_LIMIT)
-    : null;
-  const matches = scannedMatches ?? selectIndexedMatches(buildSearchQuery(filter), filter, range);
-  const count = await countRows(reader, matches, `LIMIT ${range.limit}`);
+  const count = await database.readSnapshot(async reader => {
+    const scannedMatches = hasDateRange
+      ? await scanMatches(reader, filter, range, COUNT_SCAN_LIMIT)
+      : null;
+    const matches = scannedMatches ?? buildMatchSelection(buildSearchQuery(filter), filter, range);
+    return countRows(reader, matches, `LIMIT ${range.limit}`);
+  });
   return { count: Math.min(count, MAX_MATCH_COUNT), isCapped: count > MAX_MATCH_COUNT };
 }

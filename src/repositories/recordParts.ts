@@ -23,7 +23,9 @@ export function serializeRecordParts(
   summaryKeys: readonly string[],
 ): string[] {
   const { id, agendaId, key, title, status, paid, payments, ...details } = record;
-  const values = Object.fromEntries(summaryKeys.map(name => [name, record.values[name]]));
+  const values = Object.fromEntries(
+    Object.entries(record.values).filter(([name]) => summaryKeys.includes(name)),
+  );
   const listed: ListedRecord = {
     id,
     agendaId,
@@ -39,10 +41,10 @@ export function serializeRecordParts(
 }
 
 export function parseDisplayedRecord(row: DisplayedRecordRow): DisplayedRecord {
+  const listed = JSON.parse(row.listed_part) as ListedRecord;
   const details = JSON.parse(row.detail_part) as RecordDetails;
-  return Object.assign(details, JSON.parse(row.listed_part) as ListedRecord, {
-    values: details.values,
-  });
+  const { values } = details;
+  return Object.assign(details, listed, { values });
 }
 
 export function parseServerRecord(row: ServerRecordRow): BusinessRecord | null {

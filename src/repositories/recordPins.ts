@@ -5,7 +5,7 @@ import { locationSchema } from '../utils/fieldValidation';
 import type { Pin } from '../utils/pinClusters';
 import { listFilterConditions, SORT_ORDERS } from './recordFilters';
 import { getRecord } from './records';
-import { buildSearchQuery, isSearch } from './recordSearch';
+import { buildSearchQuery, hasSearchText } from './recordSearch';
 
 export const MAX_PIN_COUNT = 10_000;
 
@@ -26,7 +26,7 @@ export async function getAgendaPins(
   filter: RecordFilter = {},
 ): Promise<PinSet> {
   const conditions = listFilterConditions({ ...filter, agendaId }, SORT_ORDERS.newest);
-  if (isSearch(filter)) {
+  if (hasSearchText(filter)) {
     // The unary plus keeps SQLite on the position index, which spares it the wide rows.
     conditions.push({
       sql: '+row_id IN (SELECT rowid FROM record_search WHERE record_search MATCH ?)',

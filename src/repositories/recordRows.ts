@@ -22,7 +22,7 @@ export interface CachedRecord {
 
 export interface RecordRow {
   serverRecord: BusinessRecord | null;
-  /** The same object as `serverRecord` when no change is pending. */
+  /** Equals `serverRecord` while `syncState` is `synced`. */
   displayedRecord: BusinessRecord;
   syncState: SyncState;
 }
@@ -73,7 +73,7 @@ function listColumnValues(
   { serverRecord, displayedRecord: record, syncState }: RecordRow,
   fields: IndexedFields = getIndexedFields(),
 ): SqlValue[] {
-  const isEdited = record !== serverRecord;
+  const isEdited = syncState !== 'synced';
   return [
     record.id,
     Number(record.deleted),

@@ -34,7 +34,10 @@ function listKeySuffixes(key: string): string[] {
 }
 
 /** Returns the folded text by which a user finds the record. */
-export function buildSearchTerms(record: BusinessRecord, searchedKeys: readonly string[]): string {
+export function foldSearchedValues(
+  record: BusinessRecord,
+  searchedKeys: readonly string[],
+): string {
   const texts = [record.title, record.key, ...listKeySuffixes(record.key), record.barcode];
   for (const key of searchedKeys) {
     const value = record.values[key];
@@ -52,7 +55,7 @@ export function buildSearchText(record: BusinessRecord, fields: IndexedFields): 
     .filter(value => typeof value === 'string');
   return [
     '',
-    buildSearchTerms(record, fields.searchedKeys).replace(PUNCTUATION_PATTERN, ' '),
+    foldSearchedValues(record, fields.searchedKeys).replace(PUNCTUATION_PATTERN, ' '),
     buildTag('agenda', record.agendaId),
     buildTag('status', record.status),
     buildTag('owner', record.ownerId ?? ''),
@@ -60,7 +63,7 @@ export function buildSearchText(record: BusinessRecord, fields: IndexedFields): 
   ].join(' ');
 }
 
-export function isSearch({ search = '' }: RecordFilter): boolean {
+export function hasSearchText({ search = '' }: RecordFilter): boolean {
   return search.trim() !== '';
 }
 

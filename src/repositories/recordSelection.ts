@@ -1,4 +1,4 @@
-// A selection is the SQL after FROM. It ends in a WHERE clause, which callers may extend.
+// A selection is the SQL after FROM. Its caller adds ORDER BY and LIMIT.
 import type { SqlReader } from '../database/database';
 import { joinConditions, JSON_LIST, type SqlFragment } from '../database/sql';
 import type { RecordFilter } from '../types/records';
@@ -19,14 +19,14 @@ export interface ListRange {
   limit: number;
 }
 
-/** The search index's own order, which needs no sorting. It applies only to `selectIndexedMatches`. */
+/** The search index's own order, which needs no sorting. It applies only to `buildMatchSelection`. */
 export const LAST_STORED_FIRST: SortOrder = {
   columns: ['record_search.rowid'],
   isDescending: true,
 };
 
 /** Ignores `filter.search`. */
-export function selectFilteredRows(
+export function buildFilterSelection(
   filter: RecordFilter,
   { order, cursor }: ListRange,
 ): SqlFragment {
@@ -38,7 +38,7 @@ export function selectFilteredRows(
 }
 
 /** `query` is an FTS5 query. Of `filter`, only the dates apply. */
-export function selectIndexedMatches(
+export function buildMatchSelection(
   query: string,
   filter: RecordFilter,
   { order, cursor }: ListRange,
@@ -57,14 +57,14 @@ export function selectIndexedMatches(
 }
 
 /** Searches the first `scanLimit` rows one by one. Returns null if `range` may reach beyond them. */
-export async function selectScannedMatches(
+export async function scanMatches(
   reader: SqlReader,
   filter: RecordFilter,
   range: ListRange,
   scanLimit: number,
 ): Promise<SqlFragment | null> {
   const isMatch = buildSearchCondition(filter);
-  const rows = selectFilteredRows(filter, range);
+  const rows = buildFilterSelection(filter, range);
   const [scan] = await reader.query<{ rowCount: number; matchingRowIds: string }>(
     `SELECT count(*) AS rowCount, json_group_array(row_id) FILTER (WHERE ${isMatch.sql}) AS matchingRowIds
      FROM (SELECT row_id, search_text FROM ${rows.sql} ${buildOrderClause(range.order)} LIMIT ${scanLimit})`,

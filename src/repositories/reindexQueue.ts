@@ -1,16 +1,18 @@
 import type { SqlReader, Transaction } from '../database/database';
 import { JSON_LIST } from '../database/sql';
 
+/** Keeps the order of storage, in which a search of all agendas lists its matches. */
 export function enqueueAgendaReindex(transaction: Transaction, agendaId: string): Promise<void> {
   return transaction.execute(
-    'INSERT OR IGNORE INTO reindex_queue SELECT id FROM records WHERE is_hidden = 0 AND agenda_id = ?',
+    `INSERT OR IGNORE INTO reindex_queue (record_id)
+     SELECT id FROM records WHERE is_hidden = 0 AND agenda_id = ? ORDER BY row_id`,
     [agendaId],
   );
 }
 
 export async function getRecordIdsToReindex(reader: SqlReader, limit: number): Promise<string[]> {
   const rows = await reader.query<{ record_id: string }>(
-    'SELECT record_id FROM reindex_queue LIMIT ?',
+    'SELECT record_id FROM reindex_queue ORDER BY sequence LIMIT ?',
     [limit],
   );
   return rows.map(row => row.record_id);

@@ -6,12 +6,12 @@ import { isSummaryField } from '../utils/recordFields';
 import { getTaskSortValue } from '../utils/taskDates';
 import { getAgendasById } from './agendas';
 import { getIndexedFields } from './indexedFields';
-import { buildSearchTerms } from './recordSearch';
+import { foldSearchedValues } from './recordSearch';
 import { getCurrentUser } from './users';
 
 function buildTaskSearchText(task: WorkflowTask, record: BusinessRecord, agenda?: Agenda): string {
   const { searchedKeys } = getIndexedFields(agenda?.fieldDefs.filter(isSummaryField));
-  return `${foldAccents(task.step)} ${buildSearchTerms(record, searchedKeys)}`;
+  return `${foldAccents(task.step)} ${foldSearchedValues(record, searchedKeys)}`;
 }
 
 /** Replaces the `assigned_tasks` rows of `recordIds` with the user's tasks in `visibleRecords`. */

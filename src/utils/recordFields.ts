@@ -8,6 +8,8 @@ interface FieldSection {
   fields: FieldDef[];
 }
 
+export const MONEY_FIELD_KEYS = ['amount', 'currency'];
+
 const FIELD_DEFAULTS = {
   required: false,
   maxLength: null,

@@ -132,21 +132,37 @@ describe('a search whose matches lie beyond the scanned rows', () => {
     database = await createDatabase([...matches, ...Array(3000).fill({ title: 'Boiler' })]);
   });
 
-  test.each<[RecordFilter, string[]]>([
+  describe.each<[RecordFilter, string[]]>([
     [{}, ['2', '1', '0']],
     [{ statuses: ['new', 'In progress'] }, ['1', '0']],
     [{ ownerId: 'jana' }, ['1', '0']],
     [{ updatedFrom: 1000 }, ['2', '1']],
-  ])('with the filter %j selects and counts %j', async (fields, expectedIds) => {
+  ])('with the filter %j', (fields, expectedIds) => {
     const filter = { ...fields, agendaId: AGENDA_ID, search: 'pump' };
 
-    expect(await listIds(database, filter, 'newest')).toEqual(expectedIds);
-    expect(await countRecords(database, filter)).toMatchObject({ count: expectedIds.length });
+    test('lists them', async () => {
+      expect(await listIds(database, filter, 'newest')).toEqual(expectedIds);
+    });
+
+    test('counts them', async () => {
+      expect(await countRecords(database, filter)).toMatchObject({ count: expectedIds.length });
+    });
   });
 });
 
+test('a search keeps a match that is stored again while it runs', async () => {
+  const database = await createDatabase([{ title: 'Pump' }, { title: 'Pump' }]);
+
+  const [ids] = await Promise.all([
+    listIds(database, { search: 'pump' }),
+    cacheRecords(database, [{ title: 'Pump' }]),
+  ]);
+
+  expect(ids).toEqual(['0', '1']);
+});
+
 describe('paging', () => {
-  // Titles repeat and run against the time order. "common" has over 1,000 matches, "rare" 110.
+  // Titles repeat and run against the time order. A scan finds "common", and the index "rare".
   const records = Array.from({ length: 1100 }, (_, index) => ({
     id: String(index),
     title: index < 550 ? 'Dveře' : 'čerpadlo',

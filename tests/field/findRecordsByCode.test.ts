@@ -49,6 +49,19 @@ test('codes that differ in leading zeros stay distinct', async () => {
   expect(await findIds('123')).toEqual([assetId]);
 });
 
+test('a code of only scanner characters finds nothing', async () => {
+  await syncAndGoOffline();
+
+  expect(await findIds(']C1 ')).toEqual([]);
+});
+
+test('a record whose barcode equals its key is found once', async () => {
+  const assetId = await createAsset('A-0042', { key: 'A-0042' });
+  await syncAndGoOffline();
+
+  expect(await findIds('A-0042')).toEqual([assetId]);
+});
+
 test('a record key matches in any letter case', async () => {
   const assetId = await createAsset('1', { key: 'A-0042' });
   await syncAndGoOffline();

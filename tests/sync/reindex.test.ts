@@ -51,6 +51,21 @@ test('an interrupted reindex resumes after a restart', async () => {
   expect(await client.listTitles({ search: 'boiler' })).toEqual([]);
 });
 
+test('a reindex keeps the order of a search of all agendas', async () => {
+  const { client, agendaId } = await setUpSyncedRecord(company);
+  for (const name of ['b', 'c', 'a']) {
+    await company.upsert('records', [
+      { id: `${agendaId}-${name}`, agendaId, title: `Fan ${name}` },
+    ]);
+  }
+  await client.sync();
+  await company.upsert('agendas', [{ id: agendaId, fieldDefs: [] }]);
+
+  await client.sync();
+
+  expect(await client.listTitles({ search: 'fan' })).toEqual(['Fan a', 'Fan c', 'Fan b']);
+});
+
 test('a renamed agenda rewrites no record', async () => {
   const { client, agendaId } = await setUpSyncedRecord(company);
   await company.upsert('agendas', [{ id: agendaId, name: 'Repairs' }]);

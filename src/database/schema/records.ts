@@ -8,6 +8,7 @@ export const RECORDS_SCHEMA = [
 
   // The displayed record is split into two JSON objects, so that a list parses only listed_part.
   // server_record is null while it would equal them, and until a create is acknowledged.
+  // server_details gives SQL the server's version of the members of detail_part.
   // The other columns repeat the displayed values that are filtered, sorted or searched.
   `CREATE TABLE records (
     row_id INTEGER PRIMARY KEY,

@@ -31,7 +31,7 @@ export const SYNC_SCHEMA = [
   `CREATE TABLE stale_records (record_id TEXT PRIMARY KEY) WITHOUT ROWID`,
 
   // The records whose rows were built from earlier field definitions.
-  `CREATE TABLE reindex_queue (record_id TEXT PRIMARY KEY) WITHOUT ROWID`,
+  `CREATE TABLE reindex_queue (sequence INTEGER PRIMARY KEY, record_id TEXT NOT NULL UNIQUE)`,
 
   `CREATE TABLE feed_state (
     cursor TEXT,

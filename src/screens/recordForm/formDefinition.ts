@@ -3,7 +3,7 @@ import type { RecordDraft } from '../../hooks/useRecordDrafts';
 import type { PendingChange } from '../../types/changes';
 import { isEditableField } from '../../utils/fieldValidation';
 import { isPaymentLocked } from '../../utils/payments';
-import { getRecordFields } from '../../utils/recordFields';
+import { getRecordFields, MONEY_FIELD_KEYS } from '../../utils/recordFields';
 import { flattenPatch, isFieldWritable, type FlatPatch } from '../../utils/recordPatch';
 import { toInput, type FormDefinition } from './formSchema';
 
@@ -15,8 +15,6 @@ export interface FormSubject extends Pick<RecordDraft, 'recordId' | 'baseRecord'
   /** The record of a restored draft has been deleted or revoked since. */
   isRecordRemoved?: boolean;
 }
-
-const PAYMENT_FIELD_KEYS = ['amount', 'currency'];
 
 function getOperation({ baseRecord, refusedEdit }: FormSubject): 'create' | 'update' {
   return !baseRecord || refusedEdit?.kind === 'createRecord' ? 'create' : 'update';
@@ -30,7 +28,7 @@ function canEditField(subject: FormSubject, field: FieldDef): boolean {
   const { agenda, baseRecord } = subject;
   const operation = getOperation(subject);
   const isLocked =
-    baseRecord && isPaymentLocked(baseRecord) && PAYMENT_FIELD_KEYS.includes(field.key);
+    baseRecord && isPaymentLocked(baseRecord) && MONEY_FIELD_KEYS.includes(field.key);
   return isEditableField(field) && isFieldWritable(agenda, field.key, operation) && !isLocked;
 }
 
