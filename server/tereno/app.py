@@ -3,6 +3,7 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -12,6 +13,7 @@ from tereno.agendas.router import router as agendas_router
 from tereno.assets.router import router as assets_router
 from tereno.attachments.router import router as attachments_router
 from tereno.auth.router import router as auth_router
+from tereno.core.background import run_in_background
 from tereno.core.database import Database
 from tereno.core.error_handlers import register_error_handlers
 from tereno.core.logs import RequestLogMiddleware, configure_logging
@@ -32,19 +34,21 @@ from tereno.payments.nexo.terminal import get_terminal
 from tereno.payments.router import router as payments_router
 from tereno.records.router import router as records_router
 from tereno.sync.hub import NotificationHub
-from tereno.sync.pull_gate import PullGate
+from tereno.sync.push import commit_pushes
+from tereno.sync.push_queue import PushQueue
 from tereno.sync.record_cache import RecordCache
 from tereno.sync.router import router as sync_router
 from tereno.tasks.router import router as tasks_router
 from tereno.users.router import router as users_router
 
+# Routes are matched in this order, so the most frequent requests come first.
 ROUTERS = (
+    sync_router,
+    records_router,
     health_router,
     auth_router,
     users_router,
     agendas_router,
-    records_router,
-    sync_router,
     actions_router,
     tasks_router,
     assets_router,
@@ -66,10 +70,13 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     database = app.state.database = Database(settings)
     hub = app.state.notification_hub = NotificationHub()
-    app.state.pull_gate = PullGate()
+    push_queue = app.state.push_queue = PushQueue(partial(commit_pushes, database))
     app.state.record_cache = RecordCache()
     tune_garbage_collector()
-    async with hub.listen(settings.database_url):
+    async with (
+        run_in_background(hub.relay_with_reconnect(settings.database_url)),
+        run_in_background(push_queue.process_pushes()),
+    ):
         yield
     await database.close_pools()
 

@@ -13,7 +13,7 @@ from tereno.core.callers import Caller, load_caller
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.errors import ConflictError, NotFoundError
 from tereno.core.events import Event, log_event
-from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_changes
+from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_change
 from tereno.models.attachments import AttachmentRow
 from tereno.records.changes import apply_record_change
 from tereno.records.schemas import ChangeResult
@@ -98,7 +98,7 @@ async def apply_upload(
     ):
         await attach_file()
         change = AppliedChange(target.id, target.parent_id, previous_version=0, version=0)
-        await store_applied_changes(session, user, [change])
+        await store_applied_change(session, user, change)
     return ChangeResult(id=target.id, status=HTTPStatus.OK)
 
 

@@ -17,17 +17,18 @@ from sqlalchemy import (
     func,
     insert,
     literal,
-    null,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from tereno.core.database import Executor
+from tereno.core.notifications import NOTIFY_TOPICS
 from tereno.core.schemas import JsonObject
 from tereno.models.base import Base
 
-# For a statement that is built once and takes the list parameter `ids`.
+# For a statement that is built once and takes the list parameter `ids` or `user_ids`.
 ANY_OF_IDS = any_(bindparam("ids", type_=ARRAY(Text)))
+ANY_OF_USER_IDS = any_(bindparam("user_ids", type_=ARRAY(Text)))
 
 
 @dataclass(frozen=True)
@@ -60,17 +61,18 @@ def build_bulk_insert(name: str, model: type[Base], column_names: Sequence[str])
 
 @cache
 def combine_statements(statements: tuple[CTE, ...]) -> Executable:
-    return select(null()).add_cte(*statements)
+    return NOTIFY_TOPICS.add_cte(*statements)
 
 
-async def execute_writes(session: AsyncSession, *writes: BulkWrite) -> None:
+async def execute_writes(
+    executor: Executor, *writes: BulkWrite, topics: Iterable[str] = ()
+) -> None:
     """Execute `writes` as one statement, in which none sees the rows of another.
 
-    Each round trip under the change counter's lock delays all other writers.
+    It also notifies `topics`: each round trip under the change counter's lock delays all writers.
     """
     if rows_by_statement := {write.statement: write.rows for write in writes if write.rows}:
-        connection = await session.connection()
-        await connection.execute(
-            combine_statements(tuple(rows_by_statement)),
-            {statement.name: rows for statement, rows in rows_by_statement.items()},
+        rows_by_name = {statement.name: rows for statement, rows in rows_by_statement.items()}
+        await executor.execute(
+            combine_statements(tuple(rows_by_statement)), {**rows_by_name, "topics": list(topics)}
         )

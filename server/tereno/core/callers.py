@@ -2,9 +2,9 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from sqlalchemy import Executable, RowMapping, bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
 from structlog.contextvars import bind_contextvars
 
+from tereno.core.database import Executor
 from tereno.core.errors import UnauthorizedError
 from tereno.models.users import SessionRow, UserRow
 
@@ -44,17 +44,16 @@ SELECT_CALLER = (
 
 
 async def read_caller_columns(
-    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+    executor: Executor, statement: Executable, parameters: Mapping[str, object]
 ) -> RowMapping:
     """Execute `SELECT_CALLER`, or a statement derived from it, and refuse an ended session."""
-    connection = await session.connection()
-    columns = (await connection.execute(statement, parameters)).mappings().first()
+    columns = (await executor.execute(statement, parameters)).mappings().first()
     if columns is None:
         raise UnauthorizedError("The session has ended.")
     bind_contextvars(user_id=columns["id"])
     return columns
 
 
-async def load_caller(session: AsyncSession, *, session_id: str) -> Caller:
+async def load_caller(executor: Executor, *, session_id: str) -> Caller:
     """Read the user anew for each request, so that revoked access takes effect at once."""
-    return Caller(**await read_caller_columns(session, SELECT_CALLER, {"session_id": session_id}))
+    return Caller(**await read_caller_columns(executor, SELECT_CALLER, {"session_id": session_id}))

@@ -7,28 +7,34 @@ feed cursor never skips a row. Never hold the lock across an upload, a hash or a
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tereno.core.database import Executor
 from tereno.core.notifications import BROADCAST_TOPIC, NOTIFY_TOPICS, notify_topics
 from tereno.models.sync import ChangeCounterRow
 
-LOCK_COUNTER = select(ChangeCounterRow.min_record_version).with_for_update()
-INCREMENT_SEQUENCE = (
-    update(ChangeCounterRow)
-    .values(change_sequence=ChangeCounterRow.change_sequence + 1)
-    .returning(ChangeCounterRow.change_sequence, NOTIFY_TOPICS.scalar_subquery())
+INCREMENT_SEQUENCE = update(ChangeCounterRow).values(
+    change_sequence=ChangeCounterRow.change_sequence + 1
+)
+LOCK_COUNTER = INCREMENT_SEQUENCE.returning(
+    ChangeCounterRow.change_sequence, ChangeCounterRow.min_record_version
+).execution_options(synchronize_session=False)
+TAKE_SEQUENCE = INCREMENT_SEQUENCE.returning(
+    ChangeCounterRow.change_sequence, NOTIFY_TOPICS.scalar_subquery()
 )
 
 
 @dataclass(frozen=True)
 class LockedCounter:
+    # An unused sequence number. Whoever assigns it to a row also notifies the subscribers.
+    change_sequence: int
     min_record_version: int
 
 
-async def lock_change_counter(session: AsyncSession) -> LockedCounter:
+async def lock_change_counter(executor: Executor) -> LockedCounter:
     """Serialize this transaction with all other writers. Call it before reading what to change."""
-    return LockedCounter((await session.execute(LOCK_COUNTER)).scalar_one())
+    return LockedCounter(*(await executor.execute(LOCK_COUNTER)).one())
 
 
 async def take_change_sequence(
@@ -36,7 +42,7 @@ async def take_change_sequence(
 ) -> int:
     """Return the next sequence number, and notify the subscribers of `topics` on commit."""
     connection = await session.connection()
-    result = await connection.execute(INCREMENT_SEQUENCE, {"topics": list(topics)})
+    result = await connection.execute(TAKE_SEQUENCE, {"topics": list(topics)})
     change_sequence: int = result.scalar_one()
     return change_sequence
 

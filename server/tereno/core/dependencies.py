@@ -29,22 +29,21 @@ PathId = Annotated[
 ]
 
 
-async def get_settings(connection: HTTPConnection) -> Settings:
-    settings: Settings = connection.app.state.settings
+async def get_settings(request: HTTPConnection) -> Settings:
+    settings: Settings = request.app.state.settings
     return settings
 
 
-async def get_database(connection: HTTPConnection) -> Database:
-    database: Database = connection.app.state.database
+def get_database(request: HTTPConnection) -> Database:
+    database: Database = request.app.state.database
     return database
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
-AppDatabase = Annotated[Database, Depends(get_database)]
 
 
-async def open_request_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
-    async with database.open_session() as session:
+async def open_request_session(request: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with get_database(request).open_session() as session:
         yield session
         await session.commit()
 
@@ -53,31 +52,22 @@ async def open_request_session(database: AppDatabase) -> AsyncIterator[AsyncSess
 DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
 
 
-async def open_read_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
-    async with database.open_read_session() as session:
-        yield session
-
-
-# For a handler that executes a single SELECT.
-ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
-
-
 async def get_access_claims(
+    request: HTTPConnection,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(ACCESS_TOKEN_SCHEME)],
-    settings: AppSettings,
 ) -> TokenClaims:
     if credentials is None:
         raise UnauthorizedError("The Authorization header must hold a Bearer access token.")
-    return decode_token(settings, "access", credentials.credentials)
+    return decode_token(await get_settings(request), "access", credentials.credentials)
 
 
 AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
 
 
-async def get_current_user(claims: AccessClaims, database: AppDatabase) -> Caller:
-    # A session of its own returns the connection to the pool before a slow upload is read.
-    async with database.open_read_session() as session:
-        return await load_caller(session, session_id=claims.session_id)
+async def get_current_user(request: HTTPConnection, claims: AccessClaims) -> Caller:
+    # A connection of its own returns to the pool before a slow upload is read.
+    async with get_database(request).read_engine.connect() as connection:
+        return await load_caller(connection, session_id=claims.session_id)
 
 
 CurrentUser = Annotated[Caller, Depends(get_current_user)]

@@ -1,15 +1,28 @@
 """Remembers applied changes by their client-made id, so that a replay is not applied again."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
+from typing import NamedTuple
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.bulk import ANY_OF_IDS, BulkWrite, build_bulk_insert, execute_writes
+from tereno.core.bulk import (
+    ANY_OF_IDS,
+    ANY_OF_USER_IDS,
+    BulkWrite,
+    build_bulk_insert,
+    execute_writes,
+)
 from tereno.core.callers import Caller
+from tereno.core.database import Executor
 from tereno.core.errors import ConflictError
 from tereno.models.sync import AppliedChangeRow
+
+
+class ChangeKey(NamedTuple):
+    user_id: str
+    change_id: str
 
 
 @dataclass(frozen=True)
@@ -28,39 +41,41 @@ class AppliedChange:
 
 
 SELECT_APPLIED_CHANGES = select(
+    AppliedChangeRow.user_id,
     AppliedChangeRow.id,
     AppliedChangeRow.entity_id,
     AppliedChangeRow.previous_version,
     AppliedChangeRow.version,
-).where(AppliedChangeRow.user_id == bindparam("user_id"), AppliedChangeRow.id == ANY_OF_IDS)
+).where(AppliedChangeRow.user_id == ANY_OF_USER_IDS, AppliedChangeRow.id == ANY_OF_IDS)
 INSERT_APPLIED_CHANGES = build_bulk_insert(
     "new_applied_changes", AppliedChangeRow, AppliedChangeRow.__table__.c.keys()
 )
 
 
 async def find_applied_changes(
-    session: AsyncSession, user: Caller, change_ids: Iterable[str]
-) -> dict[str, AppliedChange]:
-    parameters = {"user_id": user.id, "ids": list(change_ids)}
-    rows = await session.execute(SELECT_APPLIED_CHANGES, parameters)
-    return {row.id: AppliedChange(*row) for row in rows}
+    executor: Executor, *, user_ids: Iterable[str], change_ids: Iterable[str]
+) -> dict[ChangeKey, AppliedChange]:
+    parameters = {"user_ids": list(user_ids), "ids": list(change_ids)}
+    rows = await executor.execute(SELECT_APPLIED_CHANGES, parameters)
+    return {ChangeKey(row.user_id, row.id): AppliedChange(*row[1:]) for row in rows}
 
 
 async def find_applied_change(
     session: AsyncSession, user: Caller, *, change_id: str, entity_id: str
 ) -> AppliedChange | None:
-    applied_change = (await find_applied_changes(session, user, [change_id])).get(change_id)
+    changes = await find_applied_changes(session, user_ids=[user.id], change_ids=[change_id])
+    applied_change = changes.get(ChangeKey(user.id, change_id))
     if applied_change:
         applied_change.require_entity(entity_id)
     return applied_change
 
 
-def build_applied_change_write(user: Caller, changes: Iterable[AppliedChange]) -> BulkWrite:
-    rows = [{"user_id": user.id, **vars(change)} for change in changes]
+def build_applied_change_write(changes: Mapping[ChangeKey, AppliedChange]) -> BulkWrite:
+    rows = [{"user_id": key.user_id, **vars(change)} for key, change in changes.items()]
     return BulkWrite(INSERT_APPLIED_CHANGES, rows)
 
 
-async def store_applied_changes(
-    session: AsyncSession, user: Caller, changes: Iterable[AppliedChange]
-) -> None:
-    await execute_writes(session, build_applied_change_write(user, changes))
+async def store_applied_change(session: AsyncSession, user: Caller, change: AppliedChange) -> None:
+    await execute_writes(
+        session, build_applied_change_write({ChangeKey(user.id, change.id): change})
+    )

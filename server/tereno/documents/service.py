@@ -9,7 +9,7 @@ from tereno.core.callers import Caller
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.errors import ConflictError
 from tereno.core.events import Event, log_event
-from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_changes
+from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_change
 from tereno.core.rights import DOCUMENTS_READ, require_right
 from tereno.core.schemas import JsonObject
 from tereno.documents.access import require_no_other_holder, require_write_rights
@@ -138,4 +138,4 @@ async def store_applied_version(
 ) -> None:
     version = document.current_version
     change = AppliedChange(change_id, document.id, previous_version=version - 1, version=version)
-    await store_applied_changes(session, user, [change])
+    await store_applied_change(session, user, change)

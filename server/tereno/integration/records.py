@@ -79,7 +79,7 @@ async def import_records(
     records = await find_records(session, [item.id for item in valid_items])
     agenda_ids = {record.agenda_id for record in records.values()}
     agenda_ids.update(item.agenda_id for item in valid_items if item.agenda_id)
-    writer = RecordWriter(counter, await load_agendas(session, agenda_ids), author_id=None)
+    writer = RecordWriter(counter, await load_agendas(session, agenda_ids))
     results = []
     seen_ids = set()
     for item in items:
@@ -104,7 +104,9 @@ def upsert_record(
         agenda = writer.agendas.get(item.agenda_id or "")
         if agenda is None:
             raise InvalidInputError(f"Agenda {item.agenda_id!r} does not exist.")
-        record = writer.create_record(item.id, agenda, build_patch(item, agenda, {}))
+        record = writer.create_record(
+            item.id, agenda, build_patch(item, agenda, {}), author_id=None
+        )
     elif item.agenda_id not in {None, record.agenda_id}:
         raise InvalidInputError(f"Record {item.id!r} cannot leave agenda {record.agenda_id!r}.")
     else:
@@ -114,7 +116,7 @@ def upsert_record(
             return record
         if item.base_version != record.version:
             raise VersionConflictError(record.id, record.version, item.base_version or 0)
-        writer.update_record(record, patch)
+        writer.update_record(record, patch, author_id=None)
     record.updated_at = item.updated_at or record.updated_at
     record.updated_by = item.updated_by
     return record

@@ -6,6 +6,7 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.callers import Caller
+from tereno.core.database import Executor
 from tereno.core.errors import ApiError
 from tereno.core.visibility import get_visible_record
 from tereno.models.payments import IS_BLOCKING, IS_PENDING, PaymentRow
@@ -29,12 +30,12 @@ async def get_visible_payment(
     return payment
 
 
-async def find_locked_record_ids(session: AsyncSession, record_ids: Collection[str]) -> set[str]:
+async def find_locked_record_ids(executor: Executor, record_ids: Collection[str]) -> set[str]:
     """Return those of `record_ids` for which a card was or may have been charged, unrefunded."""
     statement = select(PaymentRow.record_id).where(
         PaymentRow.record_id.in_(record_ids), IS_BLOCKING
     )
-    return set(await session.scalars(statement))
+    return set(await executor.scalars(statement))
 
 
 async def find_unreconciled_payments(

@@ -11,7 +11,7 @@ from tereno.agendas.service import load_agendas
 from tereno.core.bulk import is_any_of
 from tereno.core.callers import Caller
 from tereno.core.change_counter import lock_change_counter, take_change_sequence
-from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_changes
+from tereno.core.idempotency import AppliedChange, find_applied_change, store_applied_change
 from tereno.core.notifications import format_agenda_topic
 from tereno.core.schemas import JsonObject
 from tereno.core.visibility import get_visible_record
@@ -52,7 +52,7 @@ async def apply_record_change(
         if record.version == previous_version:
             await touch_records(session, [record_id])
         change = AppliedChange(change_id, record_id, previous_version, record.version)
-        await store_applied_changes(session, user, [change])
+        await store_applied_change(session, user, change)
     records = await find_readable_records(session, user, [record_id])
     return build_success(change, records.get(record_id))
 
@@ -85,8 +85,8 @@ async def update_record(
     if patch:
         counter = await lock_change_counter(session)
         agendas = await load_agendas(session, [row.agenda_id])
-        writer = RecordWriter(counter, agendas, author_id=author_id)
-        writer.update_record(record, patch)
+        writer = RecordWriter(counter, agendas)
+        writer.update_record(record, patch, author_id=author_id)
         await writer.store_records(session)
         await session.refresh(row)
     return diff

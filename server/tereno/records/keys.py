@@ -3,9 +3,9 @@
 import re
 
 from sqlalchemy import update
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda
+from tereno.core.database import Executor
 from tereno.models.agendas import AgendaRow
 
 KEY_NUMBER_PATTERN = re.compile(r"(?<![0-9])[0-9]{1,15}\Z")
@@ -30,8 +30,8 @@ class KeyAllocator:
         if match and int(match[0]) > self.get_last_number(agenda):
             self.last_numbers[agenda.id] = int(match[0])
 
-    async def store_numbers(self, session: AsyncSession) -> None:
+    async def store_numbers(self, executor: Executor) -> None:
         for agenda_id, number in self.last_numbers.items():
-            await session.execute(
+            await executor.execute(
                 update(AgendaRow).where(AgendaRow.id == agenda_id).values(last_key_number=number)
             )

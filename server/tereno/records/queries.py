@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
+from tereno.core.database import Executor
 from tereno.core.visibility import (
     READER_PARAMETERS,
     bind_reader,
@@ -51,21 +52,19 @@ SELECT_READABLE_BY_IDS = SELECT_BY_IDS.where(is_record_readable(READER_PARAMETER
 
 
 def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]:
-    """Convert rows of `SELECT_RECORDS`."""
+    """Convert rows that start with the columns of `SELECT_RECORDS`."""
     names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
     # A NULL column takes the field's default: None, or an empty list of children.
     fields = [
-        {name: value for name, value in zip(names, row, strict=True) if value is not None}
+        {name: value for name, value in zip(names, row, strict=False) if value is not None}
         for row in rows
     ]
     return RECORD_LIST_ADAPTER.validate_python(fields)
 
 
-async def find_records(
-    session: AsyncSession, record_ids: Iterable[str]
-) -> dict[str, BusinessRecord]:
+async def find_records(executor: Executor, record_ids: Iterable[str]) -> dict[str, BusinessRecord]:
     """Return the records by id, without any check of rights."""
-    result = await session.execute(SELECT_BY_IDS, {"ids": list(record_ids)})
+    result = await executor.execute(SELECT_BY_IDS, {"ids": list(record_ids)})
     return {record.id: record for record in parse_records(result.all())}
 
 

@@ -2,11 +2,11 @@ from collections.abc import Iterator
 from datetime import UTC, datetime, time
 
 from sqlalchemy import ColumnElement, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import is_any_of
 from tereno.core.callers import Caller
 from tereno.core.cursors import Cursor
+from tereno.core.database import Database
 from tereno.core.schemas import Timestamp
 from tereno.core.search import contains_all_words
 from tereno.core.visibility import is_record_visible
@@ -22,7 +22,7 @@ class RecordCursor(Cursor):
 
 
 async def list_records(
-    session: AsyncSession,
+    database: Database,
     user: Caller,
     record_filter: RecordFilter,
     *,
@@ -37,7 +37,8 @@ async def list_records(
     )
     if agenda_id:
         statement = statement.where(RecordRow.agenda_id == agenda_id)
-    rows = (await session.execute(statement)).all()
+    async with database.read_engine.connect() as connection:
+        rows = (await connection.execute(statement)).all()
     records = parse_records(rows[: record_filter.limit])
     if len(rows) == len(records):
         return RecordPage(records=records, cursor=None, has_more=False)

@@ -4,11 +4,11 @@ from collections.abc import Mapping
 from datetime import UTC, datetime
 
 from sqlalchemy import CTE, case, func, null, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda
 from tereno.core.bulk import BulkWrite, build_bulk_insert, build_row_source, execute_writes
-from tereno.core.change_counter import LockedCounter, take_change_sequence
+from tereno.core.change_counter import LockedCounter
+from tereno.core.database import Executor
 from tereno.core.notifications import format_agenda_topic
 from tereno.core.schemas import JsonObject
 from tereno.models.records import RecordEditRow, RecordRow
@@ -46,21 +46,24 @@ INSERT_EDITS = build_bulk_insert("new_edits", RecordEditRow, RecordEditRow.__tab
 
 
 class RecordWriter:
-    """Load `agendas`, and the records to update, only after locking `counter`."""
+    """Load `agendas`, and the records to update, only after locking `counter`.
 
-    def __init__(
-        self, counter: LockedCounter, agendas: Mapping[str, Agenda], *, author_id: str | None
-    ) -> None:
+    An `author_id` of None is the main system.
+    """
+
+    def __init__(self, counter: LockedCounter, agendas: Mapping[str, Agenda]) -> None:
+        self.change_sequence = counter.change_sequence
         self.min_version = counter.min_record_version
         self.agendas = agendas
-        self.author_id = author_id
         self.edited_at = datetime.now(UTC)
         self.key_allocator = KeyAllocator()
         self.created_records: list[BusinessRecord] = []
         self.updated_records: list[BusinessRecord] = []
         self.edit_rows: list[JsonObject] = []
 
-    def create_record(self, record_id: str, agenda: Agenda, patch: RecordPatch) -> BusinessRecord:
+    def create_record(
+        self, record_id: str, agenda: Agenda, patch: RecordPatch, *, author_id: str | None
+    ) -> BusinessRecord:
         record = BusinessRecord(
             id=record_id,
             agenda_id=agenda.id,
@@ -68,11 +71,11 @@ class RecordWriter:
             title="",
             status=agenda.default_status,
             values={},
-            owner_id=self.author_id,
+            owner_id=author_id,
             version=self.min_version,
             updated_at=self.edited_at,
-            updated_by=self.author_id,
-            change_sequence=0,
+            updated_by=author_id,
+            change_sequence=self.change_sequence,
         )
         apply_patch(record, agenda, patch.omit_unchanged(record))
         if record.key:
@@ -82,7 +85,9 @@ class RecordWriter:
         self.created_records.append(record)
         return record
 
-    def update_record(self, record: BusinessRecord, patch: RecordPatch) -> None:
+    def update_record(
+        self, record: BusinessRecord, patch: RecordPatch, *, author_id: str | None
+    ) -> None:
         """Apply `patch` as the next version of `record`. Call it at most once for a record."""
         agenda = self.agendas[record.agenda_id]
         apply_patch(record, agenda, patch)
@@ -90,32 +95,30 @@ class RecordWriter:
             self.key_allocator.reserve_key(agenda, record.key)
         record.version = max(record.version + 1, self.min_version)
         record.updated_at = self.edited_at
-        record.updated_by = self.author_id
+        record.updated_by = author_id
+        record.change_sequence = self.change_sequence
         self.updated_records.append(record)
         self.edit_rows.append(
             {
                 "record_id": record.id,
                 "version": record.version,
-                "user_id": self.author_id,
+                "user_id": author_id,
                 "edited_at": self.edited_at,
                 "field_keys": patch.list_keys(),
             }
         )
 
-    async def store_records(self, session: AsyncSession, *related_writes: BulkWrite) -> None:
-        if records := [*self.created_records, *self.updated_records]:
-            topics = {format_agenda_topic(record.agenda_id) for record in records}
-            change_sequence = await take_change_sequence(session, topics)
-            for record in records:
-                record.change_sequence = change_sequence
+    async def store_records(self, executor: Executor, *related_writes: BulkWrite) -> None:
+        agenda_ids = {record.agenda_id for record in self.created_records + self.updated_records}
         await execute_writes(
-            session,
+            executor,
             BulkWrite(INSERT_RECORDS, self.build_rows(self.created_records)),
             BulkWrite(UPDATE_RECORDS, self.build_rows(self.updated_records)),
             BulkWrite(INSERT_EDITS, self.edit_rows),
             *related_writes,
+            topics=map(format_agenda_topic, agenda_ids),
         )
-        await self.key_allocator.store_numbers(session)
+        await self.key_allocator.store_numbers(executor)
 
     def build_rows(self, records: list[BusinessRecord]) -> list[JsonObject]:
         return [

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from contextlib import suppress
 from typing import TypeVar
 
+from pydantic_core import to_json
 from sqlalchemy import RowMapping, func, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import joinedload
 
 from tereno.core.bulk import is_any_of
@@ -20,7 +21,13 @@ from tereno.models.events import RejectionRow
 from tereno.models.records import RecordRow
 from tereno.models.sync import ChangeCounterRow
 from tereno.models.users import UserRow
-from tereno.sync.feed_sources import FEED_SOURCES, FeedPosition, FeedSlice, RowChangedError
+from tereno.sync.feed_sources import (
+    FEED_SOURCES,
+    FeedPosition,
+    FeedSlice,
+    RowChangedError,
+    require_unchanged,
+)
 from tereno.sync.record_cache import RecordCache
 from tereno.sync.schemas import ChangePage
 
@@ -46,71 +53,84 @@ class FeedCursor(Cursor):
 
 
 async def read_change_page(
-    session: AsyncSession, cache: RecordCache, *, session_id: str, since: str | None, limit: int
-) -> ChangePage:
-    """Return rights, rows and cursor as of one snapshot.
+    connection: AsyncConnection,
+    cache: RecordCache,
+    *,
+    session_id: str,
+    since: str | None,
+    limit: int,
+) -> bytes:
+    """Return the JSON of a `ChangePage`, with rights, rows and cursor as of one snapshot.
 
     A transaction would triple the round trips of a live pull, so one is used only in the rare
     case that a row changes between reading its key and loading its content.
     """
     cursor = FeedCursor.decode(since) if since else None
     with suppress(RowChangedError):
-        return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
-    await session.reset()
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    return await build_page(session, cache, cursor, session_id=session_id, limit=limit)
+        return await build_page(connection, cache, cursor, session_id=session_id, limit=limit)
+    await connection.rollback()
+    await connection.execution_options(isolation_level="REPEATABLE READ")
+    return await build_page(connection, cache, cursor, session_id=session_id, limit=limit)
 
 
 async def build_page(
-    session: AsyncSession,
+    connection: AsyncConnection,
     cache: RecordCache,
     cursor: FeedCursor | None,
     *,
     session_id: str,
     limit: int,
-) -> ChangePage:
-    columns = await read_page_keys(session, cursor, session_id=session_id, limit=limit)
+) -> bytes:
+    columns = await read_page_keys(connection, cursor, session_id=session_id, limit=limit)
     epoch, access_version = columns["epoch"], columns["access_version"]
     if cursor and (cursor.epoch, cursor.access_version) != (epoch, access_version):
-        return await build_page(session, cache, None, session_id=session_id, limit=limit)
+        return await build_page(connection, cache, None, session_id=session_id, limit=limit)
     slices = {source.name: source.parse_slice(columns, limit) for source in FEED_SOURCES}
-    records = await cache.load_records(session, epoch, slices["records"].sequences_by_id)
-    slices["records"].require_unchanged({record.id: record.change_sequence for record in records})
-    record_count = await count_records(session, cursor, user_id=columns["id"])
+    records_json = await cache.load_records_json(
+        connection, epoch, slices["records"].sequences_by_id
+    )
+    record_count = await count_records(connection, cursor, user_id=columns["id"])
     next_cursor = FeedCursor(
         epoch=epoch,
         access_version=access_version,
         positions={name: feed_slice.position for name, feed_slice in slices.items()},
         is_count_deferred=cursor is None and record_count is None,
     )
-    return ChangePage(
-        records=records,
+    page = ChangePage(
+        records=[],
         removed_record_ids=slices["records"].removed_ids,
-        folders=await load_slice(session, slices["folders"], FolderRow, Folder),
+        folders=await load_slice(connection, slices["folders"], FolderRow, Folder),
         removed_folder_ids=slices["folders"].removed_ids,
-        documents=await load_slice(session, slices["documents"], DocumentRow, Document),
+        documents=await load_slice(connection, slices["documents"], DocumentRow, Document),
         removed_document_ids=slices["documents"].removed_ids,
-        rejections=await load_slice(session, slices["rejections"], RejectionRow, Rejection),
+        rejections=await load_slice(connection, slices["rejections"], RejectionRow, Rejection),
         cursor=next_cursor.encode(),
         has_more=any(feed_slice.has_more for feed_slice in slices.values()),
         is_full_resync=cursor is None,
         total_record_count=record_count,
         metadata_version=f"{epoch}:{columns['metadata_version']}",
     )
+    return serialize_page(page, records_json)
+
+
+def serialize_page(page: ChangePage, records_json: bytes) -> bytes:
+    """Serialize `page` with `records_json` as its records. Pydantic cannot embed finished JSON."""
+    other_members = to_json(page, by_alias=True, exclude={"records"}).removeprefix(b"{")
+    return b"".join([b'{"records":', records_json, b",", other_members])
 
 
 async def read_page_keys(
-    session: AsyncSession, cursor: FeedCursor | None, *, session_id: str, limit: int
+    connection: AsyncConnection, cursor: FeedCursor | None, *, session_id: str, limit: int
 ) -> RowMapping:
     positions = cursor.positions if cursor else {}
     parameters: dict[str, object] = {"session_id": session_id, "limit": limit + 1}
     for source in FEED_SOURCES:
         parameters |= source.bind_position(positions.get(source.name, FeedPosition()))
-    return await read_caller_columns(session, SELECT_PAGE_KEYS, parameters)
+    return await read_caller_columns(connection, SELECT_PAGE_KEYS, parameters)
 
 
 async def load_slice(
-    session: AsyncSession,
+    connection: AsyncConnection,
     feed_slice: FeedSlice,
     model: type[FolderRow | DocumentRow | RejectionRow],
     schema: type[SchemaT],
@@ -122,16 +142,18 @@ async def load_slice(
         select(model.id, model.change_sequence, model)
         .where(is_any_of(model.id, feed_slice.sequences_by_id))
         .options(joinedload("*"))
-        .execution_options(populate_existing=True)
     )
-    rows = (await session.execute(statement)).unique().all()
-    feed_slice.require_unchanged({row_id: sequence for row_id, sequence, _ in rows})
+    async with AsyncSession(connection) as session:
+        rows = (await session.execute(statement)).unique().all()
+    require_unchanged(
+        feed_slice.sequences_by_id, {row_id: sequence for row_id, sequence, _ in rows}
+    )
     items = {row_id: schema.model_validate(row) for row_id, _, row in rows}
     return [items[row_id] for row_id in feed_slice.sequences_by_id]
 
 
 async def count_records(
-    session: AsyncSession, cursor: FeedCursor | None, *, user_id: str
+    connection: AsyncConnection, cursor: FeedCursor | None, *, user_id: str
 ) -> int | None:
     """Count once in a full sync. A large count is deferred, as it would delay the first list."""
     if cursor and not cursor.is_count_deferred:
@@ -143,7 +165,7 @@ async def count_records(
         .where(UserRow.id == user_id)
         .limit(max_count)
     )
-    record_count = await session.scalar(
+    record_count = await connection.scalar(
         select(func.count()).select_from(visible_records.subquery())
     )
     return None if record_count == max_count else record_count

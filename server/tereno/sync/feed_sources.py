@@ -33,6 +33,13 @@ class RowChangedError(Exception):
     """A row changed between reading its key and loading its content."""
 
 
+def require_unchanged(
+    sequences_by_id: dict[str, int], loaded_sequences_by_id: dict[str, int]
+) -> None:
+    if loaded_sequences_by_id != sequences_by_id:
+        raise RowChangedError
+
+
 class FeedPosition(NamedTuple):
     """The last row delivered. An empty `id` sorts before every row of its sequence number."""
 
@@ -49,10 +56,6 @@ class FeedSlice:
     removed_ids: list[str]
     position: FeedPosition
     has_more: bool
-
-    def require_unchanged(self, loaded_sequences_by_id: dict[str, int]) -> None:
-        if loaded_sequences_by_id != self.sequences_by_id:
-            raise RowChangedError
 
 
 @dataclass(frozen=True)

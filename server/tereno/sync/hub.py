@@ -1,8 +1,8 @@
 """Distributes PostgreSQL notifications to the live connections of this worker."""
 
 import asyncio
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 
 import psycopg
@@ -47,15 +47,6 @@ class NotificationHub:
                 subscription.invalidate_access()
             elif topic == BROADCAST_TOPIC or topic in subscription.topics:
                 subscription.changed.set()
-
-    @asynccontextmanager
-    async def listen(self, database_url: str) -> AsyncIterator[None]:
-        task = asyncio.create_task(self.relay_with_reconnect(database_url))
-        try:
-            yield
-        finally:
-            task.cancel()
-            await asyncio.wait([task])
 
     async def relay_with_reconnect(self, database_url: str) -> None:
         while True:

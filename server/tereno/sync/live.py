@@ -8,8 +8,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from tereno.core.database import Database
-from tereno.core.dependencies import AppDatabase, AppSettings, get_current_user
+from tereno.core.dependencies import AppSettings, get_current_user
 from tereno.core.errors import UnauthorizedError
 from tereno.core.notifications import format_agenda_topic, format_user_topic
 from tereno.core.schemas import RequestModel
@@ -31,15 +30,13 @@ class LiveAuthentication(RequestModel):
 
 
 @router.websocket("/live")
-async def stream_notifications(
-    websocket: WebSocket, settings: AppSettings, database: AppDatabase
-) -> None:
+async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> None:
     await websocket.accept()
     try:
         claims = await receive_claims(websocket, settings)
         token_lifetime = claims.expires_at - datetime.now(UTC)
         async with asyncio.timeout(token_lifetime.total_seconds()), asyncio.TaskGroup() as tasks:
-            tasks.create_task(send_notifications(websocket, database, claims))
+            tasks.create_task(send_notifications(websocket, claims))
             # Only a receive notices that the client has disconnected.
             while True:
                 await receive_text(websocket)
@@ -65,16 +62,16 @@ async def receive_claims(websocket: WebSocket, settings: Settings) -> TokenClaim
     return decode_token(settings, "access", authentication.access_token)
 
 
-async def send_notifications(websocket: WebSocket, database: Database, claims: TokenClaims) -> None:
+async def send_notifications(websocket: WebSocket, claims: TokenClaims) -> None:
     hub: NotificationHub = websocket.app.state.notification_hub
-    user = await get_current_user(claims, database)
+    user = await get_current_user(websocket, claims)
     subscription = Subscription(access_topic=format_user_topic(user.id))
     with hub.subscribe(subscription):
         while True:
             subscription.changed.clear()
             if subscription.is_access_stale:
                 subscription.is_access_stale = False
-                user = await get_current_user(claims, database)
+                user = await get_current_user(websocket, claims)
                 subscription.topics = set(map(format_agenda_topic, user.agenda_ids))
             await websocket.send_json({"type": "changed"})
             await asyncio.sleep(random.uniform(*MESSAGE_INTERVAL_SECONDS))

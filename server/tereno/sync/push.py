@@ -1,17 +1,17 @@
-"""Applies a batch of record changes: load in bulk, decide each in memory, store in bulk."""
+"""Applies batches of record changes: load in bulk, decide each in memory, store in bulk."""
 
 from collections.abc import Sequence
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tereno.agendas.access import require_operation
 from tereno.agendas.schemas import PAYABLE_FIELD_KEYS
-from tereno.core.batches import InvalidItem, list_valid_items, require_valid_item
-from tereno.core.callers import Caller
-from tereno.core.change_counter import LockedCounter
+from tereno.core.batches import InvalidItem, require_valid_item
+from tereno.core.change_counter import lock_change_counter
+from tereno.core.database import Database
 from tereno.core.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
 from tereno.core.events import Event, build_event_write
-from tereno.core.idempotency import AppliedChange, build_applied_change_write
+from tereno.core.idempotency import AppliedChange, ChangeKey, build_applied_change_write
 from tereno.core.schemas import JsonObject
 from tereno.core.visibility import RecordHiddenError, RecordNotFoundError
 from tereno.records.changes import build_success
@@ -19,53 +19,69 @@ from tereno.records.errors import DuplicateRecordError, VersionConflictError
 from tereno.records.patches import RecordPatch
 from tereno.records.schemas import BusinessRecord, ChangeResult
 from tereno.records.writer import RecordWriter
-from tereno.sync.push_state import PushState, load_edits_since, load_push_state
+from tereno.sync.push_state import PushRequest, PushState, load_edits_since, load_push_state
 from tereno.sync.rules import validate_creation, validate_update
 from tereno.sync.schemas import RecordChange, RecordPayload
 
 CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
 
 
-async def apply_changes(
-    session: AsyncSession,
-    counter: LockedCounter,
-    user: Caller,
-    changes: Sequence[RecordChange | InvalidItem],
-) -> list[ChangeResult]:
-    state = await load_push_state(session, user, list_valid_items(changes))
-    push = Push(user, state, RecordWriter(counter, state.agendas, author_id=user.id))
-    results = [push.decide_change(change) for change in changes]
-    await push.writer.store_records(
-        session,
-        build_event_write(push.events),
-        build_applied_change_write(user, push.new_applied_changes),
-    )
-    if push.conflict_base_versions:
-        edits = await load_edits_since(session, push.conflict_base_versions)
-        for result in results:
-            if result.error and result.record:
-                result.edits = edits[result.record.id]
-    return results
+async def commit_pushes(
+    database: Database, requests: Sequence[PushRequest]
+) -> list[list[ChangeResult]]:
+    """Apply `requests` in one transaction. No two of them may address the same record."""
+    async with database.push_engine.begin() as connection:
+        counter = await lock_change_counter(connection)
+        state = await load_push_state(connection, requests)
+        writer = RecordWriter(counter, state.agendas)
+        pushes = [Push(request, state, writer) for request in requests]
+        results_by_push = [push.decide_changes() for push in pushes]
+        await writer.store_records(
+            connection,
+            build_event_write([event for push in pushes for event in push.events]),
+            build_applied_change_write(
+                {key: state.applied_changes[key] for push in pushes for key in push.applied_keys}
+            ),
+        )
+        for push, results in zip(pushes, results_by_push, strict=True):
+            if push.conflict_base_versions:
+                await attach_conflicting_edits(connection, results, push.conflict_base_versions)
+    return results_by_push
+
+
+async def attach_conflicting_edits(
+    connection: AsyncConnection, results: list[ChangeResult], base_versions: dict[str, int]
+) -> None:
+    edits = await load_edits_since(connection, base_versions)
+    for result in results:
+        if result.error and result.record:
+            result.edits = edits[result.record.id]
 
 
 class Push:
     """The decisions on one user's batch, and the writes that follow from them."""
 
-    def __init__(self, user: Caller, state: PushState, writer: RecordWriter) -> None:
-        self.user = user
+    def __init__(self, request: PushRequest, state: PushState, writer: RecordWriter) -> None:
+        self.user = request.user
+        self.changes = request.changes
         self.state = state
+        self.records = state.records_by_user_id[self.user.id]
+        self.link_targets = state.link_targets_by_user_id[self.user.id]
         self.writer = writer
         self.decided_record_ids: set[str] = set()
         self.events: list[Event] = []
-        self.new_applied_changes: list[AppliedChange] = []
+        self.applied_keys: list[ChangeKey] = []
         self.conflict_base_versions: dict[str, int] = {}
+
+    def decide_changes(self) -> list[ChangeResult]:
+        return [self.decide_change(change) for change in self.changes]
 
     def decide_change(self, change: RecordChange | InvalidItem) -> ChangeResult:
         try:
             return self.apply_once(require_valid_item(change))
         except VersionConflictError as conflict:
             self.conflict_base_versions[conflict.record_id] = conflict.base_version
-            record = self.state.records[conflict.record_id]
+            record = self.records[conflict.record_id]
             return ChangeResult(
                 id=change.id, status=conflict.status, error=conflict.body, record=record
             )
@@ -73,9 +89,10 @@ class Push:
             return ChangeResult(id=change.id, status=error.status, error=error.body)
 
     def apply_once(self, change: RecordChange) -> ChangeResult:
-        if applied_change := self.state.applied_changes.get(change.id):
+        key = ChangeKey(self.user.id, change.id)
+        if applied_change := self.state.applied_changes.get(key):
             applied_change.require_entity(change.entity_id)
-            return build_success(applied_change, self.state.records.get(change.entity_id))
+            return build_success(applied_change, self.records.get(change.entity_id))
         if change.entity_id in self.decided_record_ids:
             raise DuplicateRecordError(change.entity_id)
         self.decided_record_ids.add(change.entity_id)
@@ -87,32 +104,33 @@ class Push:
             previous_version = record.version
             self.change_record(record, change)
         applied_change = AppliedChange(change.id, record.id, previous_version, record.version)
-        self.state.applied_changes[change.id] = applied_change
-        self.new_applied_changes.append(applied_change)
+        self.state.applied_changes[key] = applied_change
+        self.applied_keys.append(key)
         return build_success(applied_change, record)
 
     def get_record(self, record_id: str) -> BusinessRecord:
-        if record_id in self.state.hidden_record_ids:
-            raise RecordHiddenError(record_id)
-        if record_id not in self.state.records:
+        if record_id not in self.state.existing_record_ids:
             raise RecordNotFoundError(record_id)
-        return self.state.records[record_id]
+        if record_id not in self.records:
+            raise RecordHiddenError(record_id)
+        return self.records[record_id]
 
     def create_record(self, record_id: str, payload: RecordPayload) -> BusinessRecord:
         if payload.agenda_id is None:
             raise InvalidInputError("A create requires payload.agendaId.", {"agendaId": "required"})
         agenda = self.state.agendas.get(payload.agenda_id)
-        if agenda is None:
+        if agenda is None or agenda.id not in self.user.agenda_ids:
             raise ForbiddenError(f"Agenda {payload.agenda_id!r} is not available to the user.")
         require_operation(self.user, agenda, "create")
-        if record_id in self.state.records or record_id in self.state.hidden_record_ids:
+        if record_id in self.state.existing_record_ids:
             raise ConflictError("already_exists", f"Record {record_id!r} already exists.")
         patch = RecordPatch({"title": payload.title or ""}, payload.values)
         if payload.status and payload.status != agenda.default_status:
             patch.attributes["status"] = payload.status
-        validate_creation(agenda, patch, self.state.link_targets)
-        record = self.state.records[record_id] = self.writer.create_record(record_id, agenda, patch)
-        self.state.link_targets.agenda_ids_by_record_id[record_id] = agenda.id
+        validate_creation(agenda, patch, self.link_targets)
+        record = self.writer.create_record(record_id, agenda, patch, author_id=self.user.id)
+        self.records[record_id] = record
+        self.link_targets.agenda_ids_by_record_id[record_id] = agenda.id
         new_values = record.model_dump(include=CREATED_EVENT_FIELDS, by_alias=True)
         self.add_event("record.created", record_id, {}, new_values)
         return record
@@ -132,7 +150,7 @@ class Push:
     def update_record(self, record: BusinessRecord, payload: RecordPayload) -> None:
         attributes = payload.model_dump(include={"title", "status"}, exclude_none=True)
         patch = RecordPatch(attributes, payload.values).omit_unchanged(record)
-        validate_update(self.state.agendas[record.agenda_id], patch, self.state.link_targets)
+        validate_update(self.state.agendas[record.agenda_id], patch, self.link_targets)
         if PAYABLE_FIELD_KEYS & patch.values.keys():
             self.require_no_payment(record)
         if patch:
@@ -147,7 +165,7 @@ class Push:
 
     def write_patch(self, event_type: str, record: BusinessRecord, patch: RecordPatch) -> None:
         old_values = patch.build_inverse(record).to_wire()
-        self.writer.update_record(record, patch)
+        self.writer.update_record(record, patch, author_id=self.user.id)
         self.add_event(event_type, record.id, old_values, patch.to_wire())
 
     def add_event(

@@ -1,86 +1,114 @@
-"""Reads everything that deciding a batch of changes needs, with a fixed number of queries."""
+"""Reads everything that deciding a group of pushes needs, with a fixed number of queries."""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
-from sqlalchemy import or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import func, or_, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tereno.agendas.schemas import Agenda
 from tereno.agendas.service import load_agendas
-from tereno.core.bulk import is_any_of
+from tereno.core.batches import InvalidItem, list_valid_items
+from tereno.core.bulk import ANY_OF_IDS, ANY_OF_USER_IDS
 from tereno.core.callers import Caller
-from tereno.core.idempotency import AppliedChange, find_applied_changes
-from tereno.core.visibility import is_record_visible
+from tereno.core.idempotency import AppliedChange, ChangeKey, find_applied_changes
+from tereno.core.visibility import is_record_readable, is_record_visible
 from tereno.models.records import RecordEditRow, RecordRow
 from tereno.models.users import UserRow
 from tereno.payments.queries import find_locked_record_ids
-from tereno.records.queries import find_readable_records
+from tereno.records.queries import SELECT_BY_IDS, parse_records
 from tereno.records.schemas import BusinessRecord, RecordEdit
 from tereno.sync.rules import LinkTargets
 from tereno.sync.schemas import RecordChange
 
+SELECT_USER_IDS = select(UserRow.id).where(UserRow.id == ANY_OF_USER_IDS)
+SELECT_READER_IDS = SELECT_USER_IDS.where(is_record_readable(UserRow))
+SELECT_RECORDS_WITH_READERS = SELECT_BY_IDS.add_columns(
+    func.array(SELECT_READER_IDS.scalar_subquery()).label("permitted_user_ids")
+)
+SELECT_VISIBLE_TARGETS = (
+    select(UserRow.id, RecordRow.id, RecordRow.agenda_id)
+    .join_from(RecordRow, UserRow, is_record_visible(UserRow))
+    .where(RecordRow.id == ANY_OF_IDS, UserRow.id == ANY_OF_USER_IDS)
+)
+
+
+@dataclass(frozen=True)
+class PushRequest:
+    user: Caller
+    changes: Sequence[RecordChange | InvalidItem]
+
+    @cached_property
+    def record_ids(self) -> frozenset[str]:
+        return frozenset(change.entity_id for change in list_valid_items(self.changes))
+
 
 @dataclass(frozen=True)
 class PushState:
-    applied_changes: dict[str, AppliedChange]
-    # The addressed records that the user may read, deleted ones included.
-    records: dict[str, BusinessRecord]
-    hidden_record_ids: set[str]
+    applied_changes: dict[ChangeKey, AppliedChange]
+    existing_record_ids: set[str]
+    # The addressed records that each user may read, deleted ones included.
+    records_by_user_id: dict[str, dict[str, BusinessRecord]]
     payment_locked_record_ids: set[str]
     agendas: dict[str, Agenda]
-    link_targets: LinkTargets
+    link_targets_by_user_id: dict[str, LinkTargets]
 
 
 async def load_push_state(
-    session: AsyncSession, user: Caller, changes: Sequence[RecordChange]
+    connection: AsyncConnection, requests: Sequence[PushRequest]
 ) -> PushState:
-    record_ids = {change.entity_id for change in changes}
-    records = await find_readable_records(session, user, record_ids)
-    agenda_ids = {record.agenda_id for record in records.values()} | {
-        change.payload.agenda_id for change in changes if change.payload
+    user_ids = list({request.user.id for request in requests})
+    changes = [change for request in requests for change in list_valid_items(request.changes)]
+    parameters = {"ids": [change.entity_id for change in changes], "user_ids": user_ids}
+    rows = (await connection.execute(SELECT_RECORDS_WITH_READERS, parameters)).all()
+    records = parse_records(rows)
+    records_by_user_id: dict[str, dict[str, BusinessRecord]] = defaultdict(dict)
+    for record, row in zip(records, rows, strict=True):
+        for user_id in row.permitted_user_ids:
+            records_by_user_id[user_id][record.id] = record
+    agenda_ids = {record.agenda_id for record in records} | {
+        change.payload.agenda_id
+        for change in changes
+        if change.payload and change.payload.agenda_id
     }
-    agendas = await load_agendas(session, set(user.agenda_ids) & agenda_ids)
-    payable_ids = [record.id for record in records.values() if agendas[record.agenda_id].payable]
+    agendas = await load_agendas(connection, agenda_ids)
+    payable_ids = [
+        record.id for record in records if record.payments and agendas[record.agenda_id].payable
+    ]
     return PushState(
         applied_changes=await find_applied_changes(
-            session, user, [change.id for change in changes]
+            connection, user_ids=user_ids, change_ids=[change.id for change in changes]
         ),
-        records=records,
-        hidden_record_ids=await find_existing_ids(session, RecordRow, record_ids - records.keys()),
+        existing_record_ids={record.id for record in records},
+        records_by_user_id=records_by_user_id,
         payment_locked_record_ids=(
-            await find_locked_record_ids(session, payable_ids) if payable_ids else set()
+            await find_locked_record_ids(connection, payable_ids) if payable_ids else set()
         ),
         agendas=agendas,
-        link_targets=await load_link_targets(session, user, changes, agendas),
+        link_targets_by_user_id=await load_link_targets(connection, user_ids, changes, agendas),
     )
-
-
-async def find_existing_ids(
-    session: AsyncSession, model: type[RecordRow | UserRow], ids: set[str]
-) -> set[str]:
-    if not ids:
-        return set()
-    return set(await session.scalars(select(model.id).where(is_any_of(model.id, ids))))
 
 
 async def load_link_targets(
-    session: AsyncSession,
-    user: Caller,
+    connection: AsyncConnection,
+    user_ids: list[str],
     changes: Sequence[RecordChange],
     agendas: Mapping[str, Agenda],
-) -> LinkTargets:
-    user_ids = await find_existing_ids(session, UserRow, collect_ids(changes, agendas, "user"))
-    record_ids = collect_ids(changes, agendas, "reference")
-    if not record_ids:
-        return LinkTargets(user_ids, {})
-    rows = await session.execute(
-        select(RecordRow.id, RecordRow.agenda_id).where(
-            is_any_of(RecordRow.id, record_ids), is_record_visible(user)
-        )
-    )
-    return LinkTargets(user_ids, {row.id: row.agenda_id for row in rows})
+) -> dict[str, LinkTargets]:
+    """Return, for each of `user_ids`, what the values of `changes` may refer to."""
+    existing_user_ids: set[str] = set()
+    if linked_user_ids := collect_ids(changes, agendas, "user"):
+        parameters = {"user_ids": list(linked_user_ids)}
+        existing_user_ids.update(await connection.scalars(SELECT_USER_IDS, parameters))
+    targets = {user_id: LinkTargets(existing_user_ids, {}) for user_id in user_ids}
+    if record_ids := collect_ids(changes, agendas, "reference"):
+        parameters = {"ids": list(record_ids), "user_ids": user_ids}
+        rows = await connection.execute(SELECT_VISIBLE_TARGETS, parameters)
+        for user_id, record_id, agenda_id in rows:
+            targets[user_id].agenda_ids_by_record_id[record_id] = agenda_id
+    return targets
 
 
 def collect_ids(
@@ -99,15 +127,17 @@ def collect_ids(
 
 
 async def load_edits_since(
-    session: AsyncSession, base_versions: Mapping[str, int]
+    connection: AsyncConnection, base_versions: Mapping[str, int]
 ) -> dict[str, list[RecordEdit]]:
     """Return, by record id, the edits that followed the record's entry in `base_versions`."""
     conditions = (
         (RecordEditRow.record_id == record_id) & (RecordEditRow.version > base_version)
         for record_id, base_version in base_versions.items()
     )
-    statement = select(RecordEditRow).where(or_(*conditions)).order_by(RecordEditRow.version)
+    statement = (
+        select(RecordEditRow.__table__).where(or_(*conditions)).order_by(RecordEditRow.version)
+    )
     edits = defaultdict(list)
-    for row in await session.scalars(statement):
+    for row in await connection.execute(statement):
         edits[row.record_id].append(RecordEdit.model_validate(row))
     return edits
