@@ -96,19 +96,30 @@ def require_valid_item(item: ItemT | InvalidItem) -> ItemT:
     return item
 
 
+async def collect_results(
+    batch: Batch[ItemT], apply_item: Callable[[ItemT], Awaitable[None]]
+) -> BatchResults:
+    """Call `apply_item` for each valid item. An `ApiError` becomes that item's result."""
+    results = []
+    for item in batch.items:
+        try:
+            await apply_item(require_valid_item(item))
+            results.append(ItemResult(id=item.id, status=HTTPStatus.OK))
+        except ApiError as error:
+            results.append(ItemResult.from_error(item.id, error))
+    return BatchResults(results=results)
+
+
 async def apply_each(
     session: AsyncSession,
     batch: Batch[ItemT],
     apply_item: Callable[[AsyncSession, ItemT], Awaitable[None]],
 ) -> BatchResults:
     """Call `apply_item` for each item in a savepoint, which an `ApiError` rolls back."""
+
+    async def apply_in_savepoint(item: ItemT) -> None:
+        async with session.begin_nested():
+            await apply_item(session, item)
+
     await lock_change_counter(session)
-    results = []
-    for item in batch.items:
-        try:
-            async with session.begin_nested():
-                await apply_item(session, require_valid_item(item))
-            results.append(ItemResult(id=item.id, status=HTTPStatus.OK))
-        except ApiError as error:
-            results.append(ItemResult.from_error(item.id, error))
-    return BatchResults(results=results)
+    return await collect_results(batch, apply_in_savepoint)

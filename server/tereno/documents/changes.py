@@ -59,9 +59,14 @@ async def add_version(
     )
 
 
+def stage_document(session: AsyncSession, document: DocumentRow, change_sequence: int) -> None:
+    """Have the next flush write `document`, at `change_sequence` of the feed."""
+    document.search_text = fold_accents(document.name)
+    document.change_sequence = change_sequence
+    session.add(document)
+
+
 async def save_document(session: AsyncSession, document: DocumentRow) -> None:
     """Write `document` and move it up the feed."""
-    document.search_text = fold_accents(document.name)
-    document.change_sequence = await take_change_sequence(session)
-    session.add(document)
+    stage_document(session, document, await take_change_sequence(session))
     await session.flush()

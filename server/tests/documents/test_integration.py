@@ -66,6 +66,21 @@ def test_invalid_item_does_not_fail_the_others(main_system):
     assert [result["status"] for result in results] == [422, 404, 200]
 
 
+def test_refused_item_leaves_no_partial_change(main_system):
+    put_second_version(main_system, baseVersion=1, checkedOutBy="unknown")
+
+    assert get_json(main_system.client.get("/integration/documents/d1"))["currentVersion"] == 1
+
+
+def test_item_changes_a_document_created_earlier_in_its_batch(main_system, fetch_new_changes):
+    import_file(main_system, id="a2", parentType="document", parentId="d2")
+    new_document = {"id": "d2", "folderId": "f1", "name": "Návrh.pdf", "attachmentId": "a2"}
+
+    main_system.put_items("documents", new_document, {"id": "d2", "name": "Dodatek.pdf"})
+
+    assert [document["name"] for document in fetch_new_changes()["documents"]] == ["Dodatek.pdf"]
+
+
 def test_new_file_adds_a_version(main_system):
     put_second_version(main_system, baseVersion=1)
 

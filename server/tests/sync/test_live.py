@@ -11,6 +11,7 @@ from websockets.sync.client import connect
 from tereno.core.notifications import BROADCAST_TOPIC
 from tereno.core.tokens import decode_token, encode_token
 from tereno.sync.hub import NotificationHub, Subscription
+from tests.support.files import import_document
 from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, build_environment
 from tests.support.sync import build_create, push_change
 
@@ -57,6 +58,16 @@ def test_commit_in_another_worker_is_announced(websocket, petr):
     push_change(petr, build_create())
 
     assert websocket.recv(TIMEOUT_SECONDS) == CHANGED_MESSAGE
+
+
+def test_imported_document_is_announced(live_url, access_token, main_system):
+    main_system.put_valid_item("folders", {"id": "f1", "name": "Contracts"})
+
+    with subscribe_client(live_url, access_token) as websocket:
+        websocket.recv(TIMEOUT_SECONDS)
+        import_document(main_system)
+
+        assert websocket.recv(TIMEOUT_SECONDS) == CHANGED_MESSAGE
 
 
 def test_commit_during_a_listener_outage_is_announced(websocket, petr, database):
