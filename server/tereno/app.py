@@ -3,7 +3,6 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -33,10 +32,9 @@ from tereno.mail.settings import load_mail_settings
 from tereno.payments.nexo.terminal import get_terminal
 from tereno.payments.router import router as payments_router
 from tereno.records.router import router as records_router
+from tereno.sync.feed import ChangeFeed
 from tereno.sync.hub import NotificationHub
-from tereno.sync.push import commit_pushes
-from tereno.sync.push_queue import PushQueue
-from tereno.sync.record_cache import RecordCache
+from tereno.sync.push import create_push_queue
 from tereno.sync.router import router as sync_router
 from tereno.tasks.router import router as tasks_router
 from tereno.users.router import router as users_router
@@ -70,12 +68,13 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     database = app.state.database = Database(settings)
     hub = app.state.notification_hub = NotificationHub()
-    push_queue = app.state.push_queue = PushQueue(partial(commit_pushes, database))
-    app.state.record_cache = RecordCache()
+    push_queue = app.state.push_queue = create_push_queue(database)
+    feed = app.state.change_feed = ChangeFeed(database)
     tune_garbage_collector()
     async with (
         run_in_background(hub.relay_with_reconnect(settings.database_url)),
-        run_in_background(push_queue.process_pushes()),
+        run_in_background(push_queue.process_requests()),
+        run_in_background(feed.queue.process_requests()),
     ):
         yield
     await database.close_pools()

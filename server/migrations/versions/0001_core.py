@@ -148,8 +148,8 @@ def create_sync_tables() -> None:
     op.execute("INSERT INTO change_counter (epoch) VALUES (gen_random_uuid())")
     op.create_table(
         "applied_changes",
-        sa.Column("user_id", sa.Text, sa.ForeignKey("users.id"), primary_key=True),
         sa.Column("id", sa.Text, primary_key=True),
+        sa.Column("user_id", sa.Text, sa.ForeignKey("users.id"), primary_key=True),
         sa.Column("entity_id", sa.Text, nullable=False),
         sa.Column("previous_version", sa.BigInteger, nullable=False),
         sa.Column("version", sa.BigInteger, nullable=False),

@@ -3,16 +3,20 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
+from typing import Any
 
 from sqlalchemy import (
     CTE,
     ColumnElement,
+    Dialect,
     Executable,
     SQLColumnExpression,
     TableValuedAlias,
     Text,
+    TypeDecorator,
     any_,
     bindparam,
+    cast,
     column,
     func,
     insert,
@@ -20,15 +24,31 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.types import NullType
 
 from tereno.core.database import Executor
 from tereno.core.notifications import NOTIFY_TOPICS
 from tereno.core.schemas import JsonObject
 from tereno.models.base import Base
 
-# For a statement that is built once and takes the list parameter `ids` or `user_ids`.
-ANY_OF_IDS = any_(bindparam("ids", type_=ARRAY(Text)))
-ANY_OF_USER_IDS = any_(bindparam("user_ids", type_=ARRAY(Text)))
+
+class TextArray(TypeDecorator[Iterable[str]]):
+    """Binds strings as one array literal. psycopg takes ten times as long to adapt a list."""
+
+    impl = NullType
+    cache_ok = True
+
+    def process_bind_param(self, value: Iterable[str] | None, dialect: Dialect) -> str:
+        escaped_items = [item.replace("\\", "\\\\").replace('"', '\\"') for item in value or ()]
+        return "{" + ",".join([f'"{item}"' for item in escaped_items]) + "}"
+
+
+def bind_any_of(parameter_name: str) -> ColumnElement[Any]:
+    """Like `is_any_of`, for a statement that is built once: `column == bind_any_of("keys")`."""
+    return any_(cast(bindparam(parameter_name, type_=TextArray), ARRAY(Text)))
+
+
+ANY_OF_IDS = bind_any_of("ids")
 
 
 @dataclass(frozen=True)

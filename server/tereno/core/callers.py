@@ -1,7 +1,6 @@
-from collections.abc import Mapping
 from dataclasses import dataclass
 
-from sqlalchemy import Executable, RowMapping, bindparam, select
+from sqlalchemy import bindparam, join, select
 from structlog.contextvars import bind_contextvars
 
 from tereno.core.database import Executor
@@ -25,6 +24,12 @@ class Caller:
     session_id: str
 
 
+class SessionEndedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("The session has ended.")
+
+
+ACTIVE_SESSIONS = join(SessionRow, UserRow, (SessionRow.user_id == UserRow.id) & UserRow.active)
 SELECT_CALLER = (
     select(
         UserRow.id,
@@ -38,22 +43,15 @@ SELECT_CALLER = (
         UserRow.access_version,
         SessionRow.id.label("session_id"),
     )
-    .join_from(SessionRow, UserRow)
-    .where(SessionRow.id == bindparam("session_id"), UserRow.active)
+    .select_from(ACTIVE_SESSIONS)
+    .where(SessionRow.id == bindparam("session_id"))
 )
-
-
-async def read_caller_columns(
-    executor: Executor, statement: Executable, parameters: Mapping[str, object]
-) -> RowMapping:
-    """Execute `SELECT_CALLER`, or a statement derived from it, and refuse an ended session."""
-    columns = (await executor.execute(statement, parameters)).mappings().first()
-    if columns is None:
-        raise UnauthorizedError("The session has ended.")
-    bind_contextvars(user_id=columns["id"])
-    return columns
 
 
 async def load_caller(executor: Executor, *, session_id: str) -> Caller:
     """Read the user anew for each request, so that revoked access takes effect at once."""
-    return Caller(**await read_caller_columns(executor, SELECT_CALLER, {"session_id": session_id}))
+    columns = (await executor.execute(SELECT_CALLER, {"session_id": session_id})).mappings().first()
+    if columns is None:
+        raise SessionEndedError
+    bind_contextvars(user_id=columns["id"])
+    return Caller(**columns)

@@ -7,8 +7,9 @@ feed cursor never skips a row. Never hold the lock across an upload, a hash or a
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, func, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from tereno.core.database import Executor
 from tereno.core.notifications import BROADCAST_TOPIC, NOTIFY_TOPICS, notify_topics
@@ -30,6 +31,12 @@ class LockedCounter:
     # An unused sequence number. Whoever assigns it to a row also notifies the subscribers.
     change_sequence: int
     min_record_version: int
+
+
+def select_last_sequence(sequence: InstrumentedAttribute[int]) -> ColumnElement[int]:
+    """Like `max`, whose plan reads the whole index if it was cached while the table was empty."""
+    last_row = select(sequence).order_by(sequence.desc()).limit(literal_column("1"))
+    return func.coalesce(last_row.scalar_subquery(), literal_column("0"))
 
 
 async def lock_change_counter(executor: Executor) -> LockedCounter:

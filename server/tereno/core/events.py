@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field, fields
 from datetime import datetime
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import BulkWrite, build_row_source, execute_writes
+from tereno.core.change_counter import select_last_sequence
 from tereno.core.schemas import ApiModel, JsonObject
 from tereno.models.events import EventRow
 
@@ -36,7 +37,7 @@ class Rejection(ApiModel):
     created_at: datetime
 
 
-LAST_EVENT_SEQUENCE = select(func.coalesce(func.max(EventRow.sequence), 0)).scalar_subquery()
+LAST_EVENT_SEQUENCE = select_last_sequence(EventRow.sequence)
 EVENT_COLUMNS = [event_field.name for event_field in fields(Event)]
 NEW_EVENTS = build_row_source("new_events", EventRow, ["sequence", *EVENT_COLUMNS])
 APPEND_EVENTS = (

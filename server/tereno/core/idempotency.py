@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import (
     ANY_OF_IDS,
-    ANY_OF_USER_IDS,
     BulkWrite,
     build_bulk_insert,
     execute_writes,
@@ -46,24 +45,24 @@ SELECT_APPLIED_CHANGES = select(
     AppliedChangeRow.entity_id,
     AppliedChangeRow.previous_version,
     AppliedChangeRow.version,
-).where(AppliedChangeRow.user_id == ANY_OF_USER_IDS, AppliedChangeRow.id == ANY_OF_IDS)
+).where(AppliedChangeRow.id == ANY_OF_IDS)
 INSERT_APPLIED_CHANGES = build_bulk_insert(
     "new_applied_changes", AppliedChangeRow, AppliedChangeRow.__table__.c.keys()
 )
 
 
 async def find_applied_changes(
-    executor: Executor, *, user_ids: Iterable[str], change_ids: Iterable[str]
+    executor: Executor, change_ids: Iterable[str]
 ) -> dict[ChangeKey, AppliedChange]:
-    parameters = {"user_ids": list(user_ids), "ids": list(change_ids)}
-    rows = await executor.execute(SELECT_APPLIED_CHANGES, parameters)
+    """Return the changes that any user has applied under one of `change_ids`."""
+    rows = await executor.execute(SELECT_APPLIED_CHANGES, {"ids": list(change_ids)})
     return {ChangeKey(row.user_id, row.id): AppliedChange(*row[1:]) for row in rows}
 
 
 async def find_applied_change(
     session: AsyncSession, user: Caller, *, change_id: str, entity_id: str
 ) -> AppliedChange | None:
-    changes = await find_applied_changes(session, user_ids=[user.id], change_ids=[change_id])
+    changes = await find_applied_changes(session, [change_id])
     applied_change = changes.get(ChangeKey(user.id, change_id))
     if applied_change:
         applied_change.require_entity(entity_id)

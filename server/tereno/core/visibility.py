@@ -72,13 +72,16 @@ class RecordHiddenError(ForbiddenError):
         super().__init__(f"Record {record_id!r} is not visible to the user.")
 
 
+SELECT_RECORD_WITH_ACCESS = (
+    select(RecordRow, is_record_readable(READER_PARAMETERS))
+    .where(RecordRow.id == bindparam("record_id"))
+    .execution_options(populate_existing=True)
+)
+
+
 async def get_visible_record(session: AsyncSession, user: Caller, *, record_id: str) -> RecordRow:
-    statement = (
-        select(RecordRow, is_record_readable(user))
-        .where(RecordRow.id == record_id)
-        .execution_options(populate_existing=True)
-    )
-    row = (await session.execute(statement)).first()
+    parameters = {"record_id": record_id, **bind_reader(user)}
+    row = (await session.execute(SELECT_RECORD_WITH_ACCESS, parameters)).first()
     if row is None:
         raise RecordNotFoundError(record_id)
     record, is_readable = row

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.errors import InvalidInputError, NotFoundError
 from tereno.core.paging import load_page_by_id
-from tereno.core.search import contains_all_words
+from tereno.core.search import list_word_patterns
 from tereno.documents.schemas import Document, DocumentPage, DocumentQuery, Folder
 from tereno.models.attachments import AttachmentRow
 from tereno.models.documents import DocumentRow, FolderRow
@@ -51,7 +51,7 @@ async def load_folders(session: AsyncSession) -> list[Folder]:
 
 async def load_document_page(session: AsyncSession, query: DocumentQuery) -> DocumentPage:
     statement = select(DocumentRow).where(
-        ~DocumentRow.deleted, contains_all_words(DocumentRow.search_text, query.q)
+        ~DocumentRow.deleted, *map(DocumentRow.search_text.like, list_word_patterns(query.q))
     )
     if query.folder_id:
         statement = statement.where(DocumentRow.folder_id == query.folder_id)

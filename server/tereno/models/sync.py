@@ -25,8 +25,8 @@ class AppliedChangeRow(Base):
 
     __tablename__ = "applied_changes"
 
-    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
     entity_id: Mapped[str]
     previous_version: Mapped[int] = mapped_column(BigInteger)
     version: Mapped[int] = mapped_column(BigInteger)

@@ -1,13 +1,13 @@
 """How the other domains change a record or its children."""
 
 from collections.abc import Awaitable, Callable, Collection
-from dataclasses import dataclass
 from http import HTTPStatus
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
-from tereno.agendas.service import load_agendas
+from tereno.agendas.schemas import Agenda
 from tereno.core.bulk import is_any_of
 from tereno.core.callers import Caller
 from tereno.core.change_counter import lock_change_counter, take_change_sequence
@@ -18,17 +18,9 @@ from tereno.core.visibility import get_visible_record
 from tereno.models.agendas import AgendaRow
 from tereno.models.records import RecordRow
 from tereno.records.patches import RecordPatch
-from tereno.records.queries import find_readable_records
+from tereno.records.queries import RECORD_COLUMN_NAMES, find_readable_records
 from tereno.records.schemas import BusinessRecord, ChangeResult
 from tereno.records.writer import RecordWriter
-
-
-@dataclass(frozen=True)
-class RecordDiff:
-    """What an update replaced, in the form of the event log."""
-
-    old_values: JsonObject
-    new_values: JsonObject
 
 
 async def apply_record_change(
@@ -74,22 +66,21 @@ async def update_record(
     author_id: str | None,
     values: JsonObject | None = None,
     **attributes: object,
-) -> RecordDiff:
+) -> None:
     """Store a new version of `row` if `values` or `attributes` (such as `status`) differ from it.
 
     An `author_id` of None is the main system. Load `row` under the change counter's lock.
     """
     record = BusinessRecord.model_validate(row)
     patch = RecordPatch(attributes, values or {}).omit_unchanged(record)
-    diff = RecordDiff(patch.build_inverse(record).to_wire(), patch.to_wire())
     if patch:
         counter = await lock_change_counter(session)
-        agendas = await load_agendas(session, [row.agenda_id])
-        writer = RecordWriter(counter, agendas)
+        agenda = Agenda.model_validate(await session.get_one(AgendaRow, row.agenda_id))
+        writer = RecordWriter(counter, {agenda.id: agenda})
         writer.update_record(record, patch, author_id=author_id)
         await writer.store_records(session)
-        await session.refresh(row)
-    return diff
+        for name in RECORD_COLUMN_NAMES:
+            set_committed_value(row, name, getattr(record, name))
 
 
 async def touch_records(session: AsyncSession, record_ids: Collection[str]) -> None:

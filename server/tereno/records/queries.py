@@ -24,6 +24,9 @@ from tereno.models.records import RecordRow
 from tereno.models.tasks import WorkflowTaskRow
 from tereno.records.schemas import BusinessRecord
 
+# A row of `SELECT_RECORDS`.
+RecordColumns = Row[*tuple[Any, ...]]
+
 CHILD_MODELS: dict[str, type[Base]] = {
     "tasks": WorkflowTaskRow,
     "attachments": AttachmentRow,
@@ -51,7 +54,7 @@ SELECT_BY_IDS = SELECT_RECORDS.where(RecordRow.id == ANY_OF_IDS)
 SELECT_READABLE_BY_IDS = SELECT_BY_IDS.where(is_record_readable(READER_PARAMETERS))
 
 
-def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]:
+def parse_records(rows: Sequence[RecordColumns]) -> list[BusinessRecord]:
     """Convert rows that start with the columns of `SELECT_RECORDS`."""
     names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
     # A NULL column takes the field's default: None, or an empty list of children.
@@ -62,10 +65,18 @@ def parse_records(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[BusinessRecord]
     return RECORD_LIST_ADAPTER.validate_python(fields)
 
 
-async def find_records(executor: Executor, record_ids: Iterable[str]) -> dict[str, BusinessRecord]:
+async def find_record_rows(
+    executor: Executor, record_ids: Iterable[str]
+) -> Sequence[RecordColumns]:
+    return (await executor.execute(SELECT_BY_IDS, {"ids": list(record_ids)})).all()
+
+
+async def find_records(
+    session: AsyncSession, record_ids: Iterable[str]
+) -> dict[str, BusinessRecord]:
     """Return the records by id, without any check of rights."""
-    result = await executor.execute(SELECT_BY_IDS, {"ids": list(record_ids)})
-    return {record.id: record for record in parse_records(result.all())}
+    rows = await find_record_rows(session, record_ids)
+    return {record.id: record for record in parse_records(rows)}
 
 
 async def find_readable_records(

@@ -1,17 +1,17 @@
-"""Builds one page of the change feed."""
+"""Builds the pages of the change feed."""
 
 from collections.abc import Sequence
 from contextlib import suppress
+from dataclasses import dataclass, replace
 from typing import TypeVar
 
 from pydantic_core import to_json
-from sqlalchemy import RowMapping, func, select, true
+from sqlalchemy import RowMapping, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import joinedload
 
 from tereno.core.bulk import is_any_of
-from tereno.core.callers import SELECT_CALLER, read_caller_columns
-from tereno.core.cursors import Cursor
+from tereno.core.database import Database
 from tereno.core.events import Rejection
 from tereno.core.schemas import ApiModel
 from tereno.core.visibility import is_record_visible
@@ -19,15 +19,15 @@ from tereno.documents.schemas import Document, Folder
 from tereno.models.documents import DocumentRow, FolderRow
 from tereno.models.events import RejectionRow
 from tereno.models.records import RecordRow
-from tereno.models.sync import ChangeCounterRow
 from tereno.models.users import UserRow
 from tereno.sync.feed_sources import (
     FEED_SOURCES,
-    FeedPosition,
     FeedSlice,
     RowChangedError,
     require_unchanged,
 )
+from tereno.sync.group_queue import GroupQueue
+from tereno.sync.page_keys import FeedCursor, PullRequest, read_page_keys
 from tereno.sync.record_cache import RecordCache
 from tereno.sync.schemas import ChangePage
 
@@ -35,61 +35,61 @@ SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 MAX_FIRST_PAGE_COUNT = 20_000
 
-# Every live client pulls after every commit, so one statement authenticates and finds the page.
-SELECT_PAGE_KEYS = SELECT_CALLER.join(ChangeCounterRow, true()).with_only_columns(
-    UserRow.id,
-    UserRow.access_version,
-    ChangeCounterRow.epoch,
-    ChangeCounterRow.metadata_version,
-    *(column for source in FEED_SOURCES for column in source.build_columns()),
-)
+
+@dataclass(frozen=True)
+class PullResult:
+    user_id: str
+    # A serialized `ChangePage`.
+    page_json: bytes
 
 
-class FeedCursor(Cursor):
-    epoch: str
-    access_version: int
-    positions: dict[str, FeedPosition]
-    is_count_deferred: bool = False
+class ChangeFeed:
+    def __init__(self, database: Database) -> None:
+        self.database = database
+        self.cache = RecordCache()
+        self.queue = GroupQueue(self.read_pages)
+
+    async def read_page(self, pull: PullRequest) -> PullResult:
+        if pull.cursor and pull.cursor.is_caught_up:
+            return await self.queue.submit_request(pull)
+        # A page of a full sync takes long, and would hold up the live pulls in the queue.
+        return (await self.read_pages([pull]))[0]
+
+    async def read_pages(self, pulls: Sequence[PullRequest]) -> list[PullResult]:
+        """Return pages whose rights, rows and cursor are as of one snapshot.
+
+        A transaction would triple the round trips of a live pull, so one is used only in the rare
+        case that a row changes between reading its key and loading its content.
+        """
+        async with self.database.feed_engine.connect() as connection:
+            with suppress(RowChangedError):
+                return await build_pages(connection, self.cache, pulls)
+            await connection.rollback()
+            await connection.execution_options(isolation_level="REPEATABLE READ")
+            return await build_pages(connection, self.cache, pulls)
 
 
-async def read_change_page(
-    connection: AsyncConnection,
-    cache: RecordCache,
-    *,
-    session_id: str,
-    since: str | None,
-    limit: int,
-) -> bytes:
-    """Return the JSON of a `ChangePage`, with rights, rows and cursor as of one snapshot.
-
-    A transaction would triple the round trips of a live pull, so one is used only in the rare
-    case that a row changes between reading its key and loading its content.
-    """
-    cursor = FeedCursor.decode(since) if since else None
-    with suppress(RowChangedError):
-        return await build_page(connection, cache, cursor, session_id=session_id, limit=limit)
-    await connection.rollback()
-    await connection.execution_options(isolation_level="REPEATABLE READ")
-    return await build_page(connection, cache, cursor, session_id=session_id, limit=limit)
+async def build_pages(
+    connection: AsyncConnection, cache: RecordCache, pulls: Sequence[PullRequest]
+) -> list[PullResult]:
+    rows = await read_page_keys(connection, pulls)
+    return [
+        await build_page(connection, cache, pull, columns)
+        for pull, columns in zip(pulls, rows, strict=True)
+    ]
 
 
 async def build_page(
-    connection: AsyncConnection,
-    cache: RecordCache,
-    cursor: FeedCursor | None,
-    *,
-    session_id: str,
-    limit: int,
-) -> bytes:
-    columns = await read_page_keys(connection, cursor, session_id=session_id, limit=limit)
-    epoch, access_version = columns["epoch"], columns["access_version"]
+    connection: AsyncConnection, cache: RecordCache, pull: PullRequest, columns: RowMapping
+) -> PullResult:
+    cursor, epoch, access_version = pull.cursor, columns["epoch"], columns["access_version"]
     if cursor and (cursor.epoch, cursor.access_version) != (epoch, access_version):
-        return await build_page(connection, cache, None, session_id=session_id, limit=limit)
-    slices = {source.name: source.parse_slice(columns, limit) for source in FEED_SOURCES}
+        return (await build_pages(connection, cache, [replace(pull, cursor=None)]))[0]
+    slices = {source.name: source.parse_slice(columns, pull.limit) for source in FEED_SOURCES}
     records_json = await cache.load_records_json(
         connection, epoch, slices["records"].sequences_by_id
     )
-    record_count = await count_records(connection, cursor, user_id=columns["id"])
+    record_count = await count_records(connection, cursor, user_id=columns["user_id"])
     next_cursor = FeedCursor(
         epoch=epoch,
         access_version=access_version,
@@ -110,23 +110,13 @@ async def build_page(
         total_record_count=record_count,
         metadata_version=f"{epoch}:{columns['metadata_version']}",
     )
-    return serialize_page(page, records_json)
+    return PullResult(columns["user_id"], serialize_page(page, records_json))
 
 
-def serialize_page(page: ChangePage, records_json: bytes) -> bytes:
+def serialize_page(page: ChangePage, records_json: list[bytes]) -> bytes:
     """Serialize `page` with `records_json` as its records. Pydantic cannot embed finished JSON."""
     other_members = to_json(page, by_alias=True, exclude={"records"}).removeprefix(b"{")
-    return b"".join([b'{"records":', records_json, b",", other_members])
-
-
-async def read_page_keys(
-    connection: AsyncConnection, cursor: FeedCursor | None, *, session_id: str, limit: int
-) -> RowMapping:
-    positions = cursor.positions if cursor else {}
-    parameters: dict[str, object] = {"session_id": session_id, "limit": limit + 1}
-    for source in FEED_SOURCES:
-        parameters |= source.bind_position(positions.get(source.name, FeedPosition()))
-    return await read_caller_columns(connection, SELECT_PAGE_KEYS, parameters)
+    return b'{"records":[%b],%b' % (b",".join(records_json), other_members)
 
 
 async def load_slice(

@@ -6,17 +6,20 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import (
     BigInteger,
+    ColumnClause,
     ColumnElement,
     RowMapping,
     SQLColumnExpression,
+    TableValuedAlias,
     Text,
-    bindparam,
+    column,
     false,
     func,
     select,
     tuple_,
 )
 
+from tereno.core.change_counter import select_last_sequence
 from tereno.core.rights import DOCUMENTS_READ
 from tereno.core.schemas import SequenceNumber
 from tereno.core.visibility import is_record_visible, was_record_visible
@@ -70,24 +73,23 @@ class FeedSource:
     def name(self) -> str:
         return self.model.__tablename__
 
-    def build_columns(self) -> list[ColumnElement[Any]]:
-        """Select the keys of the rows after the bound position, and the table's last sequence."""
+    def build_position_columns(self) -> list[ColumnClause[Any]]:
+        return [column(f"{self.name}_sequence", BigInteger), column(f"{self.name}_id", Text)]
+
+    def build_columns(self, pulls: TableValuedAlias) -> list[ColumnElement[Any]]:
+        """Select the keys of the rows after a pull's position, and the table's last sequence."""
         key = (self.model.change_sequence, self.model.id)
-        position = tuple_(
-            bindparam(f"{self.name}_sequence", type_=BigInteger),
-            bindparam(f"{self.name}_id", type_=Text),
-        )
+        position = tuple_(pulls.c[f"{self.name}_sequence"], pulls.c[f"{self.name}_id"])
         entries = (
             select(func.json_build_array(*key, self.is_removed))
             .where(tuple_(*key) > position, self.is_relevant)
             .order_by(*key)
-            .limit(bindparam("limit"))
-            .correlate(UserRow)
+            .limit(pulls.c.key_limit)
+            .correlate_except(self.model)
         )
-        last_sequence = select(func.coalesce(func.max(self.model.change_sequence), 0))
         return [
             func.array_to_json(func.array(entries.scalar_subquery())).label(self.name),
-            last_sequence.label(f"{self.name}_last_sequence"),
+            select_last_sequence(self.model.change_sequence).label(f"{self.name}_last_sequence"),
         ]
 
     def bind_position(self, position: FeedPosition) -> dict[str, object]:

@@ -2,6 +2,7 @@
 
 import asyncio
 import random
+import time
 from contextlib import suppress
 from datetime import UTC, datetime
 
@@ -15,12 +16,10 @@ from tereno.core.schemas import RequestModel
 from tereno.core.settings import Settings
 from tereno.core.tokens import TokenClaims, decode_token
 from tereno.sync.hub import NotificationHub, Subscription
+from tereno.sync.message_schedule import PHASE_COUNT, MessageSchedule
 
 UNAUTHORIZED_CLOSE_CODE = 4401
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# Each message causes a pull, so commits within this interval share one message. The range
-# spreads the pulls of clients that were woken by the same commit.
-MESSAGE_INTERVAL_SECONDS = (0.88, 1.0)
 
 router = APIRouter()
 
@@ -66,6 +65,7 @@ async def send_notifications(websocket: WebSocket, claims: TokenClaims) -> None:
     hub: NotificationHub = websocket.app.state.notification_hub
     user = await get_current_user(websocket, claims)
     subscription = Subscription(access_topic=format_user_topic(user.id))
+    schedule = MessageSchedule(random.randrange(PHASE_COUNT))
     with hub.subscribe(subscription):
         while True:
             subscription.changed.clear()
@@ -74,5 +74,5 @@ async def send_notifications(websocket: WebSocket, claims: TokenClaims) -> None:
                 user = await get_current_user(websocket, claims)
                 subscription.topics = set(map(format_agenda_topic, user.agenda_ids))
             await websocket.send_json({"type": "changed"})
-            await asyncio.sleep(random.uniform(*MESSAGE_INTERVAL_SECONDS))
+            await asyncio.sleep(schedule.reserve_interval(time.monotonic()))
             await subscription.changed.wait()

@@ -1,12 +1,13 @@
 """Applies batches of record changes: load in bulk, decide each in memory, store in bulk."""
 
 from collections.abc import Sequence
+from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tereno.agendas.access import require_operation
 from tereno.agendas.schemas import PAYABLE_FIELD_KEYS
-from tereno.core.batches import InvalidItem, require_valid_item
+from tereno.core.batches import MAX_BATCH_SIZE, InvalidItem, require_valid_item
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.database import Database
 from tereno.core.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
@@ -19,11 +20,27 @@ from tereno.records.errors import DuplicateRecordError, VersionConflictError
 from tereno.records.patches import RecordPatch
 from tereno.records.schemas import BusinessRecord, ChangeResult
 from tereno.records.writer import RecordWriter
+from tereno.sync.group_queue import GroupQueue
 from tereno.sync.push_state import PushRequest, PushState, load_edits_since, load_push_state
 from tereno.sync.rules import validate_creation, validate_update
 from tereno.sync.schemas import RecordChange, RecordPayload
 
 CREATED_EVENT_FIELDS = {"agenda_id", "key", "title", "status", "values"}
+
+PushQueue = GroupQueue[PushRequest, list[ChangeResult]]
+
+
+def create_push_queue(database: Database) -> PushQueue:
+    """Group commit: the pushes of a group take the change counter's lock once."""
+    return GroupQueue(partial(commit_pushes, database), can_commit_together)
+
+
+def can_commit_together(request: PushRequest, group: Sequence[PushRequest]) -> bool:
+    """A transaction writes a record at most once, and is no larger than one full batch."""
+    change_count = sum(len(member.changes) for member in [*group, request])
+    return change_count <= MAX_BATCH_SIZE and all(
+        request.record_ids.isdisjoint(member.record_ids) for member in group
+    )
 
 
 async def commit_pushes(
@@ -148,7 +165,8 @@ class Push:
             self.update_record(record, change.payload or RecordPayload())
 
     def update_record(self, record: BusinessRecord, payload: RecordPayload) -> None:
-        attributes = payload.model_dump(include={"title", "status"}, exclude_none=True)
+        sent_attributes = {"title": payload.title, "status": payload.status}
+        attributes = {name: value for name, value in sent_attributes.items() if value is not None}
         patch = RecordPatch(attributes, payload.values).omit_unchanged(record)
         validate_update(self.state.agendas[record.agenda_id], patch, self.link_targets)
         if PAYABLE_FIELD_KEYS & patch.values.keys():

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from tereno.agendas.schemas import Agenda
 from tereno.agendas.service import load_agendas
 from tereno.core.batches import InvalidItem, list_valid_items
-from tereno.core.bulk import ANY_OF_IDS, ANY_OF_USER_IDS
+from tereno.core.bulk import ANY_OF_IDS, bind_any_of
 from tereno.core.callers import Caller
 from tereno.core.idempotency import AppliedChange, ChangeKey, find_applied_changes
 from tereno.core.visibility import is_record_readable, is_record_visible
@@ -23,6 +23,7 @@ from tereno.records.schemas import BusinessRecord, RecordEdit
 from tereno.sync.rules import LinkTargets
 from tereno.sync.schemas import RecordChange
 
+ANY_OF_USER_IDS = bind_any_of("user_ids")
 SELECT_USER_IDS = select(UserRow.id).where(UserRow.id == ANY_OF_USER_IDS)
 SELECT_READER_IDS = SELECT_USER_IDS.where(is_record_readable(UserRow))
 SELECT_RECORDS_WITH_READERS = SELECT_BY_IDS.add_columns(
@@ -78,9 +79,7 @@ async def load_push_state(
         record.id for record in records if record.payments and agendas[record.agenda_id].payable
     ]
     return PushState(
-        applied_changes=await find_applied_changes(
-            connection, user_ids=user_ids, change_ids=[change.id for change in changes]
-        ),
+        applied_changes=await find_applied_changes(connection, [change.id for change in changes]),
         existing_record_ids={record.id for record in records},
         records_by_user_id=records_by_user_id,
         payment_locked_record_ids=(

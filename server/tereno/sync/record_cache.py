@@ -1,12 +1,7 @@
-import asyncio
-
 from cachetools import FIFOCache
-from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from tereno.records.queries import RECORD_LIST_ADAPTER, find_records
-from tereno.records.schemas import BusinessRecord
-from tereno.sync.feed_sources import require_unchanged
+from tereno.sync.record_json import load_json_by_id
 
 CACHE_SIZE = 500
 
@@ -19,20 +14,17 @@ class RecordCache:
 
     def __init__(self) -> None:
         self.json_by_key = FIFOCache[tuple[str, str, int], bytes](CACHE_SIZE)
-        self.lock = asyncio.Lock()
 
     async def load_records_json(
         self, connection: AsyncConnection, epoch: str, sequences_by_id: dict[str, int]
-    ) -> bytes:
-        """Return the records of `sequences_by_id` as a JSON array, or raise `RowChangedError`."""
+    ) -> list[bytes]:
+        """Return the records of `sequences_by_id` in that order, or raise `RowChangedError`."""
         # A page of a full sync would only evict the entries that other clients share.
         if len(sequences_by_id) > CACHE_SIZE:
-            records = await load_unchanged_records(connection, sequences_by_id)
-            return RECORD_LIST_ADAPTER.dump_json(records, by_alias=True)
-        # The pulls that one commit causes arrive together, and would each load its records.
-        async with self.lock:
+            json_by_id = await load_json_by_id(connection, sequences_by_id)
+        else:
             json_by_id = await self.load_through_cache(connection, epoch, sequences_by_id)
-        return b"[%b]" % b",".join([json_by_id[record_id] for record_id in sequences_by_id])
+        return [json_by_id[record_id] for record_id in sequences_by_id]
 
     async def load_through_cache(
         self, connection: AsyncConnection, epoch: str, sequences_by_id: dict[str, int]
@@ -43,18 +35,7 @@ class RecordCache:
                 json_by_id[record_id] = self.json_by_key[epoch, record_id, sequence]
             except KeyError:
                 missing_sequences_by_id[record_id] = sequence
-        if missing_sequences_by_id:
-            for record in await load_unchanged_records(connection, missing_sequences_by_id):
-                json_by_id[record.id] = to_json(record, by_alias=True)
-                self.json_by_key[epoch, record.id, record.change_sequence] = json_by_id[record.id]
-        return json_by_id
-
-
-async def load_unchanged_records(
-    connection: AsyncConnection, sequences_by_id: dict[str, int]
-) -> list[BusinessRecord]:
-    records = await find_records(connection, sequences_by_id)
-    require_unchanged(
-        sequences_by_id, {record.id: record.change_sequence for record in records.values()}
-    )
-    return [records[record_id] for record_id in sequences_by_id]
+        loaded_json_by_id = await load_json_by_id(connection, missing_sequences_by_id)
+        for record_id, record_json in loaded_json_by_id.items():
+            self.json_by_key[epoch, record_id, sequences_by_id[record_id]] = record_json
+        return json_by_id | loaded_json_by_id

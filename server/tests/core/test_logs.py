@@ -22,6 +22,12 @@ def test_request_is_logged_as_json_under_the_id_in_the_response(main_system, cap
     assert (entry["path"], entry["status"], entry["user_id"]) == ("/me", 200, "jana")
 
 
+def test_pull_is_logged_with_its_user(main_system, capsys):
+    main_system.sign_in().get("/changes")
+
+    assert json.loads(capsys.readouterr().out.splitlines()[-1])["user_id"] == "jana"
+
+
 @pytest.mark.parametrize(("request_id", "is_kept"), [("proxy-42", True), ("x" * 65, False)])
 def test_request_id_of_a_proxy_is_kept_if_well_formed(client, request_id, is_kept):
     response = client.get("/health/live", headers={"X-Request-ID": request_id})

@@ -1,5 +1,6 @@
 import pytest
 
+from tereno.core.tokens import decode_token
 from tests.support.main_system import build_field
 
 
@@ -24,3 +25,12 @@ def jana(main_system):
 @pytest.fixture
 def petr(main_system):
     return main_system.sign_in(id="petr")
+
+
+@pytest.fixture
+def get_session_id(settings):
+    def get_client_session_id(client):
+        access_token = client.headers["Authorization"].removeprefix("Bearer ")
+        return decode_token(settings, "access", access_token).session_id
+
+    return get_client_session_id

@@ -3,9 +3,9 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tereno.records.queries import find_records
-from tereno.sync.feed import FeedCursor
+from tereno.records.queries import find_record_rows
 from tereno.sync.feed_sources import FeedPosition
+from tereno.sync.page_keys import FeedCursor
 from tests.support.files import import_file
 from tests.support.sync import (
     build_create,
@@ -46,6 +46,20 @@ def test_paging_resumes_inside_one_transaction(jana):
     assert (list_record_ids(page), page["hasMore"], page["isFullResync"]) == (["c"], False, False)
 
 
+def test_page_of_several_chunks_is_complete_and_ordered(jana, monkeypatch):
+    monkeypatch.setattr("tereno.sync.record_json.CHUNK_SIZE", 2)
+    push_changes(jana, *map(build_create, "edcba"))
+
+    assert list_record_ids(pull_page(jana)) == list("abcde")
+
+
+@pytest.mark.parametrize("record_id", ['a","b', "a\\", "NULL", " {ž}\n"])
+def test_id_with_array_syntax_is_delivered(jana, record_id):
+    push_change(jana, build_create(record_id))
+
+    assert list_record_ids(pull_page(jana)) == [record_id]
+
+
 def test_incremental_page_has_only_what_changed(jana, petr):
     push_changes(jana, *map(build_create, "abc"))
     cursor = pull_page(jana)["cursor"]
@@ -77,11 +91,11 @@ def test_record_pulled_by_its_reader_stays_hidden_from_others(jana, petr, main_s
 def test_record_hidden_while_its_page_is_read_is_not_delivered(jana, main_system, monkeypatch):
     main_system.put_record(id="r1")
 
-    async def hide_and_find_records(session, record_ids):
+    async def hide_and_find_record_rows(connection, record_ids):
         await asyncio.to_thread(main_system.put_record, id="r1", baseVersion=1, readerIds=[])
-        return await find_records(session, record_ids)
+        return await find_record_rows(connection, record_ids)
 
-    monkeypatch.setattr("tereno.sync.record_cache.find_records", hide_and_find_records)
+    monkeypatch.setattr("tereno.sync.record_json.find_record_rows", hide_and_find_record_rows)
 
     page = pull_page(jana)
 
@@ -92,14 +106,14 @@ def test_page_is_read_at_most_twice_under_continuous_edits(jana, main_system, mo
     main_system.put_record(id="r1")
     base_versions = iter(range(1, 10))
 
-    async def edit_and_find_records(session, record_ids):
+    async def edit_and_find_record_rows(connection, record_ids):
         version = next(base_versions)
         await asyncio.to_thread(
             main_system.put_record, id="r1", baseVersion=version, title=f"Edit {version}"
         )
-        return await find_records(session, record_ids)
+        return await find_record_rows(connection, record_ids)
 
-    monkeypatch.setattr("tereno.sync.record_cache.find_records", edit_and_find_records)
+    monkeypatch.setattr("tereno.sync.record_json.find_record_rows", edit_and_find_record_rows)
 
     assert [record["title"] for record in pull_page(jana)["records"]] == ["Edit 1"]
 
