@@ -61,7 +61,7 @@ test('several photos taken offline survive a restart and upload on reconnect', a
   await phone.getButton('Save and next').click();
   await takePhoto(phone, 'Po opravě');
   await phone.getButton('Save photo').click();
-  await expect(phone.getText('Not sent yet')).toHaveCount(2);
+  await expect(phone.getButton(/\.jpg Waiting to sync$/)).toHaveCount(2);
 
   await phone.restart();
   await phone.setConnection('wifi');

@@ -49,7 +49,7 @@ test('a photo is checked in offline and sent on reconnect', async ({ phone, main
   await phone.getButton('Take photo').click();
   await takePhoto(phone, 'Podepsaný návod');
   await phone.getButton('Check in').click();
-  await expect(phone.getButton(/^Version 2.*Not sent yet/)).toBeVisible();
+  await expect(phone.getButton(/^Version 2.*Waiting to sync/)).toBeVisible();
 
   await phone.setConnection('wifi');
 

@@ -8,7 +8,7 @@ export const files = {
   filesAdded_many: '{{count, number}} souboru přidáno',
   filesAdded_other: '{{count, number}} souborů přidáno',
   uploadState: {
-    pending: 'Čeká',
+    pending: 'Čeká na odeslání',
     uploading: 'Nahrává se',
     done: 'Nahráno',
     failed: 'Nenahráno',
@@ -103,7 +103,7 @@ export const files = {
       databaseBytes: { title: 'Záznamy', description: 'Pro práci offline' },
       cachedBytes: { title: 'Otevřené soubory', description: 'Jsou i na serveru' },
       keptBytes: { title: 'Ponechané offline', description: 'Vždy aktuální' },
-      unsentBytes: { title: 'Neodeslané', description: 'Jen v tomto telefonu' },
+      unsentBytes: { title: 'Čeká na odeslání', description: 'Jen v tomto telefonu' },
     },
     stopKeeping: 'Neponechávat {{title}} offline',
     keepHint:

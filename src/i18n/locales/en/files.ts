@@ -6,7 +6,7 @@ export const files = {
   filesAdded_one: 'File added',
   filesAdded_other: '{{count, number}} files added',
   uploadState: {
-    pending: 'Not sent yet',
+    pending: 'Waiting to sync',
     uploading: 'Uploading',
     done: 'Uploaded',
     failed: 'Not uploaded',
@@ -95,7 +95,7 @@ export const files = {
       databaseBytes: { title: 'Records', description: 'Needed to work offline' },
       cachedBytes: { title: 'Opened files', description: 'Also on the server' },
       keptBytes: { title: 'Kept offline', description: 'Always up to date' },
-      unsentBytes: { title: 'Not sent yet', description: 'Only on this phone' },
+      unsentBytes: { title: 'Waiting to sync', description: 'Only on this phone' },
     },
     stopKeeping: 'Stop keeping {{title}} offline',
     keepHint:
