@@ -1,10 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Avatar, Button, QueryState, resolveIconName, Text } from '../../src/components/ui';
+import { Avatar, Button, resolveIconName } from '../../src/components/ui';
 import { renderUi } from '../support/renderUi';
-
-function renderQuery(query: { data: string | undefined; isError: boolean; refetch: () => void }) {
-  return renderUi(<QueryState query={query}>{data => <Text>{data}</Text>}</QueryState>);
-}
 
 afterEach(() => jest.useRealTimers());
 
@@ -27,21 +23,6 @@ test('two taps that arrive together press a button once', async () => {
   await fireEvent.press(button);
 
   expect(onPress).toHaveBeenCalledTimes(1);
-});
-
-test('Retry repeats a failed query', async () => {
-  const refetch = jest.fn();
-  await renderQuery({ data: undefined, isError: true, refetch });
-
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
-
-  expect(refetch).toHaveBeenCalledTimes(1);
-});
-
-test('loaded data stays on screen when a refetch fails', async () => {
-  await renderQuery({ data: 'Pump 7', isError: true, refetch: jest.fn() });
-
-  expect(screen.getByText('Pump 7')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Attachment } from '../../api/generated';
 import { useUploadProgress } from '../../hooks/useSyncStatus';
-import { Column, Icon, ProgressBar, Row, Text } from '../ui';
+import { Column, ProgressBar, StatusLine } from '../ui';
 
 const STATE_APPEARANCES = {
   pending: { icon: 'cloud-upload-outline', color: 'textMuted' },
@@ -21,19 +20,10 @@ export function UploadStatus({ attachment }: { attachment: Attachment }): ReactE
 
   return (
     <Column gap="xs">
-      <Row gap="xs">
-        <Icon name={icon} size={14} color={color} />
-        <Text variant="caption" color={color} style={styles.label}>
-          {label}
-        </Text>
-      </Row>
+      <StatusLine icon={icon} color={color} message={label} />
       {sentBytes !== null && (
         <ProgressBar progress={sentBytes / attachment.sizeBytes} label={label} />
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
-});

@@ -8,12 +8,7 @@ import { IconTile, resolveIconName } from '../ui';
 // Assigned by list index, so that neighbours always differ. Red is reserved for errors.
 const AGENDA_TONES: Tone[] = ['blue', 'violet', 'green', 'cyan', 'gray', 'amber'];
 
-interface AgendaIconProps {
-  agenda: Agenda;
-  size?: 'medium' | 'large';
-}
-
-export function AgendaIcon({ agenda, size }: AgendaIconProps): ReactElement {
+export function AgendaIcon({ agenda }: { agenda: Agenda }): ReactElement {
   const { data: agendas = [] } = useAgendas();
   const index = Math.max(
     agendas.findIndex(({ id }) => id === agenda.id),
@@ -23,7 +18,6 @@ export function AgendaIcon({ agenda, size }: AgendaIconProps): ReactElement {
     <IconTile
       icon={resolveIconName(agenda.icon)}
       tone={AGENDA_TONES[index % AGENDA_TONES.length]}
-      size={size}
     />
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { PaidBadge } from '../payments/PaidBadge';
-import { CaptionLine, ListRow } from '../ui';
+import { CaptionLine, ListRow, StatusLine } from '../ui';
 import type { ListedRecordProps } from './recordViewProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
-import { PendingIcon, SyncProblem } from './SyncIndicators';
+import { PendingIcon } from './SyncIndicators';
 import { formatRecordSummary } from './useRecordSummary';
 
 interface RecordRowProps extends ListedRecordProps {
@@ -77,7 +77,7 @@ export const RecordRow = memo(function RecordRowView({
         <>
           {hasSummary && <SummaryLines record={record} agenda={agenda} recordKey={recordKey} />}
           {(syncState === 'conflict' || syncState === 'failed') && (
-            <SyncProblem message={t(`syncState.${syncState}`)} />
+            <StatusLine color="red" message={t(`syncState.${syncState}`)} />
           )}
         </>
       }

@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
 import { createThemedStyles, sizes, spacing } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface FloatingButtonProps {
-  icon?: IconName;
   label: string;
   onPress: () => void;
 }
 
-export function FloatingButton({
-  icon = 'add',
-  label,
-  onPress,
-}: FloatingButtonProps): ReactElement {
+export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} size={28} color="onPrimary" />
+      <Icon name="add" size={28} color="onPrimary" />
     </Touchable>
   );
 }

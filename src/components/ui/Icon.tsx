@@ -22,7 +22,7 @@ function isIconName(name: string): name is IconName {
   return ICON_NAMES.has(name);
 }
 
-/** Returns the outline variant of an icon that the server names, or `fallback` for an unknown name. */
-export function resolveIconName(name: string, fallback: IconName = 'albums-outline'): IconName {
-  return [`${name}-outline`, name].find(isIconName) ?? fallback;
+/** Returns the outline variant of an icon that the server names, or a generic one for an unknown name. */
+export function resolveIconName(name: string): IconName {
+  return [`${name}-outline`, name].find(isIconName) ?? 'albums-outline';
 }

@@ -7,7 +7,7 @@ import {
   CardItem,
   EmptyState,
   NoResults,
-  QueryState,
+  QueryErrorState,
   ScrollContent,
   SectionHeader,
   SkeletonList,
@@ -80,11 +80,7 @@ export function DocumentList({ folderId, search, onOpenFolder }: DocumentListPro
   const subfolders = useSubfolders(folderId);
 
   if (!documentList.data || !subfolders.data) {
-    return (
-      <QueryState<unknown> query={subfolders.data ? documentList : subfolders}>
-        {() => null}
-      </QueryState>
-    );
+    return documentList.isError || subfolders.isError ? <QueryErrorState /> : <SkeletonList />;
   }
   const items = buildItems(
     search ? [] : subfolders.data,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordUnavailable } from '../../components/records/RecordUnavailable';
-import { ErrorState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
+import { QueryErrorState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
 import { useAgenda } from '../../hooks/useAgendas';
 import { usePaymentAttempt } from '../../hooks/usePayments';
 import { useRecord } from '../../hooks/useRecords';
@@ -56,10 +56,10 @@ export function PaymentScreen({ route }: RootScreenProps<'Payment'>): ReactEleme
       </Screen>
     );
   }
-  const failedQuery = [record, agenda, user, attempt].find(query => query.isError);
+  const hasFailed = [record, agenda, user, attempt].some(query => query.isError);
   return (
     <Screen header={<PaymentHeader />}>
-      {failedQuery ? <ErrorState onRetry={failedQuery.refetch} /> : <SkeletonDetail />}
+      {hasFailed ? <QueryErrorState /> : <SkeletonDetail />}
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Agenda } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
-import { PendingIcon, SyncProblem } from '../../components/records/SyncIndicators';
+import { PendingIcon } from '../../components/records/SyncIndicators';
 import { useRecordSummary } from '../../components/records/useRecordSummary';
-import { CaptionLine, ListRow, Text } from '../../components/ui';
+import { CaptionLine, ListRow, StatusLine, Text } from '../../components/ui';
 import { TaskBadge } from '../../components/workflow/TaskBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AssignedTask } from '../../types/tasks';
@@ -57,7 +57,8 @@ export const TaskRow = memo(({ task, agenda, now }: TaskRowProps): ReactElement 
           />
           {summary.length > 0 && <CaptionLine text={summary.join(' · ')} numberOfLines={1} />}
           {isStopped && (
-            <SyncProblem
+            <StatusLine
+              color="red"
               message={t(task.state === 'open' ? 'list.returned' : 'list.notRecorded')}
             />
           )}

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePlacementText } from '../../components/assets/usePlacementText';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
-import { Card, Icon, IconButton, IconTile, ListRow, Row, Section, Text } from '../../components/ui';
+import { Card, IconButton, IconTile, ListRow, Section, StatusLine } from '../../components/ui';
 import { getPlacement } from '../../utils/transferRules';
 import { AssetSearchButton } from './AssetSearchButton';
 import type { TransferItem } from './transferItems';
@@ -33,7 +33,7 @@ export function AssetList({ items, error, onAdd, onRemove }: AssetListProps): Re
           />
         )}
         {items.map(item => (
-          <AssetRow key={item.record.id} item={item} onRemove={() => onRemove(item.record.id)} />
+          <AssetRow key={item.record.id} item={item} onRemove={onRemove} />
         ))}
       </Card>
     </Section>
@@ -42,10 +42,14 @@ export function AssetList({ items, error, onAdd, onRemove }: AssetListProps): Re
 
 interface AssetRowProps {
   item: TransferItem;
-  onRemove: () => void;
+  onRemove: (recordId: string) => void;
 }
 
-function AssetRow({ item: { record, agenda, problem }, onRemove }: AssetRowProps): ReactElement {
+// Each scan reads all assets again, so rows are compared by value to render only the new one.
+const AssetRow = memo(function AssetRowView({
+  item: { record, agenda, problem },
+  onRemove,
+}: AssetRowProps): ReactElement {
   const { t } = useTranslation('transfers');
   const formatPlacement = usePlacementText();
   return (
@@ -53,28 +57,15 @@ function AssetRow({ item: { record, agenda, problem }, onRemove }: AssetRowProps
       leading={<AgendaIcon agenda={agenda} />}
       title={record.title}
       subtitle={[record.key, t('now', { placement: formatPlacement(getPlacement(record)) })]}
-      footer={
-        problem && (
-          <Row gap="xs">
-            <Icon name="alert-circle" size={14} color="amber" />
-            <Text variant="caption" color="amber" style={styles.problem}>
-              {t(`statuses.${problem}`)}
-            </Text>
-          </Row>
-        )
-      }
+      footer={problem && <StatusLine color="amber" message={t(`statuses.${problem}`)} />}
       action={
         <IconButton
           icon="close-circle-outline"
           color="textMuted"
           label={t('list.remove', { title: record.title })}
-          onPress={onRemove}
+          onPress={() => onRemove(record.id)}
         />
       }
     />
   );
-}
-
-const styles = StyleSheet.create({
-  problem: { flexShrink: 1 },
-});
+}, isEqual);

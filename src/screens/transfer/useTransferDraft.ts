@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { DraftControls } from '../../hooks/useDraft';
 import type { TransferDraft } from '../../hooks/useTransfers';
 
@@ -37,15 +37,25 @@ export function useTransferDraft(
     void flushDraft();
   }, [draft.recordIds, flushDraft]);
 
-  function updateRecordIds(update: (recordIds: string[]) => string[]): void {
-    setDraft(current => ({ ...current, recordIds: update(current.recordIds) }));
+  function addAsset(recordId: string): void {
+    setDraft(current => ({
+      ...current,
+      recordIds: [...new Set([recordId, ...current.recordIds])],
+    }));
   }
+
+  const removeAsset = useCallback((recordId: string) => {
+    setDraft(current => ({
+      ...current,
+      recordIds: current.recordIds.filter(id => id !== recordId),
+    }));
+  }, []);
 
   return {
     draft,
     isStored: isChanged || Boolean(restoredDraft),
     updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    addAsset: recordId => updateRecordIds(recordIds => [...new Set([recordId, ...recordIds])]),
-    removeAsset: recordId => updateRecordIds(recordIds => recordIds.filter(id => id !== recordId)),
+    addAsset,
+    removeAsset,
   };
 }
