@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/ui';
 import type { AssignedTask } from '../../types/tasks';
@@ -9,6 +10,8 @@ import type { DecisionControls } from './useTaskDecision';
 
 /** Longer than a double tap, whose second tap would otherwise decide the next task unseen. */
 const ACTIVATION_DELAY_MS = 500;
+/** On a narrower screen, the three buttons share one line only without the icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface DecisionButtonsProps {
   task: AssignedTask;
@@ -17,6 +20,7 @@ interface DecisionButtonsProps {
 
 export function DecisionButtons({ task, decision }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation('workflow');
+  const { width } = useSafeAreaFrame();
   const [isDisabled, setIsDisabled] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsDisabled(false), ACTIVATION_DELAY_MS);
@@ -38,7 +42,7 @@ export function DecisionButtons({ task, decision }: DecisionButtonsProps): React
       </View>
       <View style={styles.primary}>
         <Button
-          icon="checkmark"
+          icon={width >= MIN_WIDTH_FOR_ICON ? 'checkmark' : undefined}
           label={t('detail.approve')}
           disabled={isDisabled}
           onPress={() => decision.submitDecision('approved')}

@@ -42,11 +42,11 @@ function ChangedField({
     field.type === 'reference' ? [before, after].filter(id => typeof id === 'string') : [];
   const { data: referenceTitles } = useRecordTitles(referencedIds);
 
-  function formatTableRow(row: FieldValues): string {
+  function formatTableRow(row: FieldValues, currency: string | undefined): string {
     return (field.columns ?? [])
       .filter(column => !isEmptyValue(row[column.key]))
       .map((column, index) => {
-        const text = formatField(column, row[column.key]);
+        const text = formatField(column, row[column.key], { currency });
         return index === 0 ? text : `${column.label}\u00a0${text}`;
       })
       .join(' · ');
@@ -56,10 +56,11 @@ function ChangedField({
     if (field.key === 'status') {
       return getStatusLabel(agenda, status);
     }
+    const currency = getAmountCurrency(values);
     if (field.type === 'table' && Array.isArray(value)) {
-      return value.map(formatTableRow).join('\n');
+      return value.map(row => formatTableRow(row, currency)).join('\n');
     }
-    return formatField(field, value, { referenceTitles, currency: getAmountCurrency(values) });
+    return formatField(field, value, { referenceTitles, currency });
   }
 
   const oldText = formatValue(before, oldRecord);

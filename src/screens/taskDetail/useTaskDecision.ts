@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ui';
@@ -31,7 +31,7 @@ export function useTaskDecision(
   const draft = useDraft<string>(getCommentDraftId(task.id));
   const discard = useLocalWrite(draft.discardDraft);
   const [typedComment, setTypedComment] = useState<string>();
-  const [isCommentMissing, setIsCommentMissing] = useState(false);
+  const [missingCommentError, setMissingCommentError] = useState<Error | null>(null);
   const comment =
     typedComment ?? draft.restoredDraft?.content ?? task.change?.payload.comment ?? '';
 
@@ -53,18 +53,25 @@ export function useTaskDecision(
       if (!(error instanceof TaskDecisionError)) {
         showToast(t('common:errors.saveFailed'), 'error');
       } else if (error.code === 'comment_required') {
-        setIsCommentMissing(true);
-        onCommentMissing();
+        setMissingCommentError(error);
       }
     },
   });
 
+  // An effect, so that the error line is already rendered when the screen scrolls to it.
+  const reportMissingComment = useEffectEvent(onCommentMissing);
+  useEffect(() => {
+    if (missingCommentError) {
+      reportMissingComment();
+    }
+  }, [missingCommentError]);
+
   return {
     comment,
-    commentError: isCommentMissing ? t('comment.required') : undefined,
+    commentError: missingCommentError ? t('comment.required') : undefined,
     changeComment(text) {
       setTypedComment(text);
-      setIsCommentMissing(false);
+      setMissingCommentError(null);
       if (text.trim()) {
         draft.saveDraft(text);
       } else {
