@@ -18,7 +18,10 @@ interface ResolverLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of every kind of conflict: the record, and who changed it and when. */
+/**
+ * The frame of every kind of conflict: the record, and who changed it and when. A deletion names
+ * neither, because the feed reports only the deleted id.
+ */
 export function ResolverLayout({
   conflict: { type, record, theirs },
   footer,

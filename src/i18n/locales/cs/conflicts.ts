@@ -2,7 +2,7 @@ export const conflicts = {
   title: 'Vyřešit konflikt',
   explanation: {
     fields: 'Záznam byl změněn {{time}} ({{name}}), dřív než se vaše úprava odeslala.',
-    deletedByThem: 'Záznam byl smazán {{time}} ({{name}}), dřív než se vaše úprava odeslala.',
+    deletedByThem: 'Záznam byl smazán dřív, než se vaše úprava odeslala.',
     deletedByMe: 'Záznam byl změněn {{time}} ({{name}}), dřív než se vaše smazání odeslalo.',
   },
   changedByBoth: 'Změnily obě strany',

@@ -2,7 +2,7 @@ export const conflicts = {
   title: 'Resolve conflict',
   explanation: {
     fields: '{{name}} changed this record {{time}}, before your edit was sent.',
-    deletedByThem: '{{name}} deleted this record {{time}}, before your edit was sent.',
+    deletedByThem: 'This record was deleted before your edit was sent.',
     deletedByMe: '{{name}} changed this record {{time}}, before your deletion was sent.',
   },
   changedByBoth: 'Changed by both of you',
