@@ -16,6 +16,10 @@ export function FakeDatePicker({
     color: 'CanvasText',
     colorScheme,
     '--rdp-accent-color': accentColor,
+    '--rdp-day-width': '40px',
+    '--rdp-day-height': '40px',
+    '--rdp-day_button-width': '38px',
+    '--rdp-day_button-height': '38px',
   };
   return (
     <DayPicker

@@ -76,7 +76,7 @@ export function FormPhotos({ draftId, isReadOnly }: FormPhotosProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  addButton: { width: TILE_SIZE, minHeight: TILE_SIZE },
+  addButton: { minWidth: TILE_SIZE, minHeight: TILE_SIZE, paddingHorizontal: spacing.sm },
   thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.card },
   removeButton: {
     position: 'absolute',

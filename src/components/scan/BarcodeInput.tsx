@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import type { FieldInputProps, FocusProps } from '../records/fieldInputProps';
 import { Button, IconButton, TextField, useDisclosure } from '../ui';
 import { SingleScanSheet } from './SingleScanSheet';
@@ -31,13 +33,15 @@ export function BarcodeInput({
           value ? (
             <IconButton icon="barcode-outline" label={scanLabel} onPress={sheet.open} />
           ) : (
-            <Button
-              variant="link"
-              icon="barcode-outline"
-              label={t('scan')}
-              accessibilityLabel={scanLabel}
-              onPress={sheet.open}
-            />
+            <View style={styles.scanButton}>
+              <Button
+                variant="link"
+                icon="barcode-outline"
+                label={t('scan')}
+                accessibilityLabel={scanLabel}
+                onPress={sheet.open}
+              />
+            </View>
           )
         }
       />
@@ -50,3 +54,7 @@ export function BarcodeInput({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scanButton: { paddingRight: spacing.sm },
+});

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { ScannedCode } from '../../services/fieldServices';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Sheet } from '../ui';
 import { AimingFrame } from './AimingFrame';
 import { useScanner } from './useScanner';
+
+/** Of the screen's height. Leaves room for the last scan and its button on a small phone. */
+const VIEWPORT_HEIGHT_RATIO = 0.36;
 
 interface ScannerSheetProps {
   isOpen: boolean;
@@ -23,6 +27,7 @@ export function ScannerSheet({
   ...sheetProps
 }: ScannerSheetProps): ReactElement {
   const styles = useStyles();
+  const height = useSafeAreaFrame().height * VIEWPORT_HEIGHT_RATIO;
   const { camera, torchButton, fallback } = useScanner({
     keepsScreenOn,
     // The camera still delivers frames while the sheet slides away.
@@ -32,7 +37,7 @@ export function ScannerSheet({
     <Sheet {...sheetProps}>
       {fallback || (
         <>
-          <View style={styles.viewport}>
+          <View style={[styles.viewport, { height }]}>
             {camera}
             <AimingFrame />
             <View style={styles.torch}>{torchButton}</View>
@@ -46,7 +51,6 @@ export function ScannerSheet({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   viewport: {
-    height: 300,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
 import { loadNextPage } from '../../hooks/useDatabaseQuery';
-import { listContentStyle } from '../ui';
+import { IsScrollableContext, listContentStyle } from '../ui';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 interface SyncedListProps<Item> extends FlashListProps<Item> {
@@ -18,16 +18,18 @@ export function SyncedList<Item>({
 }: SyncedListProps<Item>): ReactElement {
   const refreshControl = useSyncRefreshControl();
   return (
-    <FlashList
-      contentContainerStyle={listContentStyle}
-      refreshControl={refreshControl}
-      onEndReached={() => pagedQuery?.hasNextPage && void loadNextPage(pagedQuery)}
-      onEndReachedThreshold={2}
-      // The default would keep an item that is inserted at the top above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      {...listProps}
-    />
+    <IsScrollableContext value>
+      <FlashList
+        contentContainerStyle={listContentStyle}
+        refreshControl={refreshControl}
+        onEndReached={() => pagedQuery?.hasNextPage && void loadNextPage(pagedQuery)}
+        onEndReachedThreshold={2}
+        // The default would keep an item that is inserted at the top above the visible rows.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+    </IsScrollableContext>
   );
 }

@@ -3,8 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { LiveRegion } from './LiveRegion';
-import { Text } from './Text';
+import { scaleWithText, Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** When less is left for the message, `action` moves below it. */
+const MIN_MESSAGE_WIDTH = 190;
+/** Widens a label as short as "Fix" to a full touch target. */
+const ACTION_HIT_SLOP = { left: spacing.xl };
 
 interface BannerProps {
   message: string;
@@ -30,7 +35,9 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <View style={[styles.texts, title ? styles.titledTexts : null]}>
+        <View
+          style={[styles.texts, { flexBasis: title ? '100%' : scaleWithText(MIN_MESSAGE_WIDTH) }]}
+        >
           {title ? (
             <Text variant="label" color={tone}>
               {title}
@@ -41,7 +48,11 @@ export function Banner({
           </Text>
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            hitSlop={ACTION_HIT_SLOP}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
             <Text variant="label" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -68,8 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
-  titledTexts: { flexBasis: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   // Yoga ignores the basis of a row's only flexible child, so this one is flexible too.
   action: {
     flexShrink: 1,

@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radii.card,
   },
   primary: { backgroundColor: colors.primary },
-  tinted: { backgroundColor: tones.blue.background },
+  tinted: { paddingHorizontal: spacing.sm, backgroundColor: tones.blue.background },
   secondary: { backgroundColor: tones.gray.background },
   danger: { backgroundColor: tones.red.background },
   link: {

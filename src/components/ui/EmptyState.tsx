@@ -7,7 +7,7 @@ import { FadeIn } from './FadeIn';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
-import { useScreenPadding } from './ScrollContent';
+import { Scrollable } from './ScrollContent';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -33,27 +33,28 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
-  const paddingHorizontal = useScreenPadding() + spacing.sm;
   return (
-    <FadeIn style={[styles.container, { paddingHorizontal }]}>
-      <IconTile icon={icon} tone={tone} size="large" />
-      <Column gap="sm" style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textMuted" align="center">
-            {message}
+    <Scrollable>
+      <FadeIn style={styles.container}>
+        <IconTile icon={icon} tone={tone} size="large" />
+        <Column gap="sm" style={styles.texts}>
+          <Text role="heading" variant="heading" align="center">
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {action && (
-        <View style={styles.action}>
-          <Button {...action} />
-        </View>
-      )}
-      {children}
-    </FadeIn>
+          {message ? (
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {action && (
+          <View style={styles.action}>
+            <Button {...action} />
+          </View>
+        )}
+        {children}
+      </FadeIn>
+    </Scrollable>
   );
 }
 
@@ -88,8 +89,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
   },
-  action: { minWidth: 160, maxWidth: '100%' },
+  action: { minWidth: 192, maxWidth: '100%' },
   texts: { width: '100%', maxWidth: 340 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { CaptionLine } from './CaptionLine';
 import { Icon } from './Icon';
 import { rowStyles } from './RowFrame';
 import { Text } from './Text';
@@ -33,11 +34,7 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
         <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'link' : 'text'}>
           {option.label}
         </Text>
-        {option.description ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {option.description}
-          </Text>
-        ) : null}
+        {option.description ? <CaptionLine text={option.description} numberOfLines={2} /> : null}
       </View>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -43,6 +43,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
   },
   camera: { backgroundColor: colors.cameraControl },
-  surface: { backgroundColor: colors.surface, ...shadows.floating },
+  surface: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
   active: { backgroundColor: colors.primary },
 }));

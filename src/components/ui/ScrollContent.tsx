@@ -25,7 +25,8 @@ interface Viewport {
   height: number;
 }
 
-const IsInScrollContentContext = createContext(false);
+/** True inside a scroll view, list or sheet, which also provides the side margins. */
+export const IsScrollableContext = createContext(false);
 
 /** Reveals the focused input with its error line, which the keyboard or the action bar may cover. */
 function scrollToFocusedInput(
@@ -90,15 +91,15 @@ export function ScrollContent({
         }}
         contentContainerStyle={[styles.content, isCentered && styles.centered]}
       >
-        <IsInScrollContentContext value>{children}</IsInScrollContentContext>
+        <IsScrollableContext value>{children}</IsScrollableContext>
       </ScrollView>
     </>
   );
 }
 
-/** Returns the side padding that a component must add itself: none inside `ScrollContent`. */
-export function useScreenPadding(): number {
-  return useContext(IsInScrollContentContext) ? 0 : spacing.lg;
+/** Wraps `children` in `ScrollContent`, unless an ancestor already scrolls. */
+export function Scrollable({ children }: { children: ReactNode }): ReactNode {
+  return useContext(IsScrollableContext) ? children : <ScrollContent>{children}</ScrollContent>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -17,6 +17,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, useMotionDuration } from '../../theme';
+import { IsScrollableContext } from './ScrollContent';
 import { SheetHandle, useSheetStyles } from './SheetHandle';
 import { useModalBehavior } from './SheetProvider';
 
@@ -104,7 +105,9 @@ function SheetDialog({
         handleComponent={SheetHandle}
         onClose={isOpen ? onClose : undefined}
       >
-        <SheetContent isOpen={isOpen}>{children}</SheetContent>
+        <IsScrollableContext value>
+          <SheetContent isOpen={isOpen}>{children}</SheetContent>
+        </IsScrollableContext>
       </BottomSheet>
       {/* Absorbs a second tap on the control that closed the sheet. */}
       {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}

@@ -6,7 +6,7 @@ import { createThemedStyles, radii, useMotionDuration } from '../../theme';
 import { Card } from './Card';
 import { Column } from './Layout';
 import { RowFrame, rowStyles } from './RowFrame';
-import { useScreenPadding } from './ScrollContent';
+import { Scrollable } from './ScrollContent';
 
 const PULSE = {
   animationName: { to: { opacity: 0.5 } },
@@ -17,16 +17,17 @@ const PULSE = {
 function SkeletonFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const animationDuration = useMotionDuration('pulse');
-  const paddingHorizontal = useScreenPadding();
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[{ paddingHorizontal }, animationDuration > 0 && { ...PULSE, animationDuration }]}
-    >
-      <Column>{children}</Column>
-    </Animated.View>
+    <Scrollable>
+      <Animated.View
+        accessible
+        role="progressbar"
+        aria-label={t('loading')}
+        style={animationDuration > 0 && { ...PULSE, animationDuration }}
+      >
+        <Column>{children}</Column>
+      </Animated.View>
+    </Scrollable>
   );
 }
 

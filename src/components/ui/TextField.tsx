@@ -1,6 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -41,11 +39,7 @@ export function TextField({
         }}
         {...inputProps}
       />
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing}
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { paddingRight: spacing.sm },
-});

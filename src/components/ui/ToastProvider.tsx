@@ -57,9 +57,9 @@ function Toast({ message, kind }: ToastContent): ReactElement {
   const bottom = useCoveredHeight() + ACTION_BAR_CLEARANCE;
   return (
     <FadeIn style={[styles.container, { bottom }]}>
-      <View role="alert" style={styles.toast}>
+      <View role="alert" testID="toast" style={styles.toast}>
         <Icon name={TOAST_KINDS[kind].icon} size={22} color={TOAST_KINDS[kind].color} />
-        <Text variant="note" color="onPrimary" numberOfLines={5} style={styles.message}>
+        <Text variant="note" color="onPrimary" numberOfLines={8} style={styles.message}>
           {message}
         </Text>
       </View>

@@ -31,7 +31,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryErrorState, QueryState } from './QueryState';
 export { RoundButton } from './RoundButton';
 export { Screen } from './Screen';
-export { ScrollContent } from './ScrollContent';
+export { IsScrollableContext, ScrollContent } from './ScrollContent';
 export { SearchField } from './SearchField';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';

@@ -26,7 +26,7 @@ export function AgendaOverview({ agendas }: { agendas: Agenda[] }): ReactElement
           title={t('agendas.emptyTitle')}
           message={t('agendas.emptyMessage')}
         >
-          <Text variant="note" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center">
             {t('agendas.emptyHint')}
           </Text>
         </EmptyState>

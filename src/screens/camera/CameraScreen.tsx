@@ -1,13 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  PermissionPrompt,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  useConfirm,
-} from '../../components/ui';
+import { PermissionPrompt, Screen, ScreenHeader, useConfirm } from '../../components/ui';
 import { useServices } from '../../context/RuntimeContext';
 import { usePermission } from '../../hooks/usePermission';
 import type { FlashMode } from '../../services/mediaServices';
@@ -69,16 +63,14 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
   if (permissionStatus === 'requestable' || permissionStatus === 'blocked') {
     return (
       <Screen header={<ScreenHeader leading="close" title={t('camera.title')} />}>
-        <ScrollContent>
-          <PermissionPrompt
-            icon="camera-outline"
-            title={t('camera.permissionTitle')}
-            message={t(`camera.permissionMessage.${permissionStatus}`)}
-            isBlocked={permissionStatus === 'blocked'}
-            requestLabel={t('camera.enable')}
-            onRequest={() => void requestPermission()}
-          />
-        </ScrollContent>
+        <PermissionPrompt
+          icon="camera-outline"
+          title={t('camera.permissionTitle')}
+          message={t(`camera.permissionMessage.${permissionStatus}`)}
+          isBlocked={permissionStatus === 'blocked'}
+          requestLabel={t('camera.enable')}
+          onRequest={() => void requestPermission()}
+        />
       </Screen>
     );
   }

@@ -107,7 +107,11 @@ export function DocumentList({ folderId, search, onOpenFolder }: DocumentListPro
         {item.type === 'folder' ? (
           <FolderRow folder={item.folder} onPress={onOpenFolder} />
         ) : (
-          <DocumentRow document={item.document} showsFolder={!folderId} />
+          <DocumentRow
+            document={item.document}
+            showsFolder={!folderId}
+            showsHolder={Boolean(folderId ?? search)}
+          />
         )}
       </CardItem>
     );

@@ -16,6 +16,8 @@ interface DocumentRowProps {
   document: DisplayedDocument;
   /** Names the folder, for lists that mix folders. */
   showsFolder: boolean;
+  /** False under a heading that already names the holder. */
+  showsHolder: boolean;
 }
 
 function HolderBadge({ holderId }: { holderId: string }): ReactElement {
@@ -45,12 +47,14 @@ function AvailabilityIcon({ document }: { document: DisplayedDocument }): ReactE
 export const DocumentRow = memo(function DocumentRowView({
   document,
   showsFolder,
+  showsHolder,
 }: DocumentRowProps): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
   const { formatFileSize } = useFormatters();
   const { data: folderPath } = useFolderPath(showsFolder ? document.folderId : null);
   const { icon, tone } = getFileType(document.attachment);
+  const holderId = showsHolder ? document.checkedOutBy : null;
   const hasFailed = document.syncState === 'failed';
   const details = [
     folderPath?.at(-1)?.name,
@@ -65,9 +69,9 @@ export const DocumentRow = memo(function DocumentRowView({
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={<AvailabilityIcon document={document} />}
       footer={
-        (document.checkedOutBy !== null || hasFailed) && (
+        (holderId !== null || hasFailed) && (
           <Row wrap gap="xs" style={styles.badges}>
-            {document.checkedOutBy !== null && <HolderBadge holderId={document.checkedOutBy} />}
+            {holderId !== null && <HolderBadge holderId={holderId} />}
             {hasFailed && <Badge tone="red" icon="alert-circle" label={t('syncState.failed')} />}
           </Row>
         )

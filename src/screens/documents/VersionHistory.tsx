@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Attachment, DocumentVersion } from '../../api/generated';
 import { UploadStatus } from '../../components/attachments/UploadStatus';
 import { Card, Section, TimelineRow } from '../../components/ui';
+import { useEditorName } from '../../hooks/useEditorName';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useUserName } from '../../hooks/useUsers';
 import type { DisplayedDocument } from '../../types/files';
 
 interface VersionHistoryProps {
@@ -15,7 +15,7 @@ interface VersionHistoryProps {
 export function VersionHistory({ document, onOpen }: VersionHistoryProps): ReactElement {
   const { t } = useTranslation('documents');
   const { formatFileSize, formatTimeOrDate } = useFormatters();
-  const getUserName = useUserName();
+  const getEditorName = useEditorName();
   const uploadState = document.syncState === 'failed' ? 'failed' : 'pending';
 
   function renderVersion({
@@ -25,18 +25,15 @@ export function VersionHistory({ document, onOpen }: VersionHistoryProps): React
     createdBy,
     createdAt,
   }: DocumentVersion): ReactElement {
-    const authorName = createdBy === null ? undefined : getUserName(createdBy);
+    const authorName = getEditorName(createdBy);
     return (
       <TimelineRow
         key={version}
         title={t('version', { version })}
-        subtitle={[
-          `${authorName ?? t('detail.mainSystem')} · ${formatFileSize(attachment.sizeBytes)}`,
-          comment ?? '',
-        ]}
+        subtitle={[`${authorName} · ${formatFileSize(attachment.sizeBytes)}`, comment ?? '']}
         time={formatTimeOrDate(createdAt)}
-        personName={authorName}
-        icon="server-outline"
+        personName={createdBy ? authorName : undefined}
+        icon="desktop-outline"
         badge={
           attachment.uploadState !== 'done' && (
             <UploadStatus attachment={{ ...attachment, uploadState }} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, ScrollContent } from '../../components/ui';
+import { ErrorState, Screen } from '../../components/ui';
 import { useRuntime } from '../../context/RuntimeContext';
 import { restoreSession } from '../../session/restoreSession';
 
@@ -9,13 +9,11 @@ export function LaunchFailureScreen(): ReactElement {
   const runtime = useRuntime();
   return (
     <Screen>
-      <ScrollContent>
-        <ErrorState
-          title={t('launchFailure.title')}
-          message={t('launchFailure.message')}
-          onRetry={() => restoreSession(runtime)}
-        />
-      </ScrollContent>
+      <ErrorState
+        title={t('launchFailure.title')}
+        message={t('launchFailure.message')}
+        onRetry={() => restoreSession(runtime)}
+      />
     </Screen>
   );
 }

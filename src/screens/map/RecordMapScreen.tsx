@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { RecordUnavailable } from '../../components/records/RecordUnavailable';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
 import {
-  EmptyState,
   QueryState,
   Screen,
   ScreenHeader,
   ScrollContent,
   Spinner,
+  UnavailableState,
 } from '../../components/ui';
 import { useAgenda } from '../../hooks/useAgendas';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -43,9 +43,8 @@ export function RecordMapScreen({
     }
     if (pinSet.pins.length === 0) {
       return (
-        <EmptyState
+        <UnavailableState
           icon="map-outline"
-          tone="gray"
           title={t('empty.title')}
           message={t('empty.message')}
         />

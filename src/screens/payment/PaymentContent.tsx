@@ -69,7 +69,7 @@ export function PaymentContent({ flow }: { flow: PaymentFlow }): ReactElement {
   useOutcomeFeedback(stage, title);
 
   return (
-    <ScrollContent isCentered>
+    <ScrollContent>
       <FadeIn key={stage} style={styles.summary}>
         <StageIcon stage={stage} />
         <Column gap="sm" style={styles.texts}>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,9 +32,11 @@ export function useRecordForm(
   draftInputs: Record<string, unknown> = {},
 ): RecordFormState {
   const { t } = useTranslation('records');
-  const language = useLanguage();
-  const [definition] = useState(() =>
-    buildFormDefinition(subject, { title: t('title'), status: t('status') }, language),
+  // Fixed, because the number inputs hold text in the format of this locale.
+  const [locale] = useState(useLanguage());
+  const definition = useMemo(
+    () => buildFormDefinition(subject, { title: t('title'), status: t('status') }, locale),
+    [subject, t, locale],
   );
   const inputs = definition.fields.map(({ key }, index) =>
     Object.hasOwn(draftInputs, key) ? draftInputs[key] : definition.initialInputs[index],

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, DateField, Row, Sheet, useDisclosure } from '../../components/ui';
+import { Button, Chip, DateField, Sheet, useDisclosure } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
 import {
   DATE_PRESETS,
   getDateRange,
@@ -54,7 +56,7 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
         onClear={() => onChange(null)}
       />
       <Sheet isOpen={sheet.isOpen} title={t('filters.lastChanged')} onClose={sheet.close}>
-        <Row wrap>
+        <View style={styles.presets}>
           {DATE_PRESETS.map(preset => (
             <Chip
               key={preset}
@@ -63,7 +65,7 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
               onPress={() => selectPreset(preset)}
             />
           ))}
-        </Row>
+        </View>
         <DateField
           label={t('filters.from')}
           value={from}
@@ -80,3 +82,8 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target already leaves space above and below it.
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,29 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Text, Touchable } from '../../components/ui';
+import { Button, Icon, Text, Touchable } from '../../components/ui';
 import { useTransferableAgendas, useUnfinishedTransfer } from '../../hooks/useTransfers';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
-export function BatchTransferButton(): ReactElement | null {
+export function BatchTransferButton({ isOnCamera }: { isOnCamera?: boolean }): ReactElement | null {
   const { t } = useTranslation('transfers');
   const styles = useStyles();
   const navigation = useNavigation();
   const agendas = useTransferableAgendas();
   const unfinishedTransfer = useUnfinishedTransfer();
+  const label = unfinishedTransfer
+    ? t('resume', { count: unfinishedTransfer.assetCount })
+    : t('batch');
+
+  function openTransfer(): void {
+    navigation.navigate('AssetTransfer', { recordId: unfinishedTransfer?.recordId });
+  }
+
   if (agendas.length === 0) {
     return null;
+  }
+  if (!isOnCamera) {
+    return (
+      <Button
+        variant="secondary"
+        icon="swap-horizontal-outline"
+        label={label}
+        onPress={openTransfer}
+      />
+    );
   }
   return (
     <Touchable
       style={[styles.button, unfinishedTransfer && styles.unfinished]}
-      onPress={() =>
-        navigation.navigate('AssetTransfer', { recordId: unfinishedTransfer?.recordId })
-      }
+      onPress={openTransfer}
     >
       <Icon name="swap-horizontal-outline" color="onCamera" />
       <Text variant="bodyStrong" color="onCamera" align="center" style={styles.label}>
-        {unfinishedTransfer ? t('resume', { count: unfinishedTransfer.assetCount }) : t('batch')}
+        {label}
       </Text>
     </Touchable>
   );

@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AimingFrame } from '../../components/scan/AimingFrame';
 import { useScanner } from '../../components/scan/useScanner';
-import { RoundButton, ScrollContent, TabHeader, Text, useDisclosure } from '../../components/ui';
+import {
+  Button,
+  RoundButton,
+  ScrollContent,
+  TabHeader,
+  Text,
+  useDisclosure,
+} from '../../components/ui';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { BatchTransferButton } from './BatchTransferButton';
 import { CodeEntrySheet } from './CodeEntrySheet';
@@ -48,19 +55,35 @@ export function ScanScreen(): ReactElement {
         title={t('common:tabs.scan')}
         isOnCamera={isOnCamera}
         right={
-          <>
-            <RoundButton
-              icon="keypad-outline"
-              variant={isOnCamera ? 'camera' : 'surface'}
-              label={t('entry.title')}
-              onPress={entrySheet.open}
-            />
-            {isOnCamera && torchButton}
-          </>
+          isOnCamera && (
+            <>
+              <RoundButton
+                icon="keypad-outline"
+                label={t('entry.title')}
+                onPress={entrySheet.open}
+              />
+              {torchButton}
+            </>
+          )
         }
       />
-      {fallback && <ScrollContent>{fallback}</ScrollContent>}
-      {lookup ? <LookupPanel lookup={lookup} onRescan={resetLookup} /> : <BatchTransferButton />}
+      {!isOnCamera && (
+        <ScrollContent>
+          {fallback}
+          <Button
+            variant="secondary"
+            icon="keypad-outline"
+            label={t('entry.title')}
+            onPress={entrySheet.open}
+          />
+          <BatchTransferButton />
+        </ScrollContent>
+      )}
+      {lookup ? (
+        <LookupPanel lookup={lookup} onRescan={resetLookup} />
+      ) : (
+        isOnCamera && <BatchTransferButton isOnCamera />
+      )}
       <CodeEntrySheet
         isOpen={entrySheet.isOpen}
         onSubmit={submitTypedCode}

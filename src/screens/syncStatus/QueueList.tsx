@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Rejection } from '../../api/generated';
 import { SyncedList } from '../../components/sync/SyncedList';
 import { Button, CardItem, EmptyState, SectionHeader } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
+import { spacing } from '../../theme';
 import type { PendingChange } from '../../types/changes';
 import { retryChanges } from '../../usecases/retryChanges';
 import { buildQueueItems, type QueueItem } from './buildQueueItems';
@@ -67,13 +69,19 @@ export function QueueList({ changes, rejections }: QueueListProps): ReactElement
       renderItem={({ item }) => <QueueListItem item={item} />}
       ListHeaderComponent={SyncSummary}
       ListEmptyComponent={
-        <EmptyState
-          icon="cloud-done-outline"
-          tone="green"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
+        <View style={styles.empty}>
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="green"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { paddingTop: spacing.xxl },
+});

@@ -41,7 +41,6 @@ export const documents = {
     open: 'Otevřít',
     openFile: 'Otevřít {{name}}',
     versions: 'Verze',
-    mainSystem: 'Firemní systém',
     unavailableTitle: 'Dokument není dostupný',
     unavailableMessage: 'Byl smazán, nebo k němu už nemáte přístup.',
     heldByYou:

@@ -31,7 +31,6 @@ export const documents = {
     open: 'Open',
     openFile: 'Open {{name}}',
     versions: 'Versions',
-    mainSystem: 'Company system',
     unavailableTitle: 'Document not available',
     unavailableMessage: 'It was deleted, or you no longer have access to it.',
     heldByYou: 'You checked it out {{time}}. Others can only read it until you check it in.',

@@ -4,6 +4,6 @@ export const formats = {
   hoursAgo: '{{hours}} h ago',
   yesterday: 'yesterday',
   daysAgo: '{{days}} days ago',
-  atTime: 'at {{time}}',
-  onDateAtTime: 'on {{date}} at {{time}}',
+  atTime: 'at\u00a0{{time}}',
+  onDateAtTime: 'on {{date}} at\u00a0{{time}}',
 } as const;
