@@ -20,7 +20,10 @@ test('the search finds records of every agenda offline, without accents', async 
 test('an opened record is listed as recent after a restart', async ({ phone }) => {
   await phone.signIn('jnovakova');
   await phone.openRecord({ key: 'C-0002' });
+  await expect(phone.getHeading('C-0002')).toBeVisible();
   await phone.getButton('Back').click();
+  await phone.getButton('Clear search').click();
+  await expect(phone.getHeading('Recently opened')).toBeVisible();
 
   await phone.restart();
 

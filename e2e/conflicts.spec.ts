@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { deleteRecord, editRecord, fillFields, openNewCustomer } from './support/records';
+import { editRecord, fillFields, openDeletionConflict, openNewCustomer } from './support/records';
 
 test.describe('an edit against an edit', () => {
   let recordId: string;
@@ -73,6 +73,10 @@ test.describe('an edit against a delete', () => {
     await phone.setConnection('wifi');
   });
 
+  test('the resolver attributes the deletion to nobody', async ({ phone }) => {
+    await expect(phone.getText(/^This record was deleted before your edit/)).toBeVisible();
+  });
+
   test('keeping mine creates a new record', async ({ phone }) => {
     await phone.app.getByRole('radio', { name: 'Keep my version' }).click();
     await phone.getButton('Save my choice').click();
@@ -109,14 +113,8 @@ test('a delete against an edit can be confirmed after seeing the edit', async ({
   phone,
   mainSystem,
 }) => {
-  const { record } = await openNewCustomer(phone, mainSystem);
-  await phone.setConnection('offline');
-  await deleteRecord(phone);
-  await mainSystem.updateRecord(record.id, { values: { town: 'Tišnov' } });
-  await phone.setConnection('wifi');
+  const record = await openDeletionConflict(phone, mainSystem, { town: 'Tišnov' });
 
-  await phone.getText('Conflict. Choose which values to keep.').click();
-  await phone.getButton('Resolve conflict').click();
   await expect(phone.getText('Tišnov')).toBeVisible();
   await phone.app.getByRole('radio', { name: 'Delete it anyway' }).click();
   await phone.getButton('Save my choice').click();

@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { createCustomerAgenda, fillFields, openAgenda, openNewCustomer } from './support/records';
+import {
+  createCustomerAgenda,
+  fillFields,
+  openAgenda,
+  openDraftOfRevokedAgenda,
+  openNewCustomer,
+} from './support/records';
 
 test('the input of a new record survives a restart', async ({ phone, mainSystem }) => {
   const { user } = await createCustomerAgenda(mainSystem);
@@ -76,17 +82,7 @@ test.describe('leaving a changed form', () => {
 });
 
 test('the draft of a revoked agenda stays readable', async ({ phone, mainSystem }) => {
-  const { user } = await openNewCustomer(phone, mainSystem, { title: 'Original' });
-  await phone.getButton('Edit').click();
-  await fillFields(phone, { Note: 'The key is at reception.' });
-  await phone.getButton('Close').click();
-  await phone.getButton('Keep as draft').click();
-  await expect(phone.getButton('Continue')).toBeVisible();
-
-  await mainSystem.upsert('users', { id: user.id, agendaIds: [] });
-  await phone.restart();
-  await expect(phone.getHeading('No agendas')).toBeVisible();
-  await phone.getButton(/^Original Customers/).click();
+  await openDraftOfRevokedAgenda(phone, mainSystem, { Note: 'The key is at reception.' });
 
   await expect(phone.getText('The key is at reception.')).toBeVisible();
   await expect(phone.getButton('Save')).toBeHidden();

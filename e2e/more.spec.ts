@@ -66,6 +66,6 @@ test.describe('with animations', () => {
     await mouse.move(200, phone.page.viewportSize()!.height - 20, { steps: 10 });
     await mouse.up();
 
-    await expect(phone.app.getByRole('dialog')).toBeHidden();
+    await expect(phone.getSheet()).toBeHidden();
   });
 });

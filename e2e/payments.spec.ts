@@ -52,7 +52,7 @@ test('the row of a paid record says that it is paid', async ({ phone, invoice })
 test('the receipt can be shared from the payment history', async ({ phone, invoice }) => {
   await chargeCard(phone);
   await phone.getButton('Done').click();
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await phone.getButton(/Payment approved/).click();
 
   await phone.getButton('Share receipt').click();
@@ -154,7 +154,7 @@ test('an earlier decline offers no new attempt while a later outcome is unknown'
   await expectStage(phone, 'Checking the payment');
   await closePayment(phone);
 
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await phone.getButton(/Payment declined/).click();
 
   await expectStage(phone, 'Payment declined');

@@ -112,7 +112,7 @@ test('sign-out warns about unsynced changes, and Cancel keeps them', async ({
   await phone.openTab('More');
 
   await phone.getButton('Sign out').click();
-  await expect(phone.app.getByRole('dialog')).toContainText('1 change has not been synced.');
+  await expect(phone.getSheet()).toContainText('1 change has not been synced.');
   await phone.getSheetButton('Cancel').click();
 
   await expect(phone.getButton(/^Sync status/)).toContainText('1 to sync');

@@ -34,7 +34,7 @@ test("an offline transfer appears in the asset's history", async ({ phone, mainS
   await phone.openRecord(asset);
 
   await transferOpenAsset(phone, 'Van 3');
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
 
   await expect(phone.getText('Warehouse A → Van 3')).toBeVisible();
 });
@@ -135,7 +135,8 @@ test.describe('in a batch to Warehouse B that lists one asset', () => {
 
   test('the list and its target survive a restart', async ({ phone }) => {
     await phone.getButton('Done · 1 asset').click();
-    await expect(phone.app.getByRole('dialog')).toBeHidden();
+    // The Scan tab behind the form offers the draft once it is stored.
+    await expect(phone.app.getByText('Continue transfer (1)')).toBeAttached();
 
     await phone.restart();
     await phone.openTab('Scan');

@@ -18,7 +18,7 @@ test('acceptance check 10: Reject without comment', async ({ phone, mainSystem }
   await expectServerTasks(mainSystem, task.recordId, [
     { state: 'rejected', comment: 'Too expensive' },
   ]);
-  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await phone.getTab('Done').click();
   await expect(phone.getText(/^Rejected$/)).toBeVisible();
 });
 
@@ -62,7 +62,7 @@ test('offline decisions open the next task and sync on reconnect', async ({
   const secondTask = await createTask('purchase-2');
   await phone.signIn(jana.id);
   await phone.setConnection('offline');
-  await expect(phone.app.getByRole('tab', { name: 'Tasks' })).toContainText('2');
+  await expect(phone.getTab('Tasks')).toContainText('2');
   await openTask(phone, firstTask);
 
   await phone.getButton('Approve').click();

@@ -1,6 +1,7 @@
 import { version } from '../../package.json';
 import type { Services } from '../../src/services';
 import { fakeBackgroundFetch } from './backgroundFetch';
+import { addDatabaseFaults } from './databaseFaults';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeRefreshControl } from './FakeRefreshControl';
 import { createFakeFieldServices } from './fieldServices';
@@ -31,7 +32,7 @@ export function createFakeServices(): Services {
     permissions: fakePermissions,
     // The preview draws no system dialogs or bars.
     setSystemColorScheme: () => undefined,
-    sqlite: createFakeSqlite(),
+    sqlite: addDatabaseFaults(createFakeSqlite()),
     transport: fakeTransport,
     DatePicker: FakeDatePicker,
     datePickerPresentation: 'inline',

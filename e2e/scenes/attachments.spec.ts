@@ -27,6 +27,8 @@ test('camera', async ({ phone, mainSystem, captureScene }) => {
   await phone.panel.getByLabel('Photo subject').selectOption('broken');
   await phone.getButton('Edit').click();
   await phone.getButton('Add photo').click();
+  await captureScene('camera-permission');
+
   await phone.getButton('Enable camera').click();
   await captureScene('camera-failed');
 
@@ -41,12 +43,24 @@ test('camera', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('camera');
 
   await takePhoto(phone, 'Blurred');
-  await phone.getButton('Close').click();
-  await captureScene('camera-discard');
+  await captureScene('camera-discard', ({ common }) => phone.getButton(common.close).click());
 
+  await phone.getButton('Close').click();
   await phone.getButton('Discard').click();
   await phone.getButton('Tlakoměr.jpg').scrollIntoViewIfNeeded();
   await captureScene('attachments-in-form');
+  await captureScene('attachments-remove', () => phone.getButton(/ Tlakoměr\.jpg$/).click());
+});
+
+test('toasts', async ({ phone, mainSystem, captureScene }) => {
+  await openNewRecordAttachments(phone, mainSystem);
+  await phone.setConnection('offline');
+  await captureScene('toast-error', ({ files }) =>
+    chooseFiles(phone, files.addFile, buildTextFile(LONG_NAME, '')),
+  );
+  await captureScene('toast-success', ({ files }) =>
+    chooseFiles(phone, files.addFile, buildTextFile('Poznámky.txt')),
+  );
 });
 
 test('upload states', async ({ phone, mainSystem, captureScene }) => {

@@ -61,6 +61,7 @@ test('check-out and check-in', async ({ phone, openSecondPhone, mainSystem, capt
 
   await phone.getField('What changed?').fill('Added the new error codes');
   await phone.getSheetButton('Check in').click();
+  await expect(phone.getText('Waiting to sync')).toBeVisible();
   await captureScene('document-check-in-waiting');
 
   await mainSystem.integration.delete(`/documents/${document.id}/checkout`);
@@ -99,9 +100,10 @@ test('storage', async ({ phone, captureScene }) => {
   await captureScene('storage');
 
   await phone.getButton(/^Stop keeping/).click();
-  await phone.getButton(/^Free up/).click();
-  await captureScene('storage-confirmation');
+  await expect(phone.getButton(/^Stop keeping/)).toBeHidden();
+  await captureScene('storage-confirmation', () => phone.getButton(/\d\s[kM]B$/).click());
 
+  await phone.getButton(/^Free up/).click();
   await phone.getSheetButton(/^Free up/).click();
   await expect(phone.getButton('Nothing to free up')).toBeVisible();
   await captureScene('storage-empty');

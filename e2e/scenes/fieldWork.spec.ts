@@ -22,6 +22,10 @@ test('Scan tab', async ({ phone, mainSystem, captureScene }) => {
   await expect(phone.getButton('Rescan')).toBeVisible();
   await captureScene('scan-unknown');
 
+  await phone.getButton('Create record with this code').click();
+  await captureScene('scan-choose-agenda');
+  await phone.getSheetButton('Close').click();
+
   await phone.getButton('Rescan').click();
   await phone.getButton('Turn the torch on').click();
   await scanCode(phone, asset.key);
@@ -69,12 +73,15 @@ test('batch transfer', async ({ phone, captureScene }) => {
 
   for (const code of ['A-0043', 'A-0046', 'A-0042']) {
     await scanCode(phone, code);
-    await expect(phone.app.getByRole('dialog').getByRole('status')).toContainText(`· ${code}`);
+    await expect(phone.getSheet().getByRole('status')).toContainText(`· ${code}`);
   }
   await captureScene('transfer-scanner-added');
 
   await phone.getButton('Done · 3 assets').click();
   await captureScene('transfer-batch');
+  await captureScene('transfer-discard', ({ transfers }) =>
+    phone.getButton(transfers.discard.label).click(),
+  );
 
   await phone.getButton('Close').click();
   await expect(phone.getButton('Continue transfer (3)')).toBeVisible();
@@ -92,7 +99,7 @@ test('single transfer', async ({ phone, captureScene }) => {
   await captureScene('transfer-single');
 
   await phone.getButton('Transfer').click();
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await captureScene('transfer-history');
 });
 

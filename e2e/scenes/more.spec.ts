@@ -9,9 +9,7 @@ test('More scenes', async ({ phone, captureScene }) => {
   await captureScene('more-photo-quality');
   await phone.getSheetButton('Close').click();
 
-  await phone.getButton('Sign out').click();
-  await captureScene('more-sign-out');
-  await phone.getSheetButton('Cancel').click();
+  await captureScene('more-sign-out', ({ more }) => phone.getButton(more.signOut.label).click());
 
   await phone.getButton(/^Profile/).click();
   await expect(phone.getText('Your rights')).toBeVisible();

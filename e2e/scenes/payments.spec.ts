@@ -35,7 +35,7 @@ test('payment outcomes', async ({ phone, terminal, captureScene }) => {
   }
 
   await phone.getButton('Done').click();
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await captureScene('payment-history');
 });
 

@@ -6,6 +6,8 @@ import {
   editRecord,
   fillFields,
   openAgenda,
+  openDeletionConflict,
+  openDraftOfRevokedAgenda,
   openNewCustomer,
 } from '../support/records';
 import { createFailedEdit, signInWithOrder } from '../support/syncStatus';
@@ -17,6 +19,7 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await captureScene('agendas-first-sync');
   await phone.page.unrouteAll();
   await phone.pullToRefresh();
+  await expect(phone.getText(/^Synced$/)).toBeVisible();
 
   await phone.getField('Search all records').fill('pekarna xyz');
   await captureScene('agendas-no-results');
@@ -28,7 +31,7 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await captureScene('record-detail-line-items');
   await phone.getButton(/^Service order /).click();
   await captureScene('record-detail-actions');
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await captureScene('record-detail-history');
   await phone.getButton('Back').click();
   await phone.getButton(/^Customer /).click();
@@ -38,8 +41,12 @@ test('agenda scenes', async ({ phone, captureScene }) => {
     .scrollIntoViewIfNeeded();
   await captureScene('record-detail-related');
   await phone.getButton('More actions').click();
-  await phone.getButton('Delete').click();
-  await captureScene('record-delete');
+  await captureScene('record-menu');
+  await phone.getSheetButton('Close').click();
+  await captureScene('record-delete', async ({ common }) => {
+    await phone.getButton(common.moreActions).click();
+    await phone.getButton(common.delete).click();
+  });
 
   await phone.restart();
   await expect(phone.getHeading('Recently opened')).toBeVisible();
@@ -114,12 +121,23 @@ test('record form scenes', async ({ phone, captureScene }) => {
   await phone.getButton('Customer').click();
   await captureScene('record-form-reference');
   await phone.app.getByRole('radio').first().click();
+  await phone.getButton('Visit date').click();
+  await captureScene('record-form-date');
+  await phone.getSheetButton('Done').click();
   await phone.getButton('Close').click();
   await captureScene('record-form-leave');
   await phone.getButton('Keep as draft').click();
   await captureScene('record-list-draft');
   await phone.getText(/^Service orders · /).click();
   await captureScene('record-form-restored');
+});
+
+test('read-only draft scenes', async ({ phone, mainSystem, captureScene }) => {
+  await openDraftOfRevokedAgenda(phone, mainSystem, { Note: 'The key is at reception.' });
+  await captureScene('record-form-read-only');
+  await captureScene('record-form-discard', ({ common }) =>
+    phone.getButton(common.discard).click(),
+  );
 });
 
 test('conflict scenes', async ({ phone, openSecondPhone, mainSystem, captureScene }) => {
@@ -157,6 +175,11 @@ test('conflict scenes', async ({ phone, openSecondPhone, mainSystem, captureScen
   await mainSystem.updateRecord(record.id, { deleted: true });
   await phone.app.getByRole('radio', { name: 'Keep my version' }).click();
   await captureScene('conflict-resolver-deleted');
+});
+
+test('conflicting deletion scene', async ({ phone, mainSystem, captureScene }) => {
+  await openDeletionConflict(phone, mainSystem, { town: 'Tišnov' });
+  await captureScene('conflict-resolver-own-deletion');
 });
 
 test('refused edit scenes', async ({ phone, mainSystem, captureScene }) => {

@@ -26,6 +26,13 @@ test('sign-in scenes', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('sign-in-expired');
 });
 
+test('busy sign-in scene', async ({ phone, captureScene }) => {
+  await phone.page.route('**/api/auth/login', () => undefined);
+  await phone.submitCredentials('jnovakova', DEMO_PASSWORD);
+  await expect(phone.getButton('Sign in')).toBeDisabled();
+  await captureScene('sign-in-busy');
+});
+
 test('throttled sign-in scene', async ({ phone, mainSystem, captureScene }) => {
   const { systemLogin } = await mainSystem.createUser();
   const loginUrl = new URL('/api/auth/login', phone.page.url()).href;

@@ -36,18 +36,18 @@ test('failed change scenes', async ({ phone, mainSystem, captureScene }) => {
   await phone.setConnection('offline');
   await findAndEditRecord(phone, secondOrder, { Hours: '2.5', 'Work done': 'Filters cleaned.' });
   await openSyncStatus(phone);
-  await expect(phone.app.getByRole('alert')).toBeHidden();
   await captureScene('sync-status-failed');
 
-  await phone.getButton('Discard').click();
-  await captureScene('sync-status-discard');
-  await phone.getButton('Cancel').click();
+  await captureScene('sync-status-discard', ({ sync }) =>
+    phone.getButton(sync.discard.label).click(),
+  );
 
   await phone.getButton('Back').click();
   await phone.openTab('More');
   await captureScene('more-failed');
-  await phone.getButton('Sign out').click();
-  await captureScene('more-sign-out-warning');
+  await captureScene('more-sign-out-warning', ({ more }) =>
+    phone.getButton(more.signOut.label).click(),
+  );
 });
 
 test('invalid change scene', async ({ phone, mainSystem, captureScene }) => {
@@ -65,6 +65,9 @@ test('undone change scene', async ({ phone, mainSystem, captureScene }) => {
   await phone.setConnection('wifi');
   await expect(phone.getText('What you entered')).toBeVisible();
   await captureScene('sync-status-undone');
+  await captureScene('sync-status-dismiss', ({ sync }) =>
+    phone.getButton(sync.dismiss.label).click(),
+  );
 });
 
 test('conflict and rejection scene', async ({ phone, mainSystem, captureScene }) => {

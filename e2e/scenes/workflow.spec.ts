@@ -8,7 +8,7 @@ test('task lists', async ({ phone, captureScene }) => {
   await expect(phone.getText('Overdue')).toBeVisible();
   await captureScene('tasks-open');
 
-  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await phone.getTab('Done').click();
   await expect(phone.getText('Earlier')).toBeVisible();
   await captureScene('tasks-done');
 
@@ -24,7 +24,7 @@ test('task detail and Forward', async ({ phone, captureScene }) => {
   await captureScene('task-detail');
 
   await phone.getButton('Reject').click();
-  await expect(phone.getText('Write why you are rejecting')).toBeVisible();
+  await expect(phone.getText('Write why you are rejecting')).toBeInViewport({ ratio: 1 });
   await captureScene('task-comment-required');
 
   await phone.getButton('Forward').click();
@@ -60,7 +60,7 @@ test('refused decisions', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('task-returned');
 
   await phone.getButton('Back').click();
-  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await phone.getTab('Done').click();
   await openTask(phone, withdrawnTask);
   await expect(phone.getText('This task was withdrawn')).toBeVisible();
   await captureScene('task-withdrawn');
@@ -77,7 +77,7 @@ test('a record that changes during the first task', async ({ phone, mainSystem, 
   await captureScene('task-review-changes');
 
   await phone.getButton('Back').click();
-  await phone.app.getByRole('tab', { name: 'Done' }).click();
+  await phone.getTab('Done').click();
   await expect(phone.getText('Nothing done yet')).toBeVisible();
   await captureScene('tasks-done-empty');
 });
@@ -115,10 +115,9 @@ test('workflow on a record', async ({ phone, mainSystem, captureScene }) => {
   );
   await phone.signIn(user.id);
   await phone.openRecord(record);
-  await phone.app.getByRole('tab', { name: 'History' }).click();
+  await phone.getTab('History').click();
   await expect(phone.getText('Petr Dvořák forwarded')).toBeVisible();
   await captureScene('record-workflow');
 
-  await phone.getButton('Complete').click();
-  await captureScene('record-action-confirmation');
+  await captureScene('record-action-confirmation', () => phone.getButton('Complete').click());
 });

@@ -22,7 +22,7 @@ export async function setGpsSignal(phone: Phone, signal: GpsSignal) {
 export async function chooseOption(phone: Phone, fieldLabel: string, optionName: string) {
   await phone.getButton(fieldLabel).click();
   await phone.app.getByRole('radio', { name: optionName }).click();
-  await expect(phone.app.getByRole('dialog')).toBeHidden();
+  await expect(phone.getSheet()).toBeHidden();
 }
 
 export async function openNewServiceOrder(phone: Phone) {

@@ -34,7 +34,7 @@ export async function takePhoto(phone: Phone, fileName: string) {
 
 export async function openAttachments(phone: Phone, record: { key: string }) {
   await phone.openRecord(record);
-  await phone.app.getByRole('tab', { name: /^Attachments/ }).click();
+  await phone.getTab(/^Attachments/).click();
 }
 
 /** Signs in and opens the empty Attachments tab of a new record. */

@@ -2,19 +2,20 @@ import { test as base, type BrowserContext, expect, type Page } from '@playwrigh
 import { readDevEnvironment } from '../../dev/stack/environment';
 import { createIntegrationClient } from '../../dev/stack/integrationClient';
 import { MainSystem } from './mainSystem';
-import { Phone } from './phone';
-import { checkAccessibility, saveScreenshotSheet } from './scenes';
+import { FRAME_MARGIN, Phone } from './phone';
+import { checkScene, saveScreenshotSheet, type Scene } from './scenes';
 
 interface Fixtures {
   mainSystem: MainSystem;
   phone: Phone;
   openSecondPhone: () => Promise<Phone>;
   /** Runs axe on the current screen. Under `npm run screenshots` it also saves its variants. */
-  captureScene: (name: string) => Promise<void>;
+  captureScene: (name: string, showOverlay?: Scene['showOverlay']) => Promise<void>;
   screenshotDirectory: string | undefined;
 }
 
-const SAFE_AREA_INSETS = { top: 32, bottom: 16 };
+/** A status bar and a gesture bar, measured from the window's edges. */
+const SAFE_AREA_INSETS = { top: FRAME_MARGIN + 24, bottom: FRAME_MARGIN + 16 };
 
 async function openPhone(page: Page) {
   const session = await page.context().newCDPSession(page);
@@ -52,13 +53,12 @@ export const test = base.extend<Fixtures>({
     await context?.close();
   },
 
-  captureScene: async ({ page, screenshotDirectory }, provide) => {
-    await provide(async name => {
-      await checkAccessibility(page, name);
-      if (screenshotDirectory) {
-        await saveScreenshotSheet(page, `${screenshotDirectory}/${name}.png`);
-      }
-    });
+  captureScene: async ({ phone, screenshotDirectory }, provide) => {
+    await provide((name, showOverlay) =>
+      screenshotDirectory
+        ? saveScreenshotSheet(phone, { name, showOverlay }, screenshotDirectory)
+        : checkScene(phone, { name, showOverlay }),
+    );
   },
 });
 

@@ -1,16 +1,25 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../dev/demo/users';
+import type { DatabaseState } from '../../dev/fakes/databaseFaults';
+
+/** The distance between the window's top or bottom edge and the phone's screen. */
+export const FRAME_MARGIN = 22;
+
+const COVERED_SCREEN_SELECTOR =
+  'xpath=ancestor::*[@data-testid="screen-container" and @aria-hidden="true"]';
 
 /** One browser context with the preview open: the app and the device panel beside it. */
 export class Phone {
   readonly app: Locator;
   readonly panel: Locator;
   readonly deviceLog: Locator;
+  readonly toast: Locator;
 
   constructor(readonly page: Page) {
     this.app = page.locator('#app');
     this.panel = page.locator('#panel');
     this.deviceLog = this.panel.getByRole('region', { name: 'Device log' });
+    this.toast = this.app.getByTestId('toast');
   }
 
   getButton(name: string | RegExp) {
@@ -19,6 +28,10 @@ export class Phone {
 
   getHeading(name: string | RegExp) {
     return this.app.getByRole('heading', { name, exact: true });
+  }
+
+  getTab(name: string | RegExp) {
+    return this.app.getByRole('tab', { name });
   }
 
   getSheet(title?: string) {
@@ -51,7 +64,7 @@ export class Phone {
   }
 
   async openTab(name: 'Agendas' | 'Tasks' | 'Documents' | 'Scan' | 'More') {
-    await this.app.getByRole('tab', { name }).click();
+    await this.getTab(name).click();
   }
 
   /** Opens a record from the search on the Agendas screen. */
@@ -68,6 +81,10 @@ export class Phone {
     await this.panel.getByLabel(`${name} permission`).selectOption(choice);
   }
 
+  async setDatabaseState(state: DatabaseState) {
+    await this.panel.getByLabel('Database').selectOption(state);
+  }
+
   async pullToRefresh() {
     await this.panel.getByRole('button', { name: 'Pull to refresh' }).click();
   }
@@ -77,8 +94,6 @@ export class Phone {
   }
 
   private filterForeground(locator: Locator) {
-    return locator
-      .and(this.page.locator(':not([data-testid="screen-container"][aria-hidden="true"] *)'))
-      .filter({ visible: true });
+    return locator.filter({ visible: true, hasNot: this.page.locator(COVERED_SCREEN_SELECTOR) });
   }
 }

@@ -63,3 +63,37 @@ export async function saveNewRecord(phone: Phone): Promise<string> {
   ]);
   return response.request().postDataJSON().changes[0].entityId;
 }
+
+/** Keeps a draft of a customer, revokes the agenda and opens the draft after a restart. */
+export async function openDraftOfRevokedAgenda(
+  phone: Phone,
+  mainSystem: MainSystem,
+  textsByLabel: Record<string, string>,
+) {
+  const { user } = await openNewCustomer(phone, mainSystem, { title: 'Original' });
+  await phone.getButton('Edit').click();
+  await fillFields(phone, textsByLabel);
+  await phone.getButton('Close').click();
+  await phone.getButton('Keep as draft').click();
+  await expect(phone.getButton('Continue')).toBeVisible();
+  await mainSystem.upsert('users', { id: user.id, agendaIds: [] });
+  await phone.restart();
+  await expect(phone.getHeading('No agendas')).toBeVisible();
+  await phone.getButton(/^Original Customers/).click();
+}
+
+/** Deletes a customer while the main system changes its `values`, and opens the resolver. */
+export async function openDeletionConflict(
+  phone: Phone,
+  mainSystem: MainSystem,
+  values: Record<string, unknown>,
+) {
+  const { record } = await openNewCustomer(phone, mainSystem);
+  await phone.setConnection('offline');
+  await deleteRecord(phone);
+  await mainSystem.updateRecord(record.id, { values });
+  await phone.setConnection('wifi');
+  await phone.getText('Conflict. Choose which values to keep.').click();
+  await phone.getButton('Resolve conflict').click();
+  return record;
+}

@@ -1,67 +1,119 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import * as cs from '../../src/i18n/locales/cs';
+import * as en from '../../src/i18n/locales/en';
+import { checkAccessibility } from './accessibility';
+import { FRAME_MARGIN, type Phone } from './phone';
 
-const SCREEN_HEIGHT = 844;
+const TEXTS = { en, cs };
+
+type Texts = (typeof TEXTS)[keyof typeof TEXTS];
+
+export interface Scene {
+  name: string;
+  /**
+   * Shows the scene's confirmation or toast. Those keep the language that they opened in, so this
+   * runs once for each variant, with that variant's texts. A confirmation is closed afterwards.
+   */
+  showOverlay?: (texts: Texts) => Promise<void>;
+}
+
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  language: keyof typeof TEXTS;
+  width: number;
+  height: number;
+  textSize: string;
+}
+
 const GAP = 12;
 /** Time for layout passes and animations after a change of screen or variant. */
 const LAYOUT_DELAY_MS = 400;
 
-const DEFAULT_VARIANT = { isDark: false, language: 'en', width: 390, textSize: '100%' };
+const DEFAULT_VARIANT: Variant = {
+  colorScheme: 'light',
+  language: 'en',
+  width: 390,
+  height: 844,
+  textSize: '100%',
+};
+const DARK_CZECH_VARIANT: Variant = {
+  ...DEFAULT_VARIANT,
+  width: 430,
+  language: 'cs',
+  colorScheme: 'dark',
+};
 
-/** Covers every pair of colour scheme, language and width, and then large text. */
-const VARIANTS = [
+/** Covers every pair of colour scheme, language and width, a short screen and large text. */
+const VARIANTS: Variant[] = [
   { ...DEFAULT_VARIANT, width: 430 },
-  { ...DEFAULT_VARIANT, width: 430, language: 'cs', isDark: true },
+  DARK_CZECH_VARIANT,
   { ...DEFAULT_VARIANT, width: 320, language: 'cs' },
-  { ...DEFAULT_VARIANT, width: 320, isDark: true },
+  { ...DEFAULT_VARIANT, width: 320, height: 568, colorScheme: 'dark' },
   { ...DEFAULT_VARIANT, textSize: '135%' },
 ];
 
-async function applyVariant(
-  page: Page,
-  { isDark, language, width, textSize }: typeof DEFAULT_VARIANT,
+async function applyVariant({ page, panel }: Phone, variant: Variant) {
+  await page.setViewportSize({
+    ...page.viewportSize()!,
+    height: variant.height + 2 * FRAME_MARGIN,
+  });
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await panel.getByLabel('System language').selectOption(variant.language);
+  await panel.getByLabel('Screen width').selectOption(String(variant.width));
+  await panel.getByLabel('Text size').selectOption(variant.textSize);
+}
+
+/** Calls `inspect` while `scene` is on screen and laid out. */
+async function inspectScene(
+  phone: Phone,
+  { showOverlay }: Scene,
+  texts: Texts,
+  inspect: () => Promise<void>,
 ) {
-  await page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' });
-  await page.getByLabel('System language').selectOption(language);
-  await page.getByLabel('Screen width').selectOption(String(width));
-  await page.getByLabel('Text size').selectOption(textSize);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (showOverlay) {
+    await showOverlay(texts);
+    await expect(phone.getSheet().or(phone.toast).first()).toBeVisible();
+  }
+  await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+  await inspect();
+  if (showOverlay && (await phone.getSheet().isVisible())) {
+    await phone.getSheetButton(texts.common.close).first().click();
+  }
 }
 
-export async function checkAccessibility(page: Page, sceneName: string) {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  const { violations } = await new AxeBuilder({ page })
-    .include('#app')
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    // Concerns scrolling a browser region by keyboard. A phone's screen reader scrolls by gesture.
-    .disableRules('scrollable-region-focusable')
-    .setLegacyMode()
-    .analyze();
-  const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
-  );
-  expect.soft(findings, `axe violations in scene ${sceneName}`).toEqual([]);
+/** Runs axe on `scene` in light mode and English. */
+export async function checkScene(phone: Phone, scene: Scene) {
+  await inspectScene(phone, scene, en, () => checkAccessibility(phone.page, scene.name));
 }
 
-/** Saves one picture with the current screen in each variant, side by side. */
-export async function saveScreenshotSheet(page: Page, filePath: string) {
+/** Saves one picture of `scene` in each variant, side by side, and runs axe on the dark Czech one. */
+export async function saveScreenshotSheet(phone: Phone, scene: Scene, outputDirectory: string) {
   const sheetWidth = VARIANTS.reduce((sum, { width }) => sum + width + GAP, GAP);
-  const canvas = createCanvas(sheetWidth, SCREEN_HEIGHT + 2 * GAP);
+  const canvas = createCanvas(sheetWidth, DEFAULT_VARIANT.height + 2 * GAP);
   const context = canvas.getContext('2d');
   context.fillStyle = '#8895a7';
   context.fillRect(0, 0, canvas.width, canvas.height);
 
+  // The toast of an earlier step would cover a part of the scene.
+  await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+  await expect(phone.toast).toBeHidden();
+
   let left = GAP;
   for (const variant of VARIANTS) {
-    await applyVariant(page, variant);
-    context.drawImage(await loadImage(await page.locator('#app').screenshot()), left, GAP);
+    await applyVariant(phone, variant);
+    await inspectScene(phone, scene, TEXTS[variant.language], async () => {
+      context.drawImage(await loadImage(await phone.app.screenshot()), left, GAP);
+      if (variant === DARK_CZECH_VARIANT) {
+        await checkAccessibility(phone.page, scene.name);
+      }
+    });
     left += variant.width + GAP;
   }
-  await applyVariant(page, DEFAULT_VARIANT);
+  await applyVariant(phone, DEFAULT_VARIANT);
 
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(filePath, await canvas.encode('png'));
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(path.join(outputDirectory, `${scene.name}.png`), await canvas.encode('png'));
 }

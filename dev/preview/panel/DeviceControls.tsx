@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { runBackgroundTask } from '../../fakes/backgroundFetch';
+import { databaseStore } from '../../fakes/databaseFaults';
 import { deviceStore, setPermissionChoice } from '../../fakes/deviceStore';
 import { triggerPullToRefresh } from '../../fakes/FakeRefreshControl';
 import { PanelSection, PanelSelect } from './PanelControls';
 
 const CONNECTION_LABELS = { wifi: 'Wi-Fi', cellular: 'Mobile data', offline: 'Offline' };
 const PERMISSION_LABELS = { allowed: 'Allowed', ask: 'Not asked yet', denied: 'Denied' };
+const DATABASE_LABELS = { working: 'Working', stalled: 'Stalled', failing: 'Failing' };
 
 export function DeviceControls(): ReactElement {
   const { connection, permissions } = useStore(deviceStore);
+  const { databaseState } = useStore(databaseStore);
   return (
     <PanelSection title="Device">
       <PanelSelect
@@ -29,6 +32,12 @@ export function DeviceControls(): ReactElement {
         value={permissions.location}
         options={PERMISSION_LABELS}
         onChange={choice => setPermissionChoice('location', choice)}
+      />
+      <PanelSelect
+        label="Database"
+        value={databaseState}
+        options={DATABASE_LABELS}
+        onChange={value => databaseStore.setState({ databaseState: value })}
       />
       <div className="panel-row">
         <button onClick={triggerPullToRefresh}>Pull to refresh</button>
