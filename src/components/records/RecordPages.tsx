@@ -7,7 +7,7 @@ import { useAgendas } from '../../hooks/useAgendas';
 import { useRecordCount, useRecordList } from '../../hooks/useRecords';
 import type { RecordFilter, RecordSort, ListedRecordWithTitles } from '../../types/records';
 import { SyncedList } from '../sync/SyncedList';
-import { CardItem, Column, QueryState, SectionHeader } from '../ui';
+import { CardItem, Column, QueryState, ScrollContent, SectionHeader } from '../ui';
 import { RecordRow } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
@@ -62,7 +62,11 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
   }
 
   if (records.length === 0) {
-    return <QueryState query={query}>{() => emptyState}</QueryState>;
+    return (
+      <ScrollContent hasFloatingButton>
+        <QueryState query={query}>{() => emptyState}</QueryState>
+      </ScrollContent>
+    );
   }
   return (
     <SyncedList

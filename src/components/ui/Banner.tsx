@@ -28,6 +28,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
   const isProblem = tone === 'red' || tone === 'amber';
+  const flexBasis = title ? '100%' : scaleWithText(MIN_MESSAGE_WIDTH);
   return (
     <LiveRegion
       announcement={isProblem ? (title ?? message) : undefined}
@@ -35,9 +36,7 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <View
-          style={[styles.texts, { flexBasis: title ? '100%' : scaleWithText(MIN_MESSAGE_WIDTH) }]}
-        >
+        <View style={[styles.texts, { flexBasis }]}>
           {title ? (
             <Text variant="label" color={tone}>
               {title}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing, type Tone } from '../../theme';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -9,6 +10,9 @@ import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Scrollable } from './ScrollContent';
 import { Text } from './Text';
+
+/** On a shorter screen, the large icon would push the action out of view. */
+const MIN_HEIGHT_FOR_LARGE_ICON = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -33,10 +37,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const iconSize = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LARGE_ICON ? 'large' : 'medium';
   return (
     <Scrollable>
       <FadeIn style={styles.container}>
-        <IconTile icon={icon} tone={tone} size="large" />
+        <IconTile icon={icon} tone={tone} size={iconSize} />
         <Column gap="sm" style={styles.texts}>
           <Text role="heading" variant="heading" align="center">
             {title}

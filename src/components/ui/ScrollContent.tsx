@@ -12,11 +12,14 @@ import {
 import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, spacing } from '../../theme';
+import { listContentStyle } from './Layout';
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   ref?: Ref<ScrollView>;
   /** Centres content vertically while it is shorter than the screen. */
   isCentered?: boolean;
+  /** Lets the end of the content scroll clear of a floating button. */
+  hasFloatingButton?: boolean;
   children: ReactNode;
 }
 
@@ -54,6 +57,7 @@ export function ScrollContent({
   ref,
   refreshControl,
   isCentered,
+  hasFloatingButton,
   children,
 }: ScrollContentProps): ReactElement {
   const styles = useStyles();
@@ -89,7 +93,11 @@ export function ScrollContent({
           viewportRef.current.offset = nativeEvent.contentOffset.y;
           setIsScrolled(nativeEvent.contentOffset.y > 0);
         }}
-        contentContainerStyle={[styles.content, isCentered && styles.centered]}
+        contentContainerStyle={[
+          styles.content,
+          isCentered && styles.centered,
+          hasFloatingButton && listContentStyle,
+        ]}
       >
         <IsScrollableContext value>{children}</IsScrollableContext>
       </ScrollView>

@@ -58,7 +58,7 @@ function EmptyList({ folderId, search }: Omit<DocumentListProps, 'onOpenFolder'>
     return <SkeletonList />;
   }
   return (
-    <ScrollContent refreshControl={refreshControl}>
+    <ScrollContent refreshControl={refreshControl} hasFloatingButton={level === 'writableFolder'}>
       {search ? (
         <NoResults searchText={search} />
       ) : (
