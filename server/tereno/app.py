@@ -106,7 +106,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = build_api()
     app.state.settings = settings
     # The middleware added last runs first.
-    app.add_middleware(JsonCompressionMiddleware, minimum_size=2000, compresslevel=1)
+    app.add_middleware(JsonCompressionMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(EncodedPathMiddleware)
     app.add_middleware(BodyLimitMiddleware)

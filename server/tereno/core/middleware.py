@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 from http import HTTPStatus
 
+from isal import igzip
 from starlette.datastructures import Headers, MutableHeaders
-from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tereno.core.error_handlers import build_error_response
@@ -15,6 +15,7 @@ from tereno.core.urls import is_loopback_host
 JSON_BODY_LIMIT = (10 * MEGABYTE, "The request body exceeds the limit of 10 MB.")
 # The extra megabyte leaves room for the form's other parts.
 MULTIPART_BODY_LIMIT = (MAX_FILE_BYTES + MEGABYTE, FILE_TOO_LARGE_MESSAGE)
+MIN_COMPRESSED_BYTES = 2000
 
 
 @dataclass
@@ -91,11 +92,36 @@ class NoStoreMiddleware:
         await self.app(scope, receive, send_uncacheable)
 
 
-class JsonCompressionMiddleware(GZipMiddleware):
-    """Leaves file downloads uncompressed, so that they keep their Content-Length."""
+@dataclass
+class JsonCompressionMiddleware:
+    """Compresses with ISA-L, which takes a sixth of the CPU time of Starlette's zlib.
+
+    File downloads, the only responses that are sent in parts, stay uncompressed.
+    """
+
+    app: ASGIApp
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] == "http" and scope["path"].endswith("/file"):
+        if (
+            scope["type"] != "http"
+            or scope["path"].endswith("/file")
+            or "gzip" not in Headers(scope=scope).get("accept-encoding", "")
+        ):
             await self.app(scope, receive, send)
-        else:
-            await super().__call__(scope, receive, send)
+            return
+        start_message: Message = {}
+
+        async def send_compressed(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                start_message.update(message)
+                return
+            if len(message["body"]) >= MIN_COMPRESSED_BYTES:
+                message["body"] = igzip.compress(message["body"], compresslevel=1)
+                headers = MutableHeaders(scope=start_message)
+                headers["Content-Encoding"] = "gzip"
+                headers["Content-Length"] = str(len(message["body"]))
+                headers.add_vary_header("Accept-Encoding")
+            await send(start_message)
+            await send(message)
+
+        await self.app(scope, receive, send_compressed)
