@@ -7,7 +7,6 @@ from tereno.agendas.access import restrict_to_rights
 from tereno.agendas.schemas import Agenda
 from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
-from tereno.core.database import Executor
 from tereno.models.agendas import AgendaRow
 
 SELECT_AGENDAS = (
@@ -15,9 +14,9 @@ SELECT_AGENDAS = (
 )
 
 
-async def load_agendas(executor: Executor, agenda_ids: Iterable[str]) -> dict[str, Agenda]:
+async def load_agendas(session: AsyncSession, agenda_ids: Iterable[str]) -> dict[str, Agenda]:
     """Return the agendas by id, in display order, as the main system defined them."""
-    rows = await executor.execute(SELECT_AGENDAS, {"ids": list(agenda_ids)})
+    rows = await session.execute(SELECT_AGENDAS, {"ids": list(agenda_ids)})
     return {row.id: Agenda.model_validate(row) for row in rows}
 
 

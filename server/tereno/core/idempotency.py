@@ -2,19 +2,18 @@
 
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.core.bulk import (
-    ANY_OF_IDS,
     BulkWrite,
+    bind_any_of,
     build_bulk_insert,
     execute_writes,
 )
 from tereno.core.callers import Caller
-from tereno.core.database import Executor
 from tereno.core.errors import ConflictError
 from tereno.models.sync import AppliedChangeRow
 
@@ -39,31 +38,29 @@ class AppliedChange:
             )
 
 
-SELECT_APPLIED_CHANGES = select(
-    AppliedChangeRow.user_id,
-    AppliedChangeRow.id,
-    AppliedChangeRow.entity_id,
-    AppliedChangeRow.previous_version,
-    AppliedChangeRow.version,
-).where(AppliedChangeRow.id == ANY_OF_IDS)
+SELECT_APPLIED_CHANGES = select(AppliedChangeRow.__table__).where(
+    AppliedChangeRow.id == bind_any_of("change_ids")
+)
 INSERT_APPLIED_CHANGES = build_bulk_insert(
     "new_applied_changes", AppliedChangeRow, AppliedChangeRow.__table__.c.keys()
 )
 
 
-async def find_applied_changes(
-    executor: Executor, change_ids: Iterable[str]
-) -> dict[ChangeKey, AppliedChange]:
-    """Return the changes that any user has applied under one of `change_ids`."""
-    rows = await executor.execute(SELECT_APPLIED_CHANGES, {"ids": list(change_ids)})
-    return {ChangeKey(row.user_id, row.id): AppliedChange(*row[1:]) for row in rows}
+def parse_applied_changes(rows: Iterable[Mapping[Any, Any]]) -> dict[ChangeKey, AppliedChange]:
+    """Convert rows of `SELECT_APPLIED_CHANGES`, which may belong to any user."""
+    return {
+        ChangeKey(row["user_id"], row["id"]): AppliedChange(
+            row["id"], row["entity_id"], row["previous_version"], row["version"]
+        )
+        for row in rows
+    }
 
 
 async def find_applied_change(
     session: AsyncSession, user: Caller, *, change_id: str, entity_id: str
 ) -> AppliedChange | None:
-    changes = await find_applied_changes(session, [change_id])
-    applied_change = changes.get(ChangeKey(user.id, change_id))
+    result = await session.execute(SELECT_APPLIED_CHANGES, {"change_ids": [change_id]})
+    applied_change = parse_applied_changes(result.mappings()).get(ChangeKey(user.id, change_id))
     if applied_change:
         applied_change.require_entity(entity_id)
     return applied_change

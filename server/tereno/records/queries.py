@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tereno.core.bulk import ANY_OF_IDS
 from tereno.core.callers import Caller
 from tereno.core.database import Executor
+from tereno.core.schemas import JsonObject
 from tereno.core.visibility import (
     READER_PARAMETERS,
     bind_reader,
@@ -55,14 +56,18 @@ SELECT_READABLE_BY_IDS = SELECT_BY_IDS.where(is_record_readable(READER_PARAMETER
 
 
 def parse_records(rows: Sequence[RecordColumns]) -> list[BusinessRecord]:
-    """Convert rows that start with the columns of `SELECT_RECORDS`."""
     names = [*RECORD_COLUMN_NAMES, *CHILD_MODELS]
-    # A NULL column takes the field's default: None, or an empty list of children.
-    fields = [
-        {name: value for name, value in zip(names, row, strict=False) if value is not None}
-        for row in rows
-    ]
-    return RECORD_LIST_ADAPTER.validate_python(fields)
+    return parse_record_objects([dict(zip(names, row, strict=True)) for row in rows])
+
+
+def parse_record_objects(rows: list[JsonObject]) -> list[BusinessRecord]:
+    """Convert rows of `SELECT_RECORDS` that are keyed by column name. It modifies `rows`."""
+    for row in rows:
+        for name in CHILD_MODELS:
+            # The default, an empty list, is faster than validating one.
+            if row[name] is None:
+                del row[name]
+    return RECORD_LIST_ADAPTER.validate_python(rows)
 
 
 async def find_record_rows(

@@ -9,16 +9,21 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tereno.agendas.schemas import Agenda
-from tereno.agendas.service import load_agendas
 from tereno.core.batches import InvalidItem, list_valid_items
 from tereno.core.bulk import ANY_OF_IDS, bind_any_of
 from tereno.core.callers import Caller
-from tereno.core.idempotency import AppliedChange, ChangeKey, find_applied_changes
+from tereno.core.idempotency import (
+    SELECT_APPLIED_CHANGES,
+    AppliedChange,
+    ChangeKey,
+    parse_applied_changes,
+)
 from tereno.core.visibility import is_record_readable, is_record_visible
+from tereno.models.agendas import AgendaRow
 from tereno.models.records import RecordEditRow, RecordRow
 from tereno.models.users import UserRow
 from tereno.payments.queries import find_locked_record_ids
-from tereno.records.queries import SELECT_BY_IDS, parse_records
+from tereno.records.queries import SELECT_BY_IDS, parse_record_objects
 from tereno.records.schemas import BusinessRecord, RecordEdit
 from tereno.sync.rules import LinkTargets
 from tereno.sync.schemas import RecordChange
@@ -26,8 +31,23 @@ from tereno.sync.schemas import RecordChange
 ANY_OF_USER_IDS = bind_any_of("user_ids")
 SELECT_USER_IDS = select(UserRow.id).where(UserRow.id == ANY_OF_USER_IDS)
 SELECT_READER_IDS = SELECT_USER_IDS.where(is_record_readable(UserRow))
-SELECT_RECORDS_WITH_READERS = SELECT_BY_IDS.add_columns(
+ADDRESSED_RECORDS = SELECT_BY_IDS.add_columns(
     func.array(SELECT_READER_IDS.scalar_subquery()).label("permitted_user_ids")
+).cte("addressed_records")
+ADDRESSED_AGENDAS = (
+    select(AgendaRow.__table__)
+    .where(
+        AgendaRow.id.in_(select(ADDRESSED_RECORDS.c.agenda_id))
+        | (AgendaRow.id == bind_any_of("agenda_ids"))
+    )
+    .cte("addressed_agendas")
+)
+# One statement, because each round trip under the change counter's lock delays all writers.
+SELECT_STATE = select(
+    *(
+        select(func.json_agg(rows.table_valued())).scalar_subquery()
+        for rows in (ADDRESSED_RECORDS, ADDRESSED_AGENDAS, SELECT_APPLIED_CHANGES.cte("replays"))
+    )
 )
 SELECT_VISIBLE_TARGETS = (
     select(UserRow.id, RecordRow.id, RecordRow.agenda_id)
@@ -62,24 +82,26 @@ async def load_push_state(
 ) -> PushState:
     user_ids = list({request.user.id for request in requests})
     changes = [change for request in requests for change in list_valid_items(request.changes)]
-    parameters = {"ids": [change.entity_id for change in changes], "user_ids": user_ids}
-    rows = (await connection.execute(SELECT_RECORDS_WITH_READERS, parameters)).all()
-    records = parse_records(rows)
-    records_by_user_id: dict[str, dict[str, BusinessRecord]] = defaultdict(dict)
-    for record, row in zip(records, rows, strict=True):
-        for user_id in row.permitted_user_ids:
-            records_by_user_id[user_id][record.id] = record
-    agenda_ids = {record.agenda_id for record in records} | {
-        change.payload.agenda_id
-        for change in changes
-        if change.payload and change.payload.agenda_id
+    payloads = [change.payload for change in changes if change.payload]
+    parameters = {
+        "ids": [change.entity_id for change in changes],
+        "change_ids": [change.id for change in changes],
+        "agenda_ids": {payload.agenda_id for payload in payloads if payload.agenda_id},
+        "user_ids": user_ids,
     }
-    agendas = await load_agendas(connection, agenda_ids)
+    arrays = (await connection.execute(SELECT_STATE, parameters)).one()
+    record_rows, agenda_rows, applied_change_rows = (rows or [] for rows in arrays)
+    records = parse_record_objects(record_rows)
+    records_by_user_id: dict[str, dict[str, BusinessRecord]] = defaultdict(dict)
+    for record, row in zip(records, record_rows, strict=True):
+        for user_id in row["permitted_user_ids"]:
+            records_by_user_id[user_id][record.id] = record
+    agendas = {row["id"]: Agenda.model_validate(row) for row in agenda_rows}
     payable_ids = [
         record.id for record in records if record.payments and agendas[record.agenda_id].payable
     ]
     return PushState(
-        applied_changes=await find_applied_changes(connection, [change.id for change in changes]),
+        applied_changes=parse_applied_changes(applied_change_rows),
         existing_record_ids={record.id for record in records},
         records_by_user_id=records_by_user_id,
         payment_locked_record_ids=(
