@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import Integer, RowMapping, Text, bindparam, column, func, select, true
+from sqlalchemy import Integer, RowMapping, Text, bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -49,13 +49,12 @@ SELECT_PAGE_KEYS = (
         PULLS.c.pull_index,
         UserRow.id.label("user_id"),
         UserRow.access_version,
-        ChangeCounterRow.epoch,
-        ChangeCounterRow.metadata_version,
+        select(ChangeCounterRow.epoch).label("epoch"),
+        select(ChangeCounterRow.metadata_version).label("metadata_version"),
         *(key_column for source in FEED_SOURCES for key_column in source.build_columns(PULLS)),
     )
     .select_from(PULLS)
     .join(ACTIVE_SESSIONS, SessionRow.id == PULLS.c.session_id)
-    .join(ChangeCounterRow, true())
 )
 
 
