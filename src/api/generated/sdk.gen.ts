@@ -20,6 +20,91 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
 };
 
 /**
+ * Push Changes
+ *
+ * Apply up to 500 changes, at most one a record. Each succeeds or fails alone.
+ */
+export const pushChanges = <ThrowOnError extends boolean = true>(options: Options<PushChangesData, ThrowOnError>): RequestResult<PushChangesResponses, PushChangesErrors, ThrowOnError> => (options.client ?? client).post<PushChangesResponses, PushChangesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPushChangesResponse.parseAsync(data),
+    security: [{
+            key: 'AccessToken',
+            scheme: 'bearer',
+            type: 'http'
+        }],
+    url: '/sync',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Fetch Changes
+ *
+ * Return what changed after the cursor `since`, or everything if it is omitted.
+ */
+export const fetchChanges = <ThrowOnError extends boolean = true>(options?: Options<FetchChangesData, ThrowOnError>): RequestResult<FetchChangesResponses, FetchChangesErrors, ThrowOnError> => (options?.client ?? client).get<FetchChangesResponses, FetchChangesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFetchChangesResponse.parseAsync(data),
+    security: [{
+            key: 'AccessToken',
+            scheme: 'bearer',
+            type: 'http'
+        }],
+    url: '/changes',
+    ...options
+});
+
+/**
+ * Fetch Agenda Records
+ */
+export const fetchAgendaRecords = <ThrowOnError extends boolean = true>(options: Options<FetchAgendaRecordsData, ThrowOnError>): RequestResult<FetchAgendaRecordsResponses, FetchAgendaRecordsErrors, ThrowOnError> => (options.client ?? client).get<FetchAgendaRecordsResponses, FetchAgendaRecordsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFetchAgendaRecordsResponse.parseAsync(data),
+    security: [{
+            key: 'AccessToken',
+            scheme: 'bearer',
+            type: 'http'
+        }],
+    url: '/agendas/{id}/records',
+    ...options
+});
+
+/**
+ * Fetch Records
+ *
+ * Search all of the caller's agendas.
+ */
+export const fetchRecords = <ThrowOnError extends boolean = true>(options?: Options<FetchRecordsData, ThrowOnError>): RequestResult<FetchRecordsResponses, FetchRecordsErrors, ThrowOnError> => (options?.client ?? client).get<FetchRecordsResponses, FetchRecordsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFetchRecordsResponse.parseAsync(data),
+    security: [{
+            key: 'AccessToken',
+            scheme: 'bearer',
+            type: 'http'
+        }],
+    url: '/records',
+    ...options
+});
+
+/**
+ * Fetch Record
+ */
+export const fetchRecord = <ThrowOnError extends boolean = true>(options: Options<FetchRecordData, ThrowOnError>): RequestResult<FetchRecordResponses, FetchRecordErrors, ThrowOnError> => (options.client ?? client).get<FetchRecordResponses, FetchRecordErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zFetchRecordResponse.parseAsync(data),
+    security: [{
+            key: 'AccessToken',
+            scheme: 'bearer',
+            type: 'http'
+        }],
+    url: '/records/{id}',
+    ...options
+});
+
+/**
  * Fetch Liveness
  *
  * Succeed while the process serves requests.
@@ -133,91 +218,6 @@ export const fetchAgendas = <ThrowOnError extends boolean = true>(options?: Opti
             type: 'http'
         }],
     url: '/agendas',
-    ...options
-});
-
-/**
- * Fetch Agenda Records
- */
-export const fetchAgendaRecords = <ThrowOnError extends boolean = true>(options: Options<FetchAgendaRecordsData, ThrowOnError>): RequestResult<FetchAgendaRecordsResponses, FetchAgendaRecordsErrors, ThrowOnError> => (options.client ?? client).get<FetchAgendaRecordsResponses, FetchAgendaRecordsErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zFetchAgendaRecordsResponse.parseAsync(data),
-    security: [{
-            key: 'AccessToken',
-            scheme: 'bearer',
-            type: 'http'
-        }],
-    url: '/agendas/{id}/records',
-    ...options
-});
-
-/**
- * Fetch Records
- *
- * Search all of the caller's agendas.
- */
-export const fetchRecords = <ThrowOnError extends boolean = true>(options?: Options<FetchRecordsData, ThrowOnError>): RequestResult<FetchRecordsResponses, FetchRecordsErrors, ThrowOnError> => (options?.client ?? client).get<FetchRecordsResponses, FetchRecordsErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zFetchRecordsResponse.parseAsync(data),
-    security: [{
-            key: 'AccessToken',
-            scheme: 'bearer',
-            type: 'http'
-        }],
-    url: '/records',
-    ...options
-});
-
-/**
- * Fetch Record
- */
-export const fetchRecord = <ThrowOnError extends boolean = true>(options: Options<FetchRecordData, ThrowOnError>): RequestResult<FetchRecordResponses, FetchRecordErrors, ThrowOnError> => (options.client ?? client).get<FetchRecordResponses, FetchRecordErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zFetchRecordResponse.parseAsync(data),
-    security: [{
-            key: 'AccessToken',
-            scheme: 'bearer',
-            type: 'http'
-        }],
-    url: '/records/{id}',
-    ...options
-});
-
-/**
- * Push Changes
- *
- * Apply up to 500 changes, at most one a record. Each succeeds or fails alone.
- */
-export const pushChanges = <ThrowOnError extends boolean = true>(options: Options<PushChangesData, ThrowOnError>): RequestResult<PushChangesResponses, PushChangesErrors, ThrowOnError> => (options.client ?? client).post<PushChangesResponses, PushChangesErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zPushChangesResponse.parseAsync(data),
-    security: [{
-            key: 'AccessToken',
-            scheme: 'bearer',
-            type: 'http'
-        }],
-    url: '/sync',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Fetch Changes
- *
- * Return what changed after the cursor `since`, or everything if it is omitted.
- */
-export const fetchChanges = <ThrowOnError extends boolean = true>(options?: Options<FetchChangesData, ThrowOnError>): RequestResult<FetchChangesResponses, FetchChangesErrors, ThrowOnError> => (options?.client ?? client).get<FetchChangesResponses, FetchChangesErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zFetchChangesResponse.parseAsync(data),
-    security: [{
-            key: 'AccessToken',
-            scheme: 'bearer',
-            type: 'http'
-        }],
-    url: '/changes',
     ...options
 });
 

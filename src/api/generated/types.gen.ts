@@ -1732,6 +1732,244 @@ export type WorkflowTask = {
     createdAt: string;
 };
 
+export type PushChangesData = {
+    body: SyncRequest;
+    path?: never;
+    query?: never;
+    url: '/sync';
+};
+
+export type PushChangesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+};
+
+export type PushChangesError = PushChangesErrors[keyof PushChangesErrors];
+
+export type PushChangesResponses = {
+    /**
+     * Successful Response
+     */
+    200: SyncResponse;
+};
+
+export type PushChangesResponse = PushChangesResponses[keyof PushChangesResponses];
+
+export type FetchChangesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Since
+         */
+        since?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/changes';
+};
+
+export type FetchChangesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+};
+
+export type FetchChangesError = FetchChangesErrors[keyof FetchChangesErrors];
+
+export type FetchChangesResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChangePage;
+};
+
+export type FetchChangesResponse = FetchChangesResponses[keyof FetchChangesResponses];
+
+export type FetchAgendaRecordsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Q
+         *
+         * Words that must all occur in the record.
+         */
+        q?: string;
+        /**
+         * Code
+         *
+         * A scanned barcode or a record key.
+         */
+        code?: string | null;
+        /**
+         * Status
+         */
+        status?: Array<string>;
+        /**
+         * Owner
+         */
+        owner?: Array<string>;
+        /**
+         * Date
+         *
+         * Last changed on this UTC day.
+         */
+        date?: string | null;
+        /**
+         * Datefrom
+         *
+         * Last changed at or after.
+         */
+        dateFrom?: string | null;
+        /**
+         * Dateto
+         *
+         * Last changed before.
+         */
+        dateTo?: string | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/agendas/{id}/records';
+};
+
+export type FetchAgendaRecordsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+};
+
+export type FetchAgendaRecordsError = FetchAgendaRecordsErrors[keyof FetchAgendaRecordsErrors];
+
+export type FetchAgendaRecordsResponses = {
+    /**
+     * Successful Response
+     */
+    200: RecordPage;
+};
+
+export type FetchAgendaRecordsResponse = FetchAgendaRecordsResponses[keyof FetchAgendaRecordsResponses];
+
+export type FetchRecordsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Q
+         *
+         * Words that must all occur in the record.
+         */
+        q?: string;
+        /**
+         * Code
+         *
+         * A scanned barcode or a record key.
+         */
+        code?: string | null;
+        /**
+         * Status
+         */
+        status?: Array<string>;
+        /**
+         * Owner
+         */
+        owner?: Array<string>;
+        /**
+         * Date
+         *
+         * Last changed on this UTC day.
+         */
+        date?: string | null;
+        /**
+         * Datefrom
+         *
+         * Last changed at or after.
+         */
+        dateFrom?: string | null;
+        /**
+         * Dateto
+         *
+         * Last changed before.
+         */
+        dateTo?: string | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/records';
+};
+
+export type FetchRecordsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+};
+
+export type FetchRecordsError = FetchRecordsErrors[keyof FetchRecordsErrors];
+
+export type FetchRecordsResponses = {
+    /**
+     * Successful Response
+     */
+    200: RecordPage;
+};
+
+export type FetchRecordsResponse = FetchRecordsResponses[keyof FetchRecordsResponses];
+
+export type FetchRecordData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/records/{id}';
+};
+
+export type FetchRecordErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+};
+
+export type FetchRecordError = FetchRecordErrors[keyof FetchRecordErrors];
+
+export type FetchRecordResponses = {
+    /**
+     * Successful Response
+     */
+    200: BusinessRecord;
+};
+
+export type FetchRecordResponse = FetchRecordResponses[keyof FetchRecordResponses];
+
 export type FetchLivenessData = {
     body?: never;
     path?: never;
@@ -1935,244 +2173,6 @@ export type FetchAgendasResponses = {
 };
 
 export type FetchAgendasResponse = FetchAgendasResponses[keyof FetchAgendasResponses];
-
-export type FetchAgendaRecordsData = {
-    body?: never;
-    path: {
-        /**
-         * Id
-         */
-        id: string;
-    };
-    query?: {
-        /**
-         * Q
-         *
-         * Words that must all occur in the record.
-         */
-        q?: string;
-        /**
-         * Code
-         *
-         * A scanned barcode or a record key.
-         */
-        code?: string | null;
-        /**
-         * Status
-         */
-        status?: Array<string>;
-        /**
-         * Owner
-         */
-        owner?: Array<string>;
-        /**
-         * Date
-         *
-         * Last changed on this UTC day.
-         */
-        date?: string | null;
-        /**
-         * Datefrom
-         *
-         * Last changed at or after.
-         */
-        dateFrom?: string | null;
-        /**
-         * Dateto
-         *
-         * Last changed before.
-         */
-        dateTo?: string | null;
-        /**
-         * Cursor
-         */
-        cursor?: string | null;
-        /**
-         * Limit
-         */
-        limit?: number;
-    };
-    url: '/agendas/{id}/records';
-};
-
-export type FetchAgendaRecordsErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-};
-
-export type FetchAgendaRecordsError = FetchAgendaRecordsErrors[keyof FetchAgendaRecordsErrors];
-
-export type FetchAgendaRecordsResponses = {
-    /**
-     * Successful Response
-     */
-    200: RecordPage;
-};
-
-export type FetchAgendaRecordsResponse = FetchAgendaRecordsResponses[keyof FetchAgendaRecordsResponses];
-
-export type FetchRecordsData = {
-    body?: never;
-    path?: never;
-    query?: {
-        /**
-         * Q
-         *
-         * Words that must all occur in the record.
-         */
-        q?: string;
-        /**
-         * Code
-         *
-         * A scanned barcode or a record key.
-         */
-        code?: string | null;
-        /**
-         * Status
-         */
-        status?: Array<string>;
-        /**
-         * Owner
-         */
-        owner?: Array<string>;
-        /**
-         * Date
-         *
-         * Last changed on this UTC day.
-         */
-        date?: string | null;
-        /**
-         * Datefrom
-         *
-         * Last changed at or after.
-         */
-        dateFrom?: string | null;
-        /**
-         * Dateto
-         *
-         * Last changed before.
-         */
-        dateTo?: string | null;
-        /**
-         * Cursor
-         */
-        cursor?: string | null;
-        /**
-         * Limit
-         */
-        limit?: number;
-    };
-    url: '/records';
-};
-
-export type FetchRecordsErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-};
-
-export type FetchRecordsError = FetchRecordsErrors[keyof FetchRecordsErrors];
-
-export type FetchRecordsResponses = {
-    /**
-     * Successful Response
-     */
-    200: RecordPage;
-};
-
-export type FetchRecordsResponse = FetchRecordsResponses[keyof FetchRecordsResponses];
-
-export type FetchRecordData = {
-    body?: never;
-    path: {
-        /**
-         * Id
-         */
-        id: string;
-    };
-    query?: never;
-    url: '/records/{id}';
-};
-
-export type FetchRecordErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-};
-
-export type FetchRecordError = FetchRecordErrors[keyof FetchRecordErrors];
-
-export type FetchRecordResponses = {
-    /**
-     * Successful Response
-     */
-    200: BusinessRecord;
-};
-
-export type FetchRecordResponse = FetchRecordResponses[keyof FetchRecordResponses];
-
-export type PushChangesData = {
-    body: SyncRequest;
-    path?: never;
-    query?: never;
-    url: '/sync';
-};
-
-export type PushChangesErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-};
-
-export type PushChangesError = PushChangesErrors[keyof PushChangesErrors];
-
-export type PushChangesResponses = {
-    /**
-     * Successful Response
-     */
-    200: SyncResponse;
-};
-
-export type PushChangesResponse = PushChangesResponses[keyof PushChangesResponses];
-
-export type FetchChangesData = {
-    body?: never;
-    path?: never;
-    query?: {
-        /**
-         * Since
-         */
-        since?: string | null;
-        /**
-         * Limit
-         */
-        limit?: number;
-    };
-    url: '/changes';
-};
-
-export type FetchChangesErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-};
-
-export type FetchChangesError = FetchChangesErrors[keyof FetchChangesErrors];
-
-export type FetchChangesResponses = {
-    /**
-     * Successful Response
-     */
-    200: ChangePage;
-};
-
-export type FetchChangesResponse = FetchChangesResponses[keyof FetchChangesResponses];
 
 export type ExecuteAgendaActionData = {
     body: AgendaActionRequest;

@@ -805,6 +805,31 @@ export const zTaskPage = z.object({
 /**
  * Successful Response
  */
+export const zPushChangesResponse = zSyncResponse;
+
+/**
+ * Successful Response
+ */
+export const zFetchChangesResponse = zChangePage;
+
+/**
+ * Successful Response
+ */
+export const zFetchAgendaRecordsResponse = zRecordPage;
+
+/**
+ * Successful Response
+ */
+export const zFetchRecordsResponse = zRecordPage;
+
+/**
+ * Successful Response
+ */
+export const zFetchRecordResponse = zBusinessRecord;
+
+/**
+ * Successful Response
+ */
 export const zFetchLivenessResponse = zHealth;
 
 /**
@@ -845,31 +870,6 @@ export const zFetchUsersResponse = z.array(zDirectoryUser);
  * Successful Response
  */
 export const zFetchAgendasResponse = z.array(zAgenda);
-
-/**
- * Successful Response
- */
-export const zFetchAgendaRecordsResponse = zRecordPage;
-
-/**
- * Successful Response
- */
-export const zFetchRecordsResponse = zRecordPage;
-
-/**
- * Successful Response
- */
-export const zFetchRecordResponse = zBusinessRecord;
-
-/**
- * Successful Response
- */
-export const zPushChangesResponse = zSyncResponse;
-
-/**
- * Successful Response
- */
-export const zFetchChangesResponse = zChangePage;
 
 /**
  * Successful Response
