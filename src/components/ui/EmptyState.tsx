@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.lg,
   },
-  action: { minWidth: 192, maxWidth: '100%' },
+  action: { minWidth: '55%', maxWidth: '100%' },
   texts: { width: '100%', maxWidth: 340 },
 });
