@@ -44,13 +44,17 @@ function useServerSearch({ search = '', agendaId }: RecordFilter): void {
   });
 }
 
+/** A list that is not visible ignores the first sync, so that it does not slow the screen in front. */
 export function useRecordList(
   filter: RecordFilter,
   sort: RecordSort = 'newest',
+  isVisible = true,
 ): UseInfiniteQueryResult<ListedRecordWithTitles[]> {
+  const isFirstSyncIncomplete = useIsFirstSyncIncomplete();
   useServerSearch(filter);
   return useDatabasePages({
     queryKey: ['recordList', filter, sort],
+    enabled: isVisible || !isFirstSyncIncomplete,
     tables: RECORD_TABLES,
     keepsPreviousData: true,
     read: async (database, cursor: RecordCursor | null) =>

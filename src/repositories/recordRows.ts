@@ -28,7 +28,7 @@ export interface RecordRow {
 }
 
 /** The JavaScript thread is free to render between two statements, so each has to be quick to build. */
-const ROWS_PER_STATEMENT = 100;
+const ROWS_PER_STATEMENT = 50;
 
 export async function getCachedRecords(
   reader: SqlReader,

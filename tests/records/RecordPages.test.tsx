@@ -1,10 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
 import { RecordPages } from '../../src/components/records/RecordPages';
 import { formatRecordSummary } from '../../src/components/records/useRecordSummary';
 import { AccountProvider } from '../../src/context/AccountContext';
 import { RuntimeProvider } from '../../src/context/RuntimeContext';
+import { RootStack } from '../../src/navigation/RootStack';
 import { openAccount } from '../../src/session/accounts';
 import { getRuntime } from '../../src/session/runtime';
 import { AGENDA_ID, cacheRecords } from '../data/cachedRecords';
@@ -16,6 +17,8 @@ jest.mock('../../src/components/sync/useSyncRefreshControl');
 jest.mock('../../src/components/records/useRecordSummary', () => ({
   formatRecordSummary: jest.fn(() => []),
 }));
+
+const navigation = createNavigationContainerRef();
 
 async function renderList(titles: string[]) {
   const device = new TestDevice();
@@ -32,8 +35,13 @@ async function renderList(titles: string[]) {
   await renderUi(
     <RuntimeProvider services={account.services}>
       <AccountProvider account={account}>
-        <NavigationContainer>
-          <RecordPages filter={{ agendaId: AGENDA_ID }} emptyState={<></>} />
+        <NavigationContainer ref={navigation}>
+          <RootStack.Navigator>
+            <RootStack.Screen name="Tabs">
+              {() => <RecordPages filter={{ agendaId: AGENDA_ID }} emptyState={<></>} />}
+            </RootStack.Screen>
+            <RootStack.Screen name="Profile">{() => null}</RootStack.Screen>
+          </RootStack.Navigator>
         </NavigationContainer>
       </AccountProvider>
     </RuntimeProvider>,
@@ -51,4 +59,31 @@ test('a sync re-renders only the row that changed', async () => {
 
   const renderedIds = jest.mocked(formatRecordSummary).mock.calls.map(([, record]) => record.id);
   expect(new Set(renderedIds)).toEqual(new Set(['Pump']));
+});
+
+describe('during the first sync, a list behind another screen', () => {
+  async function storeBehindScreen() {
+    const { database } = await renderList(['Pump']);
+    await act(() => navigation.navigate('Profile'));
+    const query = jest.spyOn(database, 'query');
+    await act(() => cacheRecords(database, [{ title: 'Boiler' }]));
+    return query;
+  }
+
+  test('is not read again', async () => {
+    const query = await storeBehindScreen();
+
+    expect(query).not.toHaveBeenCalledWith(
+      expect.stringContaining('listed_part'),
+      expect.anything(),
+    );
+  });
+
+  test('shows the new records on return', async () => {
+    await storeBehindScreen();
+
+    await act(() => navigation.goBack());
+
+    expect(await screen.findByText('Boiler')).toBeOnTheScreen();
+  });
 });

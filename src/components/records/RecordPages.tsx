@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -30,7 +31,7 @@ function RecordCount({ filter }: { filter: RecordFilter }): ReactElement {
 
 /** A virtualized list of records that loads the next page as the user scrolls. */
 export function RecordPages({ filter, sort, header, emptyState }: RecordPagesProps): ReactElement {
-  const query = useRecordList(filter, sort);
+  const query = useRecordList(filter, sort, useIsFocused());
   const { data: agendas } = useAgendas();
   const openRecord = useOpenRecord();
   const records = query.data ?? [];
