@@ -1,4 +1,9 @@
-import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '../context/AccountContext';
 import type { Database } from '../database/database';
@@ -71,12 +76,16 @@ export function useRecordCount(filter: RecordFilter): UseQueryResult<RecordCount
   });
 }
 
+export function getRecordQueryKey(recordId: string | null | undefined): QueryKey {
+  return ['record', recordId];
+}
+
 /** `data` is null when the record is deleted, revoked or not cached. */
 export function useRecord(
   recordId: string | null | undefined,
 ): UseQueryResult<RecordWithTitles | null> {
   return useDatabaseQuery({
-    queryKey: ['record', recordId],
+    queryKey: getRecordQueryKey(recordId),
     tables: RECORD_TABLES,
     async read(database) {
       const records = await getRecords(database, recordId ? [recordId] : []);

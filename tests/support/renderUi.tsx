@@ -6,7 +6,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 
 const i18n = createI18n('en');
 
-function UiProviders({ children }: { children: ReactNode }) {
+export function UiProviders({ children }: { children: ReactNode }) {
   return (
     <I18nextProvider i18n={i18n}>
       <OverlayProvider>{children}</OverlayProvider>

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ui';
@@ -6,6 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import type { DraftControls } from '../../hooks/useDraft';
 import { useIsOnline } from '../../hooks/useNetwork';
 import { getRecordDraftId, type RecordDraft } from '../../hooks/useRecordDrafts';
+import { getRecordQueryKey } from '../../hooks/useRecords';
 import { createRecord } from '../../usecases/createRecord';
 import { RecordValidationError } from '../../usecases/recordWrites';
 import { updateRecord } from '../../usecases/updateRecord';
@@ -19,6 +20,7 @@ export function useSaveRecord(
 ): UseMutationResult<void, Error, FlatPatch> {
   const { t } = useTranslation(['recordForm', 'common']);
   const account = useAccount();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const draftId = getRecordDraftId(recordId);
@@ -39,7 +41,11 @@ export function useSaveRecord(
 
   return useMutation({
     mutationFn: flatPatch => draft.submitDraft(() => saveRecord(flatPatch)),
-    onSuccess: () => showToast(isOnline ? t('saved') : t('savedOffline')),
+    async onSuccess() {
+      // Keeps the form open until the detail behind it has the saved values.
+      await queryClient.refetchQueries({ queryKey: getRecordQueryKey(recordId) });
+      showToast(isOnline ? t('saved') : t('savedOffline'));
+    },
     // The form validated the same input, so a validation error means that the agenda has changed.
     onError: error =>
       showToast(
