@@ -14,6 +14,7 @@ const reactNativeOptions = {
     '@shopify/flash-list/jestSetup.js',
     './tests/support/jestSetup.js',
   ],
+  setupFilesAfterEnv: ['./tests/support/configureTestingLibrary.js'],
 };
 
 module.exports = {

@@ -3,7 +3,7 @@
  * browser tests cannot see an error that only those components raise, such as text outside `Text`.
  */
 import { rm } from 'node:fs/promises';
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { formatYearlyKey } from '../../dev/demo/demoRecord';
 import { seedDemoData } from '../../dev/demo/seed';
@@ -15,8 +15,6 @@ import { expectText, fillField, pressButton, pressText, renderSignedInApp } from
 
 // The build that React Native resolves has no Node HTTP adapter.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 const company = setUpTestCompany();
 const consoleError = jest.spyOn(console, 'error');

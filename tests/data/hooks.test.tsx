@@ -159,10 +159,8 @@ describe('useDraft', () => {
 
     result.current.saveDraft('Pump');
 
-    await waitFor(
-      async () =>
-        expect(await getDraft(account.database, 'form')).toMatchObject({ content: 'Pump' }),
-      { timeout: 30_000 },
+    await waitFor(async () =>
+      expect(await getDraft(account.database, 'form')).toMatchObject({ content: 'Pump' }),
     );
   });
 
