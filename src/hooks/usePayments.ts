@@ -2,7 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useAccount } from '../context/AccountContext';
 import { getPaymentAttempt, listPaymentAttempts } from '../repositories/paymentAttempts';
 import type { PaymentAttempt } from '../types/payments';
-import { followPayment } from '../usecases/followPayment';
+import { pollPayment } from '../usecases/pollPayment';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOnline } from './useNetwork';
 
@@ -38,7 +38,7 @@ export function usePaymentPolling(
     // A "not received" proves nothing once the server has acknowledged the payment, the request
     // has ended or the connection has dropped.
     queryKey: ['paymentPolling', paymentId, isAcknowledged, isSubmitting, isOnline],
-    queryFn: paymentId && isOnline ? () => followPayment(account, paymentId) : skipToken,
+    queryFn: paymentId && isOnline ? () => pollPayment(account, paymentId) : skipToken,
     refetchInterval: POLL_INTERVAL_MS,
   });
   return { isConnected: isOnline && !isError, isNotReceived: data === 'notReceived' };

@@ -19,9 +19,13 @@ export function usePermission(name: PermissionName): Permission {
     if (!isScreenVisible) {
       return;
     }
-    void permissions.getPermissionStatus(name).then(checked =>
+    void permissions.getPermissionStatus(name).then(reportedStatus =>
       // An Android check reports a blocked permission as requestable. Only a request can tell.
-      setStatus(known => (known === 'blocked' && checked === 'requestable' ? known : checked)),
+      setStatus(previousStatus =>
+        previousStatus === 'blocked' && reportedStatus === 'requestable'
+          ? previousStatus
+          : reportedStatus,
+      ),
     );
   }, [isScreenVisible, name, permissions]);
 

@@ -15,7 +15,7 @@ export function saveOwnVersion(transaction: Transaction, step: VersionStep): Pro
 }
 
 /** Returns the last version that only this phone's changes separate from `baseVersion`. */
-export async function followOwnVersions(
+export async function getRebasedVersion(
   reader: SqlReader,
   recordId: string,
   baseVersion: number,

@@ -64,7 +64,6 @@ export async function getConflict(reader: SqlReader, recordId: string): Promise<
     theirs,
     fields: compareFields(agenda, edits, theirs),
     edits: edits[0].error?.edits ?? [],
-    editedAt: edits[edits.length - 1].createdAt,
     changeIds: edits.map(edit => edit.id),
   };
 }

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { BusinessRecord } from '../api/generated';
 import type { Transaction } from '../database/database';
-import { followOwnVersions } from '../repositories/ownVersions';
+import { getRebasedVersion } from '../repositories/ownVersions';
 import {
   deleteChanges,
   getChange,
@@ -36,7 +36,7 @@ async function addChange(
   const id = change.id ?? createUuid();
   // The user's own changes may have been acknowledged since the form or its draft was opened.
   const baseVersion = change.baseRecord
-    ? await followOwnVersions(transaction, change.entityId, change.baseRecord.version)
+    ? await getRebasedVersion(transaction, change.entityId, change.baseRecord.version)
     : null;
   await insertChange(transaction, { ...change, id, sequence, baseVersion });
 }

@@ -23,8 +23,6 @@ export interface Conflict {
   /** The fields in which the two sides differ. */
   fields: ConflictField[];
   edits: RecordEdit[];
-  /** When the user last edited the record. */
-  editedAt: number;
   /** The pending edits that the resolution replaces. */
   changeIds: string[];
 }

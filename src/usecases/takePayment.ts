@@ -4,7 +4,7 @@ import { createPayment, type PaymentCreate } from '../api/generated';
 import { getPaymentAttempt, savePaymentAttempt } from '../repositories/paymentAttempts';
 import type { Account } from '../sync/account';
 import type { PaymentRefusal } from '../types/payments';
-import { dismissPaymentAttempt, refetchRecord, storePayment } from './followPayment';
+import { dismissPaymentAttempt, refetchRecord, storePayment } from './pollPayment';
 import { sendRecordChanges } from './sendRecordChanges';
 
 type PaymentInput = Omit<PaymentCreate, 'id'>;
@@ -86,7 +86,7 @@ export async function takePayment(
     if (error instanceof HttpError && error.body && rulesOutCharge(error.status, isReplay)) {
       return handleRefusal(account, input.recordId, error.body.code);
     }
-    // The card may have been charged, so the attempt stays for `followPayment` to settle.
+    // The card may have been charged, so the attempt stays for `pollPayment` to settle.
     account.logger.warn('payments', 'createPayment got no usable response', error);
   }
   return null;

@@ -1,5 +1,5 @@
 import { getLatestAttemptRecordId } from '../../src/repositories/paymentAttempts';
-import { dismissPaymentAttempt, followPayment } from '../../src/usecases/followPayment';
+import { dismissPaymentAttempt, pollPayment } from '../../src/usecases/pollPayment';
 import { getRecordPaymentState } from '../../src/utils/payments';
 import { waitUntil } from '../support/waitUntil';
 import { AMOUNT, DELAYED_APPROVAL, setUpPayments } from './paymentFixture';
@@ -14,9 +14,9 @@ beforeEach(async () => {
   await invoice.terminal.setNextResult({ state: 'approved' });
 });
 
-async function followAttempt() {
+async function pollAttempt() {
   const attempt = await cashier.getAttempt();
-  return followPayment(cashier.client.account, attempt!.request.id);
+  return pollPayment(cashier.client.account, attempt!.request.id);
 }
 
 test('an approval marks the cached record paid', async () => {
@@ -90,7 +90,7 @@ test('an unanswered attempt gets its true result after a restart', async () => {
   await cashier.takePayment();
 
   await cashier.client.restart();
-  await followAttempt();
+  await pollAttempt();
 
   expect(await getLatestAttemptRecordId(cashier.client.account.database)).toBe(invoice.recordId);
   expect(await cashier.getAttempt()).toMatchObject({ payment: { state: 'approved' } });
@@ -132,14 +132,14 @@ test('a request that never arrived is reported as not received', async () => {
   cashier.client.device.transport.failNext('POST /payments', 'dropRequest');
   await cashier.takePayment();
 
-  expect(await followAttempt()).toBe('notReceived');
+  expect(await pollAttempt()).toBe('notReceived');
 });
 
 test('the payment of a deleted record is not reported as not received', async () => {
   await cashier.takePayment();
   await company.updateRecord(invoice.recordId, { deleted: true });
 
-  await expect(followAttempt()).rejects.toMatchObject({ status: 404 });
+  await expect(pollAttempt()).rejects.toMatchObject({ status: 404 });
 });
 
 test('a delayed poll response does not replace the outcome', async () => {
@@ -152,7 +152,7 @@ test('a delayed poll response does not replace the outcome', async () => {
     await payment;
   });
 
-  await followAttempt();
+  await pollAttempt();
 
   expect(await cashier.getAttempt()).toMatchObject({ payment: { state: 'approved' } });
 });

@@ -2,6 +2,7 @@ import type { Agenda, Payment } from '../../src/api/generated';
 import { buildFormDefinition, type FormSubject } from '../../src/screens/recordForm/formDefinition';
 import type { DisplayedRecord } from '../../src/types/records';
 import { buildBlankRecord } from '../../src/usecases/recordWrites';
+import { getRecordFields } from '../../src/utils/recordFields';
 import { buildAgenda, buildField } from './fixtures';
 
 const ASSET_AGENDA = buildAgenda([buildField('location', 'text'), buildField('holderId', 'user')], {
@@ -11,7 +12,7 @@ const ASSET_AGENDA = buildAgenda([buildField('location', 'text'), buildField('ho
 function buildDefinition(agenda: Agenda, subject: Partial<FormSubject> = {}) {
   return buildFormDefinition(
     { recordId: 'record-1', agenda, baseRecord: null, ...subject },
-    { title: 'Title', status: 'Status' },
+    getRecordFields(agenda, { title: 'Title', status: 'Status' }),
     'en',
   );
 }

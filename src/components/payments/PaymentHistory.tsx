@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Payment } from '../../api/generated';
+import type { BusinessRecord, Payment } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserName } from '../../hooks/useUsers';
 import { getPaymentAmount, getPaymentStatus } from '../../utils/payments';
-import type { RecordViewProps } from '../records/recordViewProps';
 import { Card, Section, TimelineRow } from '../ui';
 import { STAGE_APPEARANCE } from './stageAppearance';
 
@@ -29,7 +28,7 @@ function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
-export function PaymentHistory({ record }: RecordViewProps): ReactElement | null {
+export function PaymentHistory({ record }: { record: BusinessRecord }): ReactElement | null {
   const { t } = useTranslation('payments');
   if (record.payments.length === 0) {
     return null;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BusinessRecord } from '../../api/generated';
 import { useIsOnline } from '../../hooks/useNetwork';
 import { usePaymentAttempt } from '../../hooks/usePayments';
 import { findBlockingPayment } from '../../utils/payments';
-import type { RecordViewProps } from '../records/recordViewProps';
 import { Button } from '../ui';
 
-export function TakePaymentButton({ record }: RecordViewProps): ReactElement {
+export function TakePaymentButton({ record }: { record: BusinessRecord }): ReactElement {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const isOnline = useIsOnline();

@@ -2,13 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useAgenda } from '../../hooks/useAgendas';
 import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import { useRecordFields } from '../../hooks/useRecordFields';
 import { useRecordTitles } from '../../hooks/useRecords';
-import {
-  getAmountCurrency,
-  getRecordFields,
-  getStatusLabel,
-  type FieldValues,
-} from '../../utils/recordFields';
+import { getAmountCurrency, getStatusLabel, type FieldValues } from '../../utils/recordFields';
 import type { UserInput } from './userInput';
 
 export interface UserInputSource {
@@ -35,10 +31,8 @@ function useRecordFieldRows({
   const formatField = useFieldFormatter();
   const getErrorMessage = useFieldErrorMessage();
   const { data: agenda } = useAgenda(agendaId);
+  const fields = useRecordFields(agenda);
 
-  const fields = agenda
-    ? getRecordFields(agenda, { title: t('input.title'), status: t('input.status') })
-    : [];
   const values: FieldValues = {
     ...(input.title && { title: input.title }),
     ...(input.status && agenda && { status: getStatusLabel(agenda, input.status) }),

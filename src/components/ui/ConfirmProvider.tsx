@@ -15,7 +15,6 @@ interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -63,7 +62,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         )}
         <Button
           variant="secondary"
-          label={pending?.cancelLabel ?? t('cancel')}
+          label={t('cancel')}
           onPress={() => resolveConfirmation(false)}
         />
       </Sheet>

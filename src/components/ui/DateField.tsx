@@ -17,7 +17,6 @@ interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD. */
   value: string | null;
   onChange: (value: string | null) => void;
-  disabled?: boolean;
 }
 
 interface CalendarProps extends DatePickerProps {

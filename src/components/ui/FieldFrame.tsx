@@ -14,7 +14,6 @@ export interface FieldProps {
 
 interface FieldFrameProps extends FieldProps {
   isFocused?: boolean;
-  disabled?: boolean;
   /** Laid out in a row inside the border, without padding. */
   children: ReactNode;
 }
@@ -25,7 +24,6 @@ export function FieldFrame({
   hint,
   required,
   isFocused,
-  disabled,
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
@@ -34,14 +32,7 @@ export function FieldFrame({
       <Text variant="label" color="textSecondary">
         {required ? `${label} *` : label}
       </Text>
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          disabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
       {error ? (
@@ -77,5 +68,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: tones.red.foreground,
     boxShadow: `inset 0 0 0 1px ${tones.red.foreground}`,
   },
-  disabled: { borderColor: colors.border, backgroundColor: colors.surfaceSecondary },
 }));

@@ -16,7 +16,6 @@ interface SelectFieldProps extends FieldProps {
   /** Replaces `icon` with a clear button while there is a value. */
   onClear?: () => void;
   icon?: IconName;
-  disabled?: boolean;
 }
 
 export function SelectField({
@@ -28,16 +27,15 @@ export function SelectField({
   ...frameProps
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { label, error, hint, disabled } = frameProps;
+  const { label, error, hint } = frameProps;
   const text = value ?? placeholder ?? t('choose');
-  const isClearable = onClear !== undefined && value !== null && !disabled;
+  const isClearable = onClear !== undefined && value !== null;
   return (
     <FieldFrame {...frameProps}>
       <Touchable
         aria-label={label}
         accessibilityValue={{ text }}
         accessibilityHint={error ?? hint}
-        disabled={disabled}
         onPress={() => onPress()}
         style={styles.control}
       >

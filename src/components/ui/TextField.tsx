@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   trailing?: ReactNode;
 }
 
@@ -12,31 +12,16 @@ export function TextField({
   hint,
   required,
   trailing,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame
-      label={label}
-      error={error}
-      hint={hint}
-      required={required}
-      isFocused={isFocused}
-      disabled={inputProps.editable === false}
-    >
+    <FieldFrame label={label} error={error} hint={hint} required={required} isFocused={isFocused}>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
       {trailing}

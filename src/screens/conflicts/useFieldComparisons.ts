@@ -4,9 +4,10 @@ import type { Agenda } from '../../api/generated';
 import { useEditorName } from '../../hooks/useEditorName';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordFields } from '../../hooks/useRecordFields';
 import { useRecordTitles } from '../../hooks/useRecords';
 import type { Conflict, ConflictField } from '../../types/conflicts';
-import { getRecordFields, getStatusLabel } from '../../utils/recordFields';
+import { getStatusLabel } from '../../utils/recordFields';
 
 /** A conflict field with its values as display text. */
 export interface FieldComparison extends ConflictField {
@@ -19,15 +20,11 @@ export interface FieldComparison extends ConflictField {
 }
 
 export function useFieldComparisons(conflict: Conflict, agenda: Agenda): FieldComparison[] {
-  const { t } = useTranslation(['conflicts', 'records']);
+  const { t } = useTranslation('conflicts');
   const formatValue = useFieldFormatter();
   const { formatTimeOrDate } = useFormatters();
   const getEditorName = useEditorName();
-  const definitions = new Map(
-    getRecordFields(agenda, { title: t('records:title'), status: t('records:status') }).map(
-      field => [field.key, field],
-    ),
-  );
+  const definitions = new Map(useRecordFields(agenda).map(field => [field.key, field]));
   const referencedIds = conflict.fields
     .filter(({ key }) => definitions.get(key)?.type === 'reference')
     .flatMap(({ base, mine, theirs }) => [base, mine, theirs])

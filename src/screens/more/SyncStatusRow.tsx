@@ -25,7 +25,7 @@ export function SyncStatusRow(): ReactElement {
       title={t('title')}
       subtitle={
         hasProblemBadge && waitingCount > 0
-          ? `${lastSync} · ${t('waitingCount', { count: waitingCount })}`
+          ? `${lastSync} · ${t('badge.waiting', { count: waitingCount })}`
           : lastSync
       }
       leading={<IconTile icon="sync-outline" />}

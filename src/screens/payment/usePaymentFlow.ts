@@ -54,12 +54,12 @@ export function usePaymentFlow(input: PaymentFlowInput): PaymentFlow {
   const { record, agenda, user, attempt, paymentId } = input;
   const recordAmount = getPayableAmount(record.values);
   const submission = usePaymentSubmission(record.id, recordAmount);
-  const current = findCurrentPayment(record, attempt, paymentId);
-  const payment = current?.payment ?? null;
-  const pendingAttempt = current && isAttemptPending(current) ? current : null;
+  const currentAttempt = findCurrentPayment(record, attempt, paymentId);
+  const payment = currentAttempt?.payment ?? null;
+  const pendingAttempt = currentAttempt && isAttemptPending(currentAttempt) ? currentAttempt : null;
   const polling = usePaymentPolling(pendingAttempt, submission.isSubmitting);
 
-  const stage = current
+  const stage = currentAttempt
     ? getStartedPaymentStage({ ...polling, payment, isSubmitting: submission.isSubmitting })
     : getNewPaymentStage({
         isPaid: record.paid,
@@ -69,7 +69,7 @@ export function usePaymentFlow(input: PaymentFlowInput): PaymentFlow {
         quotedAmount: submission.quotedAmount,
         refusal: submission.refusal,
       });
-  const amount = payment ? getPaymentAmount(payment) : (current?.request ?? recordAmount);
+  const amount = payment ? getPaymentAmount(payment) : (currentAttempt?.request ?? recordAmount);
 
   const isUnpaid = getRecordPaymentState(record, attempt) === 'unpaid';
   const flow = {

@@ -6,7 +6,7 @@ import { useToast } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import type { RootScreenProps } from '../../types/navigation';
 import type { PaymentRefusal } from '../../types/payments';
-import { dismissPaymentAttempt, requestPaymentCancellation } from '../../usecases/followPayment';
+import { dismissPaymentAttempt, requestPaymentCancellation } from '../../usecases/pollPayment';
 import { takePayment } from '../../usecases/takePayment';
 import type { Money } from '../../utils/money';
 

@@ -19,7 +19,7 @@ export function HistoryTab({ record, agenda }: RecordViewProps): ReactElement {
     <>
       <WorkflowHistory record={record} />
       <TransferHistory record={record} agenda={agenda} />
-      <PaymentHistory record={record} agenda={agenda} />
+      <PaymentHistory record={record} />
       <Section title={t('detail.lastChange')}>
         <Card>
           <TimelineRow

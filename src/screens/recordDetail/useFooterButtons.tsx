@@ -46,7 +46,7 @@ export function useFooterButtons({ record, agenda }: RecordViewProps): ReactElem
         />
       )}
       {canTransfer && <TransferButton recordId={record.id} isPrimary={!canPay} />}
-      {canPay && <TakePaymentButton record={record} agenda={agenda} />}
+      {canPay && <TakePaymentButton record={record} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { RecordDraft } from '../../hooks/useRecordDrafts';
 import type { PendingChange } from '../../types/changes';
 import { isEditableField } from '../../utils/fieldValidation';
 import { isPaymentLocked } from '../../utils/payments';
-import { getRecordFields, MONEY_FIELD_KEYS } from '../../utils/recordFields';
+import { MONEY_FIELD_KEYS } from '../../utils/recordFields';
 import { flattenPatch, isFieldWritable, type FlatPatch } from '../../utils/recordPatch';
 import { toInput, type FormDefinition } from './formSchema';
 
@@ -45,13 +45,11 @@ function getInitialValues({ agenda, baseRecord, barcode }: FormSubject): FlatPat
 
 export function buildFormDefinition(
   subject: FormSubject,
-  labels: { title: string; status: string },
+  recordFields: FieldDef[],
   locale: string,
 ): FormDefinition {
   const values = getInitialValues(subject);
-  const fields = getRecordFields(subject.agenda, labels).filter(field =>
-    canEditField(subject, field),
-  );
+  const fields = recordFields.filter(field => canEditField(subject, field));
   return {
     fields,
     initialInputs: fields.map(field => toInput(field, values[field.key], locale)),

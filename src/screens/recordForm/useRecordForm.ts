@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useRecordFields } from '../../hooks/useRecordFields';
 import { useLanguage } from '../../i18n';
 import type { FieldErrors } from '../../utils/fieldValidation';
 import type { FlatPatch } from '../../utils/recordPatch';
@@ -31,12 +31,12 @@ export function useRecordForm(
   subject: FormSubject,
   draftInputs: Record<string, unknown> = {},
 ): RecordFormState {
-  const { t } = useTranslation('records');
+  const recordFields = useRecordFields(subject.agenda);
   // Fixed, because the number inputs hold text in the format of this locale.
   const [locale] = useState(useLanguage());
   const definition = useMemo(
-    () => buildFormDefinition(subject, { title: t('title'), status: t('status') }, locale),
-    [subject, t, locale],
+    () => buildFormDefinition(subject, recordFields, locale),
+    [subject, recordFields, locale],
   );
   const inputs = definition.fields.map(({ key }, index) =>
     Object.hasOwn(draftInputs, key) ? draftInputs[key] : definition.initialInputs[index],

@@ -7,16 +7,12 @@ import { Card, Column, Section, Text } from '../../components/ui';
 import { useEditorName } from '../../hooks/useEditorName';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordFields } from '../../hooks/useRecordFields';
 import { useRecordTitles } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import { isEmptyValue } from '../../utils/fieldValidation';
 import { findRecordDifferences, type RecordDifference } from '../../utils/recordDifferences';
-import {
-  getAmountCurrency,
-  getRecordFields,
-  getStatusLabel,
-  type FieldValues,
-} from '../../utils/recordFields';
+import { getAmountCurrency, getStatusLabel, type FieldValues } from '../../utils/recordFields';
 
 interface RecordChangesProps {
   oldRecord: BusinessRecord;
@@ -85,14 +81,12 @@ function ChangedField({
 /** Shows the old and the new value of each field that differs between two versions of a record. */
 export const RecordChanges = memo((props: RecordChangesProps): ReactElement | null => {
   const { oldRecord, record, agenda } = props;
-  const { t } = useTranslation(['workflow', 'records']);
+  const { t } = useTranslation('workflow');
   const { formatTimeOrDate } = useFormatters();
   const getEditorName = useEditorName();
+  const fields = useRecordFields(agenda);
   const differences = findRecordDifferences(oldRecord, record);
-  const rows = getRecordFields(agenda, {
-    title: t('records:title'),
-    status: t('records:status'),
-  }).flatMap(field => {
+  const rows = fields.flatMap(field => {
     const difference = differences.find(({ key }) => key === field.key);
     return difference
       ? [<ChangedField key={field.key} {...props} field={field} difference={difference} />]

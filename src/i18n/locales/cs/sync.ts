@@ -3,10 +3,6 @@ export const sync = {
   syncNow: 'Synchronizovat',
   syncing: 'Probíhá synchronizace…',
   neverSynced: 'Zatím neproběhla',
-  waitingCount_one: '{{count, number}} čeká',
-  waitingCount_few: '{{count, number}} čekají',
-  waitingCount_many: '{{count, number}} čeká',
-  waitingCount_other: '{{count, number}} čeká',
   badge: {
     synced: 'Aktuální',
     syncing: 'Aktualizuje se',
@@ -121,8 +117,6 @@ export const sync = {
   },
   input: {
     heading: 'Co jste zadali',
-    title: 'Název',
-    status: 'Stav',
     date: 'Datum',
     note: 'Poznámka',
     comment: 'Komentář',

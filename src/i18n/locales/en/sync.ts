@@ -3,8 +3,6 @@ export const sync = {
   syncNow: 'Sync now',
   syncing: 'Syncing…',
   neverSynced: 'Not synced yet',
-  waitingCount_one: '{{count, number}} waiting',
-  waitingCount_other: '{{count, number}} waiting',
   badge: {
     synced: 'Synced',
     syncing: 'Syncing',
@@ -113,8 +111,6 @@ export const sync = {
   },
   input: {
     heading: 'What you entered',
-    title: 'Title',
-    status: 'Status',
     date: 'Date',
     note: 'Note',
     comment: 'Comment',

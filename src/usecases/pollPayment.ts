@@ -40,7 +40,7 @@ export async function storePayment(account: Account, payment: Payment): Promise<
 }
 
 /** Stores the payment's current state, or reports that its request has not reached the server. */
-export async function followPayment(
+export async function pollPayment(
   account: Account,
   paymentId: string,
 ): Promise<'stored' | 'notReceived'> {
