@@ -54,6 +54,18 @@ test.describe('leaving a changed form', () => {
     await expect(phone.getButton('Continue')).toBeHidden();
   });
 
+  test('no draft remains after the change is reverted', async ({ phone }) => {
+    await fillFields(phone, { Title: 'Original' });
+    await phone.getButton('Close').click();
+    await expect(phone.app.getByLabel('Title', { exact: true })).not.toBeAttached();
+
+    // The new form reads its draft after any write that the unmounted form queued.
+    await phone.getButton('Edit').click();
+
+    await expect(phone.getField('Title')).toHaveValue('Original');
+    await expect(phone.getText('Restored the draft')).toBeHidden();
+  });
+
   test('a kept draft can be saved later', async ({ phone, mainSystem }) => {
     await phone.getButton('Close').click();
     await phone.getButton('Keep as draft').click();

@@ -172,7 +172,12 @@ test('the device panel sets the next result', async ({ phone, cashier }) => {
         })
       : route.continue(),
   );
+  const panelResponse = phone.page.waitForResponse(
+    response =>
+      response.request().method() === 'PUT' && response.url().includes('/next-payment-result'),
+  );
   await phone.panel.getByLabel('Next payment result').selectOption('Terminal error');
+  await panelResponse;
 
   await chargeCard(phone);
 

@@ -55,12 +55,14 @@ test('camera', async ({ phone, mainSystem, captureScene }) => {
 test('toasts', async ({ phone, mainSystem, captureScene }) => {
   await openNewRecordAttachments(phone, mainSystem);
   await phone.setConnection('offline');
-  await captureScene('toast-error', ({ files }) =>
-    chooseFiles(phone, files.addFile, buildTextFile(LONG_NAME, '')),
-  );
-  await captureScene('toast-success', ({ files }) =>
-    chooseFiles(phone, files.addFile, buildTextFile('Poznámky.txt')),
-  );
+  await captureScene('toast-error', async ({ files }) => {
+    await chooseFiles(phone, files.addFile, buildTextFile(LONG_NAME, ''));
+    await expect(phone.toast).toContainText(files.refusal.empty.replace('{{fileName}}', LONG_NAME));
+  });
+  await captureScene('toast-success', async ({ files }) => {
+    await chooseFiles(phone, files.addFile, buildTextFile('Poznámky.txt'));
+    await expect(phone.toast).toContainText(files.filesAdded_one);
+  });
 });
 
 test('upload states', async ({ phone, mainSystem, captureScene }) => {

@@ -62,7 +62,7 @@ test('refused decisions', async ({ phone, mainSystem, captureScene }) => {
   await phone.getButton('Back').click();
   await phone.getTab('Done').click();
   await openTask(phone, withdrawnTask);
-  await expect(phone.getText('This task was withdrawn')).toBeVisible();
+  await expect(phone.getText('This task was withdrawn in your company’s system')).toBeVisible();
   await captureScene('task-withdrawn');
 });
 
