@@ -26,14 +26,15 @@ export function runAgendaAction(
     if (!record || !action.fromStatuses.includes(record.status)) {
       throw new ActionNotAvailableError(action.id, baseRecord.id);
     }
-    for (const change of await getEntityChanges(transaction, [record.id])) {
-      if (
-        change.kind === 'agendaAction' &&
-        change.payload.actionId === action.id &&
-        change.state === 'undone'
-      ) {
-        await removeChange(transaction, change.id);
-      }
+    const requests = (await getEntityChanges(transaction, [record.id])).filter(
+      change => change.kind === 'agendaAction' && change.payload.actionId === action.id,
+    );
+    // Without `toStatus`, the status check above does not stop a second tap.
+    if (!action.toStatus && requests.some(request => request.state !== 'undone')) {
+      return;
+    }
+    for (const refusedRequest of requests.filter(request => request.state === 'undone')) {
+      await removeChange(transaction, refusedRequest.id);
     }
     await enqueueChange(transaction, {
       ...getChangeTarget(baseRecord),

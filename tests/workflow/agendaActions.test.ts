@@ -54,6 +54,19 @@ test('queued actions and edits of one user do not conflict', async () => {
   expect(await client.getChanges()).toEqual([]);
 });
 
+test('a request that is still queued is not queued again', async () => {
+  const { client, runAction } = await setUpTechnician();
+  await runAction(COMPLETE);
+  await runAction(PRINT);
+
+  await runAction(PRINT);
+
+  expect(await client.getChanges()).toMatchObject([
+    { payload: { actionId: 'complete' } },
+    { payload: { actionId: 'print' } },
+  ]);
+});
+
 test('an action is refused in a status that does not allow it', async () => {
   const { runAction } = await setUpTechnician();
 
