@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import type { Folder } from '../../api/generated';
@@ -41,25 +41,20 @@ function AddDocumentButton({ folder }: { folder: Folder }): ReactElement {
   );
 }
 
-/** Returns the path of the open folder, which is empty at the top level and when it was deleted. */
-function useOpenFolder(): { path: Folder[]; openFolder: (folderId: string | null) => void } {
-  const [folderId, openFolder] = useState<string | null>(null);
-  const { data: path = [] } = useFolderPath(folderId);
-  const folder = path.at(-1);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!folder) {
-        return;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        openFolder(folder.parentId);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [folder]),
-  );
-  return { path, openFolder };
+/** While the screen is focused and `isEnabled`, Android's back button calls `onPress` instead. */
+function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled || !isFocused) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
 }
 
 export function DocumentsScreen(): ReactElement {
@@ -67,11 +62,17 @@ export function DocumentsScreen(): ReactElement {
   const currentUser = useCurrentUser();
   const canRead = useHasRight('documents:read');
   const canWrite = useHasRight('documents:write');
-  const { path, openFolder } = useOpenFolder();
+  const [folderId, openFolder] = useState<string | null>(null);
+  // Empty at the top level, and when the open folder was deleted.
+  const { data: path = [] } = useFolderPath(folderId);
   const [searchText, setSearchText] = useState('');
   const search = searchText.trim();
   const folder = search ? undefined : path.at(-1);
   const header = <TabHeader title={t('title')} right={<SyncPill />} />;
+
+  useBackButton(search !== '' || folder !== undefined, () =>
+    folder ? openFolder(folder.parentId) : setSearchText(''),
+  );
 
   if (!canRead) {
     return (
