@@ -39,6 +39,35 @@ test('a document passes from one user to another by check-out and check-in', asy
   await expect(phone.getButton('Check out')).toBeEnabled();
 });
 
+test.describe('a tap outside the check-in sheet', () => {
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    const document = await createDocument(mainSystem);
+    await phone.signIn('tkral');
+    await openDocument(phone, document.name);
+    await phone.getButton('Check out').click();
+    await phone.getButton('Check in').click();
+    await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
+    await phone.getField('What changed?').fill('Nové chybové kódy');
+    await phone.app.click({ position: { x: 100, y: 100 } });
+    await expect(phone.getSheet('Discard the new version?')).toBeVisible();
+  });
+
+  test('keeps the file and the comment when the user cancels', async ({ phone }) => {
+    await phone.getSheetButton('Cancel').click();
+    await phone.getSheetButton('Check in').click();
+
+    await expect(phone.getButton(/^Version 2.*Nové chybové kódy/)).toBeVisible();
+  });
+
+  test('drops the comment when the user discards', async ({ phone }) => {
+    await phone.getSheetButton('Discard').click();
+    await phone.getButton('Check in').click();
+    await chooseFiles(phone, 'Choose from files', buildTextFile('Ceník.txt'));
+
+    await expect(phone.getField('What changed?')).toHaveValue('');
+  });
+});
+
 test('a photo is checked in offline and sent on reconnect', async ({ phone, mainSystem }) => {
   const document = await createDocument(mainSystem);
   await phone.signIn('tkral');

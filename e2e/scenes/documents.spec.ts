@@ -59,6 +59,14 @@ test('check-out and check-in', async ({ phone, openSecondPhone, mainSystem, capt
   );
   await captureScene('document-check-in');
 
+  await captureScene('document-check-in-discard', async ({ common, documents }) => {
+    await phone
+      .getSheet(documents.checkIn.title.replace('{{version, number}}', '2'))
+      .getByRole('button', { name: common.close })
+      .click();
+    await expect(phone.getSheet(documents.checkIn.discardQuestion)).toBeVisible();
+  });
+
   await phone.getField('What changed?').fill('Added the new error codes');
   await phone.getSheetButton('Check in').click();
   await expect(phone.getText('Waiting to sync')).toBeVisible();

@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { Button, OptionSheet, useConfirm, useDisclosure } from '../../src/components/ui';
+import { mockBackButton } from '../support/backButton';
 import { renderUi } from '../support/renderUi';
 
 const HOLDERS = [
@@ -37,17 +38,6 @@ function HolderPicker({ onSelect = jest.fn() }) {
 
 async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** Returns a function that presses Android's back button and tells whether the app handled it. */
-function mockBackButton() {
-  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return () => act(() => [...listeners].some(listener => (listener as () => boolean)()));
 }
 
 // The sheet warns that the test renderer's scroll view has no native handle.
@@ -104,4 +94,32 @@ test("Android's back button closes a sheet first, and then reaches the navigator
   expect(await pressBackButton()).toBe(true);
   expect(screen.queryByRole('radio')).toBeNull();
   expect(await pressBackButton()).toBe(false);
+});
+
+describe('a tap outside a sheet', () => {
+  async function pressBackdrop() {
+    const [backdrop] = screen.container.queryAll(view => view.props.tabIndex === -1);
+    await userEvent.press(backdrop);
+  }
+
+  beforeEach(async () => {
+    await renderUi(<HolderPicker />);
+    await pressButton('Open');
+  });
+
+  test('closes it', async () => {
+    await pressBackdrop();
+
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
+  test('only hides the keyboard while that is visible', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressBackdrop();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText('Search')).toBeOnTheScreen();
+  });
 });

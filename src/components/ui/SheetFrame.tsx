@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, useMotionDuration } from '../../theme';
@@ -88,7 +88,8 @@ function SheetDialog({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        // On iOS, a tap outside is the only way to hide the keyboard of a multiline input.
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet

@@ -64,6 +64,8 @@ export const documents = {
     action: 'Odevzdat',
     title: 'Odevzdat verzi {{version, number}}',
     comment: 'Co se změnilo?',
+    discardQuestion: 'Zahodit novou verzi?',
+    discardMessage: 'Vybraný soubor ani komentář se neodešlou. Rezervace dokumentu vám zůstane.',
     saved: 'Nová verze uložena',
   },
 } as const;

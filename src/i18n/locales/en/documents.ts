@@ -54,6 +54,9 @@ export const documents = {
     action: 'Check in',
     title: 'Check in version {{version, number}}',
     comment: 'What changed?',
+    discardQuestion: 'Discard the new version?',
+    discardMessage:
+      'The chosen file and your comment will not be sent. The document stays checked out.',
     saved: 'New version saved',
   },
 } as const;
