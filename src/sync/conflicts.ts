@@ -36,7 +36,7 @@ function compareFields(
       base: base[key] ?? null,
       mine: mine[key] ?? null,
       theirs: theirs[key] ?? null,
-      isLocked: !isFieldWritable(agenda, key, 'update'),
+      isLocked: !isFieldWritable(agenda, key, theirRecord),
     }))
     .filter(field => !isEqual(field.mine, field.theirs))
     .map(field => ({ ...field, preselectedSide: preselectSide(field) }));

@@ -77,7 +77,7 @@ async function recreateRecord(
     buildCreateChange(
       agenda,
       blankRecord,
-      selectWritableFields(agenda, flattenPatch(record), 'create'),
+      selectWritableFields(agenda, flattenPatch(record), null),
     ),
   );
   await moveUploads(transaction, record.id, getChangeTarget({ ...record, id: blankRecord.id }));

@@ -29,16 +29,16 @@ async function fixInvalidEdits(
   { baseRecord, changes: correction }: UpdateRecordInput,
 ): Promise<void> {
   const [invalidChange] = edits;
-  const operation = invalidChange.kind === 'createRecord' ? 'create' : 'update';
-  // The form cannot correct a field that the agenda has since removed or made read-only.
+  const isCreate = invalidChange.kind === 'createRecord';
+  // The form cannot correct a field that has since been removed, made read-only or locked.
   const patch = selectWritableFields(
     agenda,
     mergePatches([...edits.map(edit => edit.payload), correction]),
-    operation,
+    isCreate ? null : baseRecord,
   );
   const invalidBase = invalidChange.baseRecord ?? baseRecord;
   const oldestBase = baseRecord.version < invalidBase.version ? baseRecord : invalidBase;
-  const buildChange = operation === 'create' ? buildCreateChange : buildUpdateChange;
+  const buildChange = isCreate ? buildCreateChange : buildUpdateChange;
   await replaceChanges(
     transaction,
     edits.map(edit => edit.id),

@@ -1,5 +1,7 @@
 import type { Agenda, BusinessRecord } from '../api/generated';
 import type { RecordPatch } from '../types/changes';
+import { isPaymentLocked } from './payments';
+import { MONEY_FIELD_KEYS } from './recordFields';
 
 /** The title, the status and the field values in one map. No field has the key `title` or `status`. */
 export type FlatPatch = Record<string, unknown>;
@@ -45,16 +47,23 @@ export function listReferencedIds(
 /** After creation, only a transfer changes these fields of an asset. */
 const TRANSFERRED_FIELD_KEYS = ['location', 'holderId'];
 
-/** `key` is `title`, `status` or the key of a field. */
+function isFieldLocked(agenda: Agenda, key: string, record: BusinessRecord): boolean {
+  return (
+    (agenda.isAsset && TRANSFERRED_FIELD_KEYS.includes(key)) ||
+    (MONEY_FIELD_KEYS.includes(key) && isPaymentLocked(record))
+  );
+}
+
+/** `key` is `title`, `status` or the key of a field. `existingRecord` is null for a create. */
 export function isFieldWritable(
   agenda: Agenda,
   key: string,
-  operation: 'create' | 'update',
+  existingRecord: BusinessRecord | null,
 ): boolean {
   if (key === 'title' || key === 'status') {
     return key === 'title' || agenda.canEditStatus;
   }
-  if (operation === 'update' && agenda.isAsset && TRANSFERRED_FIELD_KEYS.includes(key)) {
+  if (existingRecord && isFieldLocked(agenda, key, existingRecord)) {
     return false;
   }
   return agenda.fieldDefs.some(
@@ -65,8 +74,10 @@ export function isFieldWritable(
 export function selectWritableFields(
   agenda: Agenda,
   patch: FlatPatch,
-  operation: 'create' | 'update',
+  existingRecord: BusinessRecord | null,
 ): RecordPatch {
-  const entries = Object.entries(patch).filter(([key]) => isFieldWritable(agenda, key, operation));
+  const entries = Object.entries(patch).filter(([key]) =>
+    isFieldWritable(agenda, key, existingRecord),
+  );
   return unflattenPatch(Object.fromEntries(entries));
 }

@@ -1,9 +1,7 @@
-import type { Agenda, FieldDef } from '../../api/generated';
+import type { Agenda, BusinessRecord, FieldDef } from '../../api/generated';
 import type { RecordDraft } from '../../hooks/useRecordDrafts';
 import type { PendingChange } from '../../types/changes';
 import { isEditableField } from '../../utils/fieldValidation';
-import { isPaymentLocked } from '../../utils/payments';
-import { MONEY_FIELD_KEYS } from '../../utils/recordFields';
 import { flattenPatch, isFieldWritable, type FlatPatch } from '../../utils/recordPatch';
 import { toInput, type FormDefinition } from './formSchema';
 
@@ -16,20 +14,27 @@ export interface FormSubject extends Pick<RecordDraft, 'recordId' | 'baseRecord'
   isRecordRemoved?: boolean;
 }
 
-function getOperation({ baseRecord, refusedEdit }: FormSubject): 'create' | 'update' {
-  return !baseRecord || refusedEdit?.kind === 'createRecord' ? 'create' : 'update';
+/** Returns the record that saving updates, or null when saving creates one. */
+function getExistingRecord({ baseRecord, refusedEdit }: FormSubject): BusinessRecord | null {
+  return refusedEdit?.kind === 'createRecord' ? null : baseRecord;
 }
 
 export function canSaveForm(subject: FormSubject): boolean {
-  return getOperation(subject) === 'create' ? subject.agenda.canCreate : subject.agenda.canUpdate;
+  return getExistingRecord(subject) ? subject.agenda.canUpdate : subject.agenda.canCreate;
+}
+
+/** Whether saving leaves out the refused edit's amount, which a payment still locks. */
+export function isRefusedAmountLocked({ agenda, baseRecord, refusedEdit }: FormSubject): boolean {
+  return (
+    refusedEdit?.error?.code === 'payment_in_progress' &&
+    !isFieldWritable(agenda, 'amount', baseRecord)
+  );
 }
 
 function canEditField(subject: FormSubject, field: FieldDef): boolean {
-  const { agenda, baseRecord } = subject;
-  const operation = getOperation(subject);
-  const isLocked =
-    baseRecord && isPaymentLocked(baseRecord) && MONEY_FIELD_KEYS.includes(field.key);
-  return isEditableField(field) && isFieldWritable(agenda, field.key, operation) && !isLocked;
+  return (
+    isEditableField(field) && isFieldWritable(subject.agenda, field.key, getExistingRecord(subject))
+  );
 }
 
 function getInitialValues({ agenda, baseRecord, barcode }: FormSubject): FlatPatch {
