@@ -87,3 +87,40 @@ test('a captured stamp reaches the server', async ({ phone, mainSystem }) => {
     values: { site: { lat: 49.18561, lng: 16.59548, accuracyM: 8, takenAt: expect.any(String) } },
   });
 });
+
+test.describe('during a capture', () => {
+  let orderId: string;
+
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    const order = await mainSystem.createRecord('order-1', { values: { site: null } });
+    orderId = order.id;
+    await phone.signIn('jnovakova');
+    await phone.openRecord(order);
+    await phone.getButton('Edit').click();
+    await setGpsSignal(phone, 'stale');
+    await phone.getButton('Capture GPS').click();
+    await expect(phone.getText('Locating…')).toBeVisible();
+  });
+
+  test('Save waits for the position', async ({ phone, mainSystem }) => {
+    await expect(phone.getButton('Waiting for GPS…')).toBeDisabled();
+
+    await setGpsSignal(phone, 'accurate');
+    await phone.getButton('Save').click();
+
+    await mainSystem.expectRecord(orderId, { values: { site: { lat: 49.18561 } } });
+  });
+
+  test('Skip cancels the capture and enables Save', async ({ phone }) => {
+    await phone.getButton('Skip').click();
+
+    await expect(phone.getText('Not captured')).toBeVisible();
+    await expect(phone.getButton('Save')).toBeEnabled();
+  });
+
+  test('a cancellation in the field enables Save', async ({ phone }) => {
+    await phone.getButton('Cancel GPS capture').click();
+
+    await expect(phone.getButton('Save')).toBeEnabled();
+  });
+});

@@ -8,6 +8,7 @@ import { Banner, Column, FieldFrame } from '../ui';
 import { CaptureFailure } from './CaptureFailure';
 import { LocationControls } from './LocationControls';
 import { useDistanceFormatter } from './useDistanceFormatter';
+import { FIELD_CAPTURE_KEY } from './useFieldCaptures';
 import { usePositionCapture } from './usePositionCapture';
 
 export function LocationInput({
@@ -24,7 +25,7 @@ export function LocationInput({
     if (result.outcome === 'accurate') {
       onChange(toGpsStamp(result.fix));
     }
-  });
+  }, FIELD_CAPTURE_KEY);
   const { isCapturing } = capture;
   const inaccurateFix = capture.result?.outcome === 'inaccurate' && capture.result.fix;
 

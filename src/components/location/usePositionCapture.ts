@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { type MutationKey, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/RuntimeContext';
@@ -18,12 +18,16 @@ export interface PositionCapture {
 }
 
 /** Asks for the location permission when needed, then waits for a fresh fix. */
-export function usePositionCapture(onResult: (result: CaptureResult) => void): PositionCapture {
+export function usePositionCapture(
+  onResult: (result: CaptureResult) => void,
+  mutationKey?: MutationKey,
+): PositionCapture {
   const { t } = useTranslation();
   const { geolocation } = useServices();
   const showToast = useToast();
   const { status, requestPermission } = usePermission('location');
   const capture = useMutation({
+    mutationKey,
     mutationFn: async ({ signal }: AbortController): Promise<CaptureResult> =>
       (await requestPermission()) === 'granted'
         ? capturePosition(geolocation, signal)

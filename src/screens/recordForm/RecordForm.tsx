@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormPhotos } from '../../components/attachments/FormPhotos';
-import { useIsAddingFiles } from '../../components/attachments/useAddPickedFiles';
-import { Banner, Button, Screen, ScreenHeader, Text } from '../../components/ui';
+import { Banner, Screen, ScreenHeader, Text } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
 import type { DraftControls } from '../../hooks/useDraft';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,8 +12,9 @@ import { getRecordDraftId, type RecordDraft } from '../../hooks/useRecordDrafts'
 import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { FormContent } from './FormContent';
-import type { FormSubject } from './formDefinition';
+import { isRefusedAmountLocked, type FormSubject } from './formDefinition';
 import { LeaveGuard } from './LeaveGuard';
+import { SaveButton } from './SaveButton';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useRecordForm } from './useRecordForm';
 import { useSaveRecord } from './useSaveRecord';
@@ -36,7 +36,11 @@ function FormNotices({
         <Banner tone="red" icon="alert-circle-outline" message={t('draftFailed')} />
       )}
       {subject.refusedEdit && (
-        <Banner tone="red" icon="alert-circle-outline" message={t('refused')} />
+        <Banner
+          tone="red"
+          icon="alert-circle-outline"
+          message={isRefusedAmountLocked(subject) ? t('refusedAmount') : t('refused')}
+        />
       )}
       {subject.isRecordRemoved && (
         <Banner tone="amber" icon="eye-off-outline" message={t('recordRemoved')} />
@@ -53,7 +57,7 @@ function FormNotices({
 }
 
 export function RecordForm({ subject, draft }: RecordFormProps): ReactElement {
-  const { t } = useTranslation(['recordForm', 'records', 'common']);
+  const { t } = useTranslation(['recordForm', 'records']);
   const navigation = useNavigation<RootScreenProps<'RecordForm'>['navigation']>();
   const { recordId, agenda } = subject;
   const draftId = getRecordDraftId(recordId);
@@ -66,8 +70,6 @@ export function RecordForm({ subject, draft }: RecordFormProps): ReactElement {
   } = useSaveRecord(subject, draft);
   const discard = useLocalWrite(draft.discardDraft);
   const isClosing = isSaving || isSaved || discard.isPending || discard.isSuccess;
-  // A file that is stored after the save would never be attached.
-  const isAddingFiles = useIsAddingFiles();
   const hasDraft = useDraftAutosave(subject, { definition, form }, draft, isClosing);
 
   // Navigates from an effect, after the render that turns the leave guard off.
@@ -94,10 +96,8 @@ export function RecordForm({ subject, draft }: RecordFormProps): ReactElement {
         />
       }
       footer={
-        <Button
-          grow
-          label={t('common:save')}
-          isBusy={form.formState.isSubmitting || isClosing || isAddingFiles}
+        <SaveButton
+          isBusy={form.formState.isSubmitting || isClosing}
           onPress={() => void form.handleSubmit(patch => saveRecord(patch))()}
         />
       }

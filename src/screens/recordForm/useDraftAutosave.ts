@@ -22,7 +22,9 @@ export function useDraftAutosave(
 
   const updateDraft = useEffectEvent(() => {
     const changedInputs = getChangedInputs(definition, form.getValues('inputs'));
-    const hasChanges = Object.keys(changedInputs).length > 0 || photoCount !== 0;
+    // Until `photoCount` is read, an existing draft may have photos and must not be discarded.
+    const mayHavePhotos = photoCount === undefined ? hasDraft : photoCount > 0;
+    const hasChanges = Object.keys(changedInputs).length > 0 || mayHavePhotos;
     if (hasChanges) {
       draft.saveDraft({ recordId, agendaId: agenda.id, baseRecord, barcode, changedInputs });
     } else if (hasDraft) {
@@ -33,7 +35,7 @@ export function useDraftAutosave(
   });
 
   useEffect(() => {
-    if (isPaused || photoCount === undefined) {
+    if (isPaused) {
       return;
     }
     updateDraft();

@@ -4,7 +4,11 @@ export const recordForm = {
   draftRestored: 'Pokračujete v konceptu rozepsaném {{time}}.',
   draftFailed: 'Koncept se nepodařilo uložit. Než formulář opustíte, uvolněte místo v telefonu.',
   refused: 'Server tuto změnu nepřijal. Opravte ji a znovu uložte.',
+  refusedAmount:
+    'Záznam je zaplacený, nebo se právě platí, proto částku ani měnu nelze změnit. Uložením odešlete ostatní změny.',
   agendaChanged: 'Pole agendy se změnila. Ponechte si koncept a znovu ho otevřete.',
+  waitingForGps: 'Čekáme na GPS…',
+  skipGps: 'Nečekat',
   saved: 'Záznam uložen',
   savedOffline: 'Uloženo v telefonu. Odešle se po připojení.',
   recordRemoved: 'Záznam byl smazán, nebo k němu už nemáte přístup. Váš koncept zůstal zachován.',

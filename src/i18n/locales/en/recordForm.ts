@@ -4,7 +4,11 @@ export const recordForm = {
   draftRestored: 'Restored the draft that you left {{time}}.',
   draftFailed: 'The draft could not be saved. Free up storage before you leave this form.',
   refused: 'The server did not accept this change. Correct it and save again.',
+  refusedAmount:
+    'This record is paid or being paid, so its amount and currency cannot change. Save to send your other changes.',
   agendaChanged: 'This agenda’s fields have changed. Keep the draft and open it again.',
+  waitingForGps: 'Waiting for GPS…',
+  skipGps: 'Skip',
   saved: 'Record saved',
   savedOffline: 'Saved on this phone. It will sync later.',
   recordRemoved:
