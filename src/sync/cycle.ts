@@ -1,6 +1,6 @@
 import { TransportError } from '../api/errors';
 import type { CycleContext } from './account';
-import { pullNextPage } from './pull';
+import { type PageRequest, pullNextPage } from './pull';
 import { pushNextChanges, pushNextUpload } from './push';
 import { reindexNextRecords } from './reindex';
 import { syncFiles } from './syncFiles';
@@ -22,15 +22,18 @@ export async function runCycle(
     return step(context);
   }
 
+  let pageRequest: PageRequest | null = null;
   let hasMoreWork = true;
   while (hasMoreWork) {
     if (await runStep(pushNextChanges)) {
+      // The prefetched page may predate the push, and would then bring back a deleted record.
+      pageRequest = null;
       continue;
     }
-    const hasMorePages = await runStep(pullNextPage);
+    pageRequest = await runStep(() => pullNextPage(context, pageRequest));
     const hasUploaded = await runStep(pushNextUpload);
     const hasReindexed = await runStep(reindexNextRecords);
-    hasMoreWork = hasMorePages || hasUploaded || hasReindexed;
+    hasMoreWork = pageRequest !== null || hasUploaded || hasReindexed;
   }
   await runStep(syncFiles);
 }

@@ -10,6 +10,11 @@ import { storeDocumentPage } from './documentCache';
 import { fetchMetadata, storeMetadata } from './metadata';
 import { removeServerRecords, storeServerRecords } from './recordCache';
 
+/** Wraps the promise, so that an async function can return it without awaiting it. */
+export interface PageRequest {
+  response: Promise<ChangePage>;
+}
+
 /** Small, so that the first list is usable at once. */
 const FIRST_PAGE_SIZE = 200;
 const PAGE_SIZE = 1000;
@@ -63,15 +68,30 @@ async function storePage(transaction: Transaction, page: ChangePage): Promise<vo
   }
 }
 
-/** Fetches one page of the change feed and commits it with its cursor. Returns `hasMore`. */
-export async function pullNextPage(context: CycleContext): Promise<boolean> {
+/** Downloads the page after `cursor` while the previous one is being stored. */
+function prefetchPage(context: CycleContext, cursor: string): PageRequest {
+  const response = fetchPage(context, cursor);
+  // The cycle may end without awaiting the response.
+  response.catch(() => undefined);
+  return { response };
+}
+
+/**
+ * Commits one page of the change feed with its cursor: that of `request`, or else a newly fetched
+ * one. Returns the running request for the following page, or null after the last page.
+ */
+export async function pullNextPage(
+  context: CycleContext,
+  request: PageRequest | null,
+): Promise<PageRequest | null> {
   const { account, signal } = context;
   const state = await getFeedState(account.database);
-  const page = await fetchPage(context, state.cursor);
+  const page = await (request?.response ?? fetchPage(context, state.cursor));
   const metadata =
     page.metadataVersion === state.metadataVersion
       ? null
       : await fetchMetadata(account.api.client, signal);
+  const nextRequest = page.hasMore ? prefetchPage(context, page.cursor) : null;
 
   account.sync.activity.setState({ hasMorePages: page.hasMore });
   await account.database.transaction(async transaction => {
@@ -82,5 +102,5 @@ export async function pullNextPage(context: CycleContext): Promise<boolean> {
     await storePage(transaction, page);
     await saveFeedState(transaction, advanceFeedState(state, page));
   });
-  return page.hasMore;
+  return nextRequest;
 }

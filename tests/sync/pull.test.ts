@@ -7,6 +7,7 @@ import { lookUpRecords } from '../../src/sync/lookup';
 import { dismissRejection } from '../../src/usecases/dismissRejection';
 import { setUpSyncedRecord } from '../support/syncedRecord';
 import { setUpTestCompany } from '../support/testCompany';
+import { waitUntil } from '../support/waitUntil';
 
 const company = setUpTestCompany();
 
@@ -158,6 +159,36 @@ describe('the first sync', () => {
       'POST /sync',
       'GET /changes',
     ]);
+  });
+
+  test('requests the next page before it has stored the current one', async () => {
+    const { client, transport } = await setUpInterruptedFirstSync();
+    await client.account.database.query('UPDATE feed_state SET cursor = NULL');
+    const requestCount = transport.countRequests('GET /changes');
+    client.device.sqlite.failNextStatement(/INTO records/);
+
+    await client.sync();
+
+    await waitUntil(() => transport.countRequests('GET /changes') === requestCount + 2);
+    expect(await getFeedState(client.account.database)).toMatchObject({ cursor: null });
+  });
+
+  test('drops a prefetched page that predates the push of a delete', async () => {
+    const { client, agendaId, transport } = await setUpInterruptedFirstSync();
+    const lastRecordId = `${agendaId}-99`;
+    await client.sync();
+    await client.account.database.query('UPDATE feed_state SET cursor = NULL');
+    const prefetch = new Promise(resolve => {
+      transport.runBeforeNextResponse('GET /changes', async () => {
+        await client.deleteRecord(lastRecordId);
+        transport.runBeforeNextResponse('GET /changes', () => resolve(undefined));
+      });
+    });
+    transport.interceptNext('POST /sync', send => prefetch.then(send));
+
+    await client.sync();
+
+    expect(await client.getRecord(lastRecordId)).toBeNull();
   });
 });
 
