@@ -33,7 +33,7 @@ test.describe('on the Scan tab', () => {
     await expect(phone.getHeading('Leak detector LD-4')).toBeVisible();
   });
 
-  test('a barcode opens its record offline, with one vibration', async ({ phone }) => {
+  test('a barcode opens its record offline, with a vibration', async ({ phone }) => {
     await phone.setConnection('offline');
     await scanCode(phone, '8590000000017');
 

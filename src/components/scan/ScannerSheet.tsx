@@ -30,8 +30,9 @@ export function ScannerSheet({
   const height = useSafeAreaFrame().height * VIEWPORT_HEIGHT_RATIO;
   const { camera, torchButton, fallback } = useScanner({
     keepsScreenOn,
+    onCode,
     // The camera still delivers frames while the sheet slides away.
-    onCode: code => sheetProps.isOpen && onCode(code),
+    canAcceptCode: () => sheetProps.isOpen,
   });
   return (
     <Sheet {...sheetProps}>

@@ -13,6 +13,8 @@ const REPEAT_GAP_MS = 1000;
 
 interface ScannerOptions {
   onCode: (code: ScannedCode) => void;
+  /** While it returns false, a new label is ignored. It is read later if it is still in view. */
+  canAcceptCode: () => boolean;
   keepsScreenOn?: boolean;
 }
 
@@ -25,19 +27,26 @@ interface ScannerElements {
 }
 
 /** Runs the barcode camera and returns its parts for the caller to lay out. */
-export function useScanner({ onCode, keepsScreenOn }: ScannerOptions): ScannerElements {
+export function useScanner({
+  onCode,
+  canAcceptCode,
+  keepsScreenOn,
+}: ScannerOptions): ScannerElements {
   const { t } = useTranslation('scan');
   const { BarcodeCamera } = useServices();
   const { logger } = useRuntime();
   const { status, requestPermission } = usePermission('camera');
   const isScreenVisible = useIsScreenVisible();
-  const [isRepeat] = useState(() => createRepeatFilter(REPEAT_GAP_MS));
+  const [repeatFilter] = useState(() => createRepeatFilter(REPEAT_GAP_MS));
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [cameraError, setCameraError] = useState<Error | null>(null);
 
   function handleScan(code: ScannedCode): void {
-    if (!isRepeat(code.rawCode)) {
+    if (repeatFilter.isRepeat(code.rawCode)) {
+      repeatFilter.markSeen(code.rawCode);
+    } else if (canAcceptCode()) {
+      repeatFilter.markSeen(code.rawCode);
       onCode(code);
     }
   }

@@ -23,9 +23,10 @@ export function ScanScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entrySheet = useDisclosure();
-  const { lookup, startLookup, resetLookup } = useCodeLookup();
+  const { lookup, hasActiveLookup, startLookup, resetLookup } = useCodeLookup();
   const { camera, torchButton, fallback } = useScanner({
-    onCode: code => !entrySheet.isOpen && void startLookup(code),
+    onCode: code => void startLookup(code),
+    canAcceptCode: () => !entrySheet.isOpen && !hasActiveLookup(),
   });
   const isOnCamera = !fallback;
 

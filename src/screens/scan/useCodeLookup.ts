@@ -20,7 +20,9 @@ export interface CodeLookup extends Pick<ScannedCode, 'format'> {
 
 interface CodeLookupControls {
   lookup: CodeLookup | null;
-  /** Opens a single match. Does nothing until the previous lookup is reset. */
+  /** True from the start of a lookup until its reset, also before `lookup` is set. */
+  hasActiveLookup: () => boolean;
+  /** Opens a single match. */
   startLookup: (scannedCode: ScannedCode) => Promise<void>;
   resetLookup: () => void;
 }
@@ -42,29 +44,29 @@ export function useCodeLookup(): CodeLookupControls {
 
   useEffect(() => navigation.addListener('blur', resetLookup), [navigation, resetLookup]);
 
-  function showMatches(started: CodeLookup, matches: CodeMatches): void {
+  function showMatches(pendingLookup: CodeLookup, matches: CodeMatches): void {
     account.services.vibration.playPattern(matches.records.length > 0 ? 'success' : 'warning');
     if (matches.records.length === 1) {
       openRecord(matches.records[0].id);
     } else {
-      setLookup({ ...started, matches });
+      setLookup({ ...pendingLookup, matches });
     }
   }
 
   async function startLookup({ rawCode, format }: ScannedCode): Promise<void> {
-    const started = { code: normalizeCode(rawCode, account.serverUrl), format };
-    if (activeLookup.current || started.code === '') {
+    const pendingLookup = { code: normalizeCode(rawCode, account.serverUrl), format };
+    if (pendingLookup.code === '') {
       return;
     }
-    activeLookup.current = started;
+    activeLookup.current = pendingLookup;
     const progressTimer = setTimeout(
       () => setLookup(current => current ?? activeLookup.current),
       PROGRESS_DELAY_MS,
     );
     try {
       const matches = await findRecordsByCode(account, rawCode);
-      if (activeLookup.current === started) {
-        showMatches(started, matches);
+      if (activeLookup.current === pendingLookup) {
+        showMatches(pendingLookup, matches);
       }
     } catch (error) {
       account.logger.error('scanner', 'Looking up a code failed', error);
@@ -75,5 +77,5 @@ export function useCodeLookup(): CodeLookupControls {
     }
   }
 
-  return { lookup, startLookup, resetLookup };
+  return { lookup, hasActiveLookup: () => activeLookup.current !== null, startLookup, resetLookup };
 }
