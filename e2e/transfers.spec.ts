@@ -155,6 +155,42 @@ test.describe('in a batch to Warehouse B that lists one asset', () => {
   });
 });
 
+test.describe('with a draft in which another asset replaced the first one', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.signIn('mhorak');
+    await phone.openRecord({ key: 'A-0042' });
+    await phone.getButton('Transfer').click();
+    await phone.getButton('Remove Vacuum pump VP-120').click();
+    await phone.getButton('Scan').click();
+    await scanCode(phone, 'A-0043');
+    await phone.getButton('Done · 1 asset').click();
+    await expect(phone.getSheet()).toBeHidden();
+    await phone.getButton('Close').click();
+    await expect(phone.getHeading('Vacuum pump VP-120')).toBeVisible();
+  });
+
+  test("the first asset's Transfer button lists both assets", async ({ phone }) => {
+    await phone.getButton('Transfer').click();
+
+    await expect(phone.getButton('Remove Leak detector LD-4')).toBeVisible();
+    await expect(phone.getButton('Remove Vacuum pump VP-120')).toBeVisible();
+  });
+
+  test('the form announces the draft', async ({ phone }) => {
+    await phone.getButton('Transfer').click();
+
+    await expect(phone.getText('Restored the draft that you left')).toBeVisible();
+  });
+
+  test('Continue transfer leaves the first asset out', async ({ phone }) => {
+    await phone.getButton('Back').click();
+    await phone.openTab('Scan');
+    await phone.getButton('Continue transfer (1)').click();
+
+    await expect(phone.getButton(/^Remove /)).toHaveAccessibleName('Remove Leak detector LD-4');
+  });
+});
+
 test('the transfer of a moved asset is confirmed from its new location', async ({
   phone,
   mainSystem,
@@ -176,6 +212,7 @@ test('discarding the transfer of a moved asset shows its new location', async ({
   await openTransferConflict(phone, mainSystem);
 
   await phone.getButton('Discard').click();
+  await phone.getSheet('Discard this transfer?').getByRole('button', { name: 'Discard' }).click();
 
   await expect(phone.getText(/^Van 3$/)).toBeVisible();
 });

@@ -27,16 +27,11 @@ export function getTransferDraftId(recordId = ''): string {
   return DRAFT_ID_PREFIX + recordId;
 }
 
-/** Returns the latest draft that lists assets, with the `recordId` that reopens it. */
-export function useUnfinishedTransfer(): { recordId?: string; assetCount: number } | undefined {
+/** Returns the latest draft that lists assets. */
+export function useUnfinishedTransfer(): { draftId: string; assetCount: number } | undefined {
   const { data: drafts } = useDrafts<TransferDraft>(DRAFT_ID_PREFIX);
   const draft = drafts?.find(({ content }) => content.recordIds.length > 0);
-  return (
-    draft && {
-      recordId: draft.id.slice(DRAFT_ID_PREFIX.length) || undefined,
-      assetCount: draft.content.recordIds.length,
-    }
-  );
+  return draft && { draftId: draft.id, assetCount: draft.content.recordIds.length };
 }
 
 export function useTransferableAgendas(): Agenda[] {

@@ -32,7 +32,8 @@ export type RootStackParamList = {
   FileViewer: { attachmentId: string; attachments?: Attachment[] };
   Storage: undefined;
   /** Without `recordId`, the list of assets starts empty. */
-  AssetTransfer: { recordId?: string };
+  /** `recordId` adds that asset to the list. `draftId` reopens a draft as it was left. */
+  AssetTransfer: { recordId?: string; draftId?: string };
   StoppedTransfer: { changeId: string };
   RecordMap: { recordId: string; fieldKey: string } | { agendaId: string; filter?: RecordFilter };
   TaskDetail: { taskId: string };

@@ -16,7 +16,7 @@ export function BatchTransferButton({ isOnCamera }: { isOnCamera?: boolean }): R
     : t('batch');
 
   function openTransfer(): void {
-    navigation.navigate('AssetTransfer', { recordId: unfinishedTransfer?.recordId });
+    navigation.navigate('AssetTransfer', { draftId: unfinishedTransfer?.draftId });
   }
 
   if (agendas.length === 0) {

@@ -9,9 +9,9 @@ import { TransferForm } from './TransferForm';
 
 export function AssetTransferScreen({ route }: RootScreenProps<'AssetTransfer'>): ReactElement {
   const { t } = useTranslation('transfers');
-  const { recordId } = route.params;
+  const { recordId, draftId = getTransferDraftId(recordId) } = route.params;
   const { data: user } = useCurrentUser();
-  const draftControls = useDraft<TransferDraft>(getTransferDraftId(recordId));
+  const draftControls = useDraft<TransferDraft>(draftId);
 
   if (!user || draftControls.restoredDraft === undefined) {
     return (
@@ -22,5 +22,7 @@ export function AssetTransferScreen({ route }: RootScreenProps<'AssetTransfer'>)
       </Screen>
     );
   }
-  return <TransferForm recordId={recordId} user={user} draftControls={draftControls} />;
+  return (
+    <TransferForm recordId={recordId} draftId={draftId} user={user} draftControls={draftControls} />
+  );
 }

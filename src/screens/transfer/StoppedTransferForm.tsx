@@ -10,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  useConfirm,
   ValueRow,
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
@@ -32,6 +33,7 @@ export function StoppedTransferForm({
 }: StoppedTransferFormProps): ReactElement {
   const { t } = useTranslation(['transfers', 'common']);
   const account = useAccount();
+  const confirm = useConfirm();
   const formatPlacement = usePlacementText();
   const { payload } = change;
   const [details, setDetails] = useState<TransferDetails>({
@@ -47,6 +49,18 @@ export function StoppedTransferForm({
     await discardChange(account, change.id);
     return t('discard.done');
   });
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('discard.title'),
+      message: t('stopped.discardMessage'),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discard.runAction();
+    }
+  }
 
   const item = buildTransferItem(asset, details.target, user);
   const formError = findFormError([item], details.target);
@@ -65,7 +79,7 @@ export function StoppedTransferForm({
             label={t('common:discard')}
             isBusy={discard.isBusy}
             disabled={confirmation.isBusy}
-            onPress={discard.runAction}
+            onPress={() => void confirmDiscard()}
           />
           <Button
             grow

@@ -16,12 +16,8 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import type { DraftControls } from '../../hooks/useDraft';
-import {
-  getTransferDraftId,
-  type TransferDraft,
-  useAssets,
-  useTransferableAgendas,
-} from '../../hooks/useTransfers';
+import { useFormatters } from '../../hooks/useFormatters';
+import { type TransferDraft, useAssets, useTransferableAgendas } from '../../hooks/useTransfers';
 import { transferAssets } from '../../usecases/transferAssets';
 import { toDateOnly } from '../../utils/dateOnly';
 import { AssetList } from './AssetList';
@@ -34,13 +30,20 @@ import { useTransferDraft } from './useTransferDraft';
 
 interface TransferFormProps {
   recordId: string | undefined;
+  draftId: string;
   user: User;
   draftControls: DraftControls<TransferDraft>;
 }
 
-export function TransferForm({ recordId, user, draftControls }: TransferFormProps): ReactElement {
+export function TransferForm({
+  recordId,
+  draftId,
+  user,
+  draftControls,
+}: TransferFormProps): ReactElement {
   const { t } = useTranslation(['transfers', 'scan', 'common']);
   const account = useAccount();
+  const { formatTimePhrase } = useFormatters();
   const scanSheet = useDisclosure();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -51,7 +54,7 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
   );
   const details = { date: toDateOnly(new Date()), ...draft };
   const { runAction: submitTransfer, isBusy } = useClosingAction(async () => {
-    const input = { ...details, draftId: getTransferDraftId(recordId) };
+    const input = { ...details, draftId };
     const count = await draftControls.submitDraft(() => transferAssets(account, input));
     const transferred = t('transferred', { count });
     const skippedCount = draft.recordIds.length - count;
@@ -125,6 +128,15 @@ export function TransferForm({ recordId, user, draftControls }: TransferFormProp
         <OfflineBanner />
         {draftControls.hasSaveFailed && (
           <Banner tone="red" icon="alert-circle-outline" message={t('common:errors.saveFailed')} />
+        )}
+        {draftControls.restoredDraft && (
+          <Banner
+            tone="blue"
+            icon="create-outline"
+            message={t('draftRestored', {
+              time: formatTimePhrase(draftControls.restoredDraft.updatedAt),
+            })}
+          />
         )}
         {isListFirst && assetList}
         <TransferDetailsCard

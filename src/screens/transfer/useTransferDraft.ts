@@ -11,18 +11,21 @@ interface TransferDraftEditor {
   removeAsset: (recordId: string) => void;
 }
 
+const EMPTY_DRAFT: TransferDraft = { recordIds: [], target: {}, note: '' };
+
+function includeAsset(draft: TransferDraft, recordId: string): TransferDraft {
+  return { ...draft, recordIds: [...new Set([recordId, ...draft.recordIds])] };
+}
+
 /** Holds the form's input and stores each change, so that it survives the app being killed. */
 export function useTransferDraft(
   { restoredDraft, saveDraft, flushDraft }: DraftControls<TransferDraft>,
   firstRecordId: string | undefined,
 ): TransferDraftEditor {
-  const [initialDraft] = useState<TransferDraft>(
-    restoredDraft?.content ?? {
-      recordIds: firstRecordId ? [firstRecordId] : [],
-      target: {},
-      note: '',
-    },
-  );
+  const [initialDraft] = useState(() => {
+    const content = restoredDraft?.content ?? EMPTY_DRAFT;
+    return firstRecordId ? includeAsset(content, firstRecordId) : content;
+  });
   const [draft, setDraft] = useState(initialDraft);
   const isChanged = draft !== initialDraft;
 
@@ -37,13 +40,6 @@ export function useTransferDraft(
     void flushDraft();
   }, [draft.recordIds, flushDraft]);
 
-  function addAsset(recordId: string): void {
-    setDraft(current => ({
-      ...current,
-      recordIds: [...new Set([recordId, ...current.recordIds])],
-    }));
-  }
-
   const removeAsset = useCallback((recordId: string) => {
     setDraft(current => ({
       ...current,
@@ -55,7 +51,7 @@ export function useTransferDraft(
     draft,
     isStored: isChanged || Boolean(restoredDraft),
     updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    addAsset,
+    addAsset: recordId => setDraft(current => includeAsset(current, recordId)),
     removeAsset,
   };
 }

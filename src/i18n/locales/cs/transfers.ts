@@ -16,6 +16,7 @@ export const transfers = {
   transferred_many: 'Převedeno {{count, number}} položky',
   transferred_other: 'Převedeno {{count, number}} položek',
   transferredWithSkipped: '{{transferred}}, vynecháno: {{skippedCount, number}}',
+  draftRestored: 'Pokračujete v konceptu rozepsaném {{time}}.',
   noLocation: 'Bez umístění',
   noHolder: 'Bez držitele',
   now: 'Nyní: {{placement}}',
@@ -82,6 +83,7 @@ export const transfers = {
     before: 'V době vašeho převodu',
     current: 'Kde je nyní',
     confirm: 'Potvrdit převod',
+    discardMessage: 'Převod se z telefonu smaže a majetek zůstane tam, kde je nyní.',
     resolved: {
       title: 'Není co kontrolovat',
       message: 'Tento převod už byl potvrzen nebo zahozen.',

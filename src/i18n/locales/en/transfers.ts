@@ -10,6 +10,7 @@ export const transfers = {
   transferred_one: '{{count, number}} asset transferred',
   transferred_other: '{{count, number}} assets transferred',
   transferredWithSkipped: '{{transferred}}, {{skippedCount, number}} skipped',
+  draftRestored: 'Restored the draft that you left {{time}}.',
   noLocation: 'No location',
   noHolder: 'No holder',
   now: 'Now: {{placement}}',
@@ -74,6 +75,7 @@ export const transfers = {
     before: 'When you transferred it',
     current: 'Where it is now',
     confirm: 'Confirm transfer',
+    discardMessage: 'It is deleted from this phone, and the asset stays where it is now.',
     resolved: {
       title: 'Nothing left to review',
       message: 'This transfer was already confirmed or discarded.',
