@@ -82,3 +82,24 @@ test('the card pages through records at one position', async ({ phone, mainSyste
 
   await expect(phone.getText('2 of 2 at this place')).toBeVisible();
 });
+
+test('Navigate follows a change of the selected position', async ({ phone, mainSystem }) => {
+  const [order] = await openMapOfSites(phone, mainSystem, [DISTANT_SITE]);
+  await expect(phone.getButton('Navigate')).toBeVisible();
+
+  await mainSystem.updateRecord(order.id, { values: { site: SITE } });
+  await expect(phone.getText('1.4 km away')).toBeVisible();
+  await phone.getButton('Navigate').click();
+
+  await expect(phone.deviceLog).toContainText('geo:49.195220,16.607960');
+});
+
+test('deleting the selected record ends the selection', async ({ phone, mainSystem }) => {
+  const [order] = await openMapOfSites(phone, mainSystem, [SITE, DISTANT_SITE]);
+  await phone.getButton(order.title).click();
+  await expect(phone.getButton('Navigate')).toBeVisible();
+
+  await mainSystem.updateRecord(order.id, { deleted: true });
+
+  await expect(phone.getButton('Nearest')).toBeVisible();
+});

@@ -10,13 +10,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getRecord } from '../../repositories/records';
 import { spacing } from '../../theme';
 import { buildNavigationUrl, type Coordinates, getDistanceM } from '../../utils/geography';
-import type { Pin } from '../../utils/pinClusters';
-
-export interface PinSelection {
-  /** More than one when records share a position. */
-  pins: Pin[];
-  index: number;
-}
+import type { PinSelection } from './pinSelection';
 
 interface PinCardProps {
   selection: PinSelection;

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,8 @@ import type { Pin } from '../../utils/pinClusters';
 import { MapControls } from './MapControls';
 import { OwnPositionMarker } from './MapMarkers';
 import { MapSurface } from './MapSurface';
-import { PinCard, type PinSelection } from './PinCard';
+import { PinCard } from './PinCard';
+import { type PinSelection, refreshSelection } from './pinSelection';
 import { PinSummary } from './PinSummary';
 import { useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';
@@ -48,8 +49,12 @@ export function PinMap({
   const mapRef = useRef<MapHandle>(null);
   const durationMs = useMotionDuration('medium');
   const [camera, setCamera] = useState(() => fitCamera(pins, viewport));
-  const [selection, setSelection] = useState<PinSelection | null>(
+  const [lastSelection, setLastSelection] = useState<PinSelection | null>(
     pins.length === 1 ? { pins, index: 0 } : null,
+  );
+  const selection = useMemo(
+    () => lastSelection && refreshSelection(lastSelection, pins),
+    [lastSelection, pins],
   );
   const [cardHeight, setCardHeight] = useState(0);
   const bottomInset = Math.max(useSafeAreaInsets().bottom, cardHeight);
@@ -59,7 +64,7 @@ export function PinMap({
   }
 
   function selectPins(selectedPins: Pin[], zoom = camera.zoom): void {
-    setSelection({ pins: selectedPins, index: 0 });
+    setLastSelection({ pins: selectedPins, index: 0 });
     moveCamera({ center: selectedPins[0], zoom });
   }
 
@@ -88,7 +93,7 @@ export function PinMap({
 
   function showAllPins(): void {
     if (pins.length > 1) {
-      setSelection(null);
+      setLastSelection(null);
     }
     // A single pin is fitted together with the user, which shows the direction to it.
     const locations = ownPosition && pins.length === 1 ? [...pins, ownPosition] : pins;
@@ -125,7 +130,7 @@ export function PinMap({
             selection={selection}
             agenda={agenda}
             ownPosition={ownPosition}
-            onSelect={setSelection}
+            onSelect={setLastSelection}
             onOpenRecord={onOpenRecord}
           />
         ) : (
