@@ -1,4 +1,4 @@
-from tereno.core.schemas import ApiModel
+from tereno.core.schemas import ApiModel, Omittable
 
 
 class User(ApiModel):
@@ -13,9 +13,14 @@ class User(ApiModel):
 
 
 class DirectoryUser(ApiModel):
-    """`taskAgendaIds` lists the caller's agendas in which this user may act on tasks."""
+    """`taskAgendaIds` lists the caller's agendas in which this user may act on tasks.
+
+    `nameQualifier` is present only when another user has the same name. It is the e-mail address,
+    or the login of a user without one.
+    """
 
     id: str
     display_name: str
+    name_qualifier: Omittable[str] = None
     active: bool
     task_agenda_ids: list[str]

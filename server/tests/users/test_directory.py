@@ -23,3 +23,20 @@ def test_user_without_any_access_sees_only_themselves(main_system):
     main_system.put_user(id="petr")
 
     assert list(fetch_directory(main_system.sign_in(agendaIds=[], rights=[]))) == ["jana"]
+
+
+def test_namesakes_are_qualified_by_email(main_system):
+    main_system.put_user(id="petr1", displayName="Petr Novák", email="petr@example.test")
+    main_system.put_user(id="petr2", displayName="PETR NOVÁK", email="novak@example.test")
+
+    directory = fetch_directory(main_system.sign_in())
+
+    assert directory["petr1"]["nameQualifier"] == "petr@example.test"
+    assert directory["petr2"]["nameQualifier"] == "novak@example.test"
+
+
+def test_namesake_without_email_is_qualified_by_login(main_system):
+    main_system.put_user(id="petr1", displayName="Petr Novák", systemLogin="pnovak", email="")
+    main_system.put_user(id="petr2", displayName="Petr Novák")
+
+    assert fetch_directory(main_system.sign_in())["petr1"]["nameQualifier"] == "pnovak"

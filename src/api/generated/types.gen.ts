@@ -640,6 +640,9 @@ export type Credentials = {
  * DirectoryUser
  *
  * `taskAgendaIds` lists the caller's agendas in which this user may act on tasks.
+ *
+ * `nameQualifier` is present only when another user has the same name. It is the e-mail address,
+ * or the login of a user without one.
  */
 export type DirectoryUser = {
     /**
@@ -650,6 +653,10 @@ export type DirectoryUser = {
      * Displayname
      */
     displayName: string;
+    /**
+     * Namequalifier
+     */
+    nameQualifier?: string | null;
     /**
      * Active
      */

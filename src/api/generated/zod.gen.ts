@@ -126,10 +126,14 @@ export const zCredentials = z.object({
  * DirectoryUser
  *
  * `taskAgendaIds` lists the caller's agendas in which this user may act on tasks.
+ *
+ * `nameQualifier` is present only when another user has the same name. It is the e-mail address,
+ * or the login of a user without one.
  */
 export const zDirectoryUser = z.object({
     id: z.string(),
     displayName: z.string(),
+    nameQualifier: z.string().nullish(),
     active: z.boolean(),
     taskAgendaIds: z.array(z.string())
 });

@@ -34,7 +34,7 @@ export function UserPickerSheet({
     .map(user => ({
       value: user.id,
       label: user.displayName,
-      description: user.id === userId ? t('common:you') : undefined,
+      description: user.id === userId ? t('common:you') : (user.nameQualifier ?? undefined),
       leading: <Avatar name={user.displayName} size="small" />,
     }));
 
