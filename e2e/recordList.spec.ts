@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+import { DEMO_PASSWORD } from '../dev/demo/users';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { createCustomerAgenda, openAgenda } from './support/records';
@@ -112,4 +114,49 @@ test('pull to refresh starts a sync', async ({ phone, mainSystem }) => {
   await phone.pullToRefresh();
 
   await expectRows(phone, ['Dílna']);
+});
+
+test('a record search without matches can be pulled to refresh', async ({ phone, mainSystem }) => {
+  const { user, createCustomer } = await createCustomerAgenda(mainSystem);
+  await phone.page.routeWebSocket('**/live', () => {});
+  await phone.restart();
+  await phone.signIn(user.systemLogin);
+  await phone.getField('Search all records').fill('dilna');
+  await expect(phone.getHeading('Nothing found')).toBeVisible();
+  await createCustomer({ title: 'Dílna' });
+
+  await phone.pullToRefresh();
+
+  await expectRows(phone, ['Dílna']);
+});
+
+test.describe('during the first sync, a search without cached matches', () => {
+  let searchRoute: Promise<Route>;
+
+  test.beforeEach(async ({ phone }) => {
+    await phone.page.route('**/changes?*since=*', route => route.abort());
+    await phone.submitCredentials('jnovakova', DEMO_PASSWORD);
+    await expect(phone.getText(/^\d+ of \d+/)).toBeVisible();
+    searchRoute = new Promise(resolve => void phone.page.route('**/records?*q=*', resolve));
+    await phone.getField('Search all records').fill('no such record');
+  });
+
+  test('is loading while the server searches', async ({ phone }) => {
+    await searchRoute;
+
+    await expect(phone.app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await expect(phone.getHeading('Nothing found')).toBeHidden();
+  });
+
+  test('has no results when the server has none', async ({ phone }) => {
+    await (await searchRoute).continue();
+
+    await expect(phone.getHeading('Nothing found')).toBeVisible();
+  });
+
+  test('has no results when the request fails', async ({ phone }) => {
+    await (await searchRoute).abort();
+
+    await expect(phone.getHeading('Nothing found')).toBeVisible();
+  });
 });

@@ -170,3 +170,33 @@ test('an agenda action changes the status offline and syncs on reconnect', async
   await phone.setConnection('wifi');
   await mainSystem.expectRecord(record.id, { status: 'submitted' });
 });
+
+test('a task search without matches can be pulled to refresh', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  // A silent socket leaves the gesture as the only trigger.
+  await phone.page.routeWebSocket('**/live', () => {});
+  await phone.restart();
+  await phone.signIn(jana.id);
+  await phone.openTab('Tasks');
+  await phone.getField('Search tasks').fill('approve');
+  await expect(phone.getHeading('Nothing found')).toBeVisible();
+  const { record } = await createTask();
+
+  await phone.pullToRefresh();
+
+  await expect(phone.getText(record.title)).toBeVisible();
+});
+
+test('Forward tells namesakes apart by their e-mail addresses', async ({ phone, mainSystem }) => {
+  const { jana, petr, createTask } = await createApprovers(mainSystem);
+  const { displayName, agendaIds, rights } = petr;
+  const namesake = await mainSystem.createUser({ displayName, agendaIds, rights });
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+
+  await phone.getButton('Forward').click();
+
+  await expect(phone.app.getByRole('radio', { name: petr.email })).toBeVisible();
+  await expect(phone.app.getByRole('radio', { name: namesake.email })).toBeVisible();
+});

@@ -35,18 +35,29 @@ async function addTitlesToPage(
   return { ...page, items: await addReferenceTitles(database, page.items) };
 }
 
-/** Until the cache is complete, a search also stores the server's matches, which the list then shows. */
-function useServerSearch({ search = '', agendaId }: RecordFilter): void {
+/**
+ * Until the cache is complete, a search also stores the server's matches. Returns true from the
+ * request until `refetchList` has read them.
+ */
+export function useServerSearch(
+  { search = '', agendaId }: RecordFilter,
+  refetchList: () => Promise<unknown>,
+): boolean {
   const account = useAccount();
   const isOnline = useIsOnline();
   const isCacheIncomplete = useIsFirstSyncIncomplete();
   const q = search.trim();
-  useQuery({
+  const isEnabled = q !== '' && isOnline && isCacheIncomplete;
+  const { isLoading } = useQuery({
     queryKey: ['serverSearch', agendaId, q],
-    enabled: q !== '' && isOnline && isCacheIncomplete,
-    queryFn: () => lookUpRecords(account, { q, agendaId }),
-    notifyOnChangeProps: [],
+    enabled: isEnabled,
+    async queryFn() {
+      const records = await lookUpRecords(account, { q, agendaId });
+      await refetchList();
+      return records;
+    },
   });
+  return isEnabled && isLoading;
 }
 
 /** A list that is not visible ignores the first sync, so that it does not slow the screen in front. */
@@ -56,7 +67,6 @@ export function useRecordList(
   isVisible = true,
 ): UseInfiniteQueryResult<ListedRecordWithTitles[]> {
   const isFirstSyncIncomplete = useIsFirstSyncIncomplete();
-  useServerSearch(filter);
   return useDatabasePages({
     queryKey: ['recordList', filter, sort],
     enabled: isVisible || !isFirstSyncIncomplete,

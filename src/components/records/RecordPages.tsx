@@ -5,10 +5,11 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAgendas } from '../../hooks/useAgendas';
-import { useRecordCount, useRecordList } from '../../hooks/useRecords';
+import { useRecordCount, useRecordList, useServerSearch } from '../../hooks/useRecords';
 import type { RecordFilter, RecordSort, ListedRecordWithTitles } from '../../types/records';
 import { SyncedList } from '../sync/SyncedList';
-import { CardItem, Column, QueryState, ScrollContent, SectionHeader } from '../ui';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { CardItem, Column, QueryState, ScrollContent, SectionHeader, SkeletonList } from '../ui';
 import { RecordRow } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
@@ -32,6 +33,8 @@ function RecordCount({ filter }: { filter: RecordFilter }): ReactElement {
 /** A virtualized list of records that loads the next page as the user scrolls. */
 export function RecordPages({ filter, sort, header, emptyState }: RecordPagesProps): ReactElement {
   const query = useRecordList(filter, sort, useIsFocused());
+  const isSearchingServer = useServerSearch(filter, query.refetch);
+  const refreshControl = useSyncRefreshControl();
   const { data: agendas } = useAgendas();
   const openRecord = useOpenRecord();
   const records = query.data ?? [];
@@ -64,8 +67,10 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
 
   if (records.length === 0) {
     return (
-      <ScrollContent hasFloatingButton>
-        <QueryState query={query}>{() => emptyState}</QueryState>
+      <ScrollContent refreshControl={refreshControl} hasFloatingButton>
+        <QueryState query={query}>
+          {() => (isSearchingServer ? <SkeletonList /> : emptyState)}
+        </QueryState>
       </ScrollContent>
     );
   }

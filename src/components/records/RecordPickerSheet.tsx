@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAgenda } from '../../hooks/useAgendas';
 import { loadNextPage } from '../../hooks/useDatabaseQuery';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
-import { useRecordList } from '../../hooks/useRecords';
+import { useRecordList, useServerSearch } from '../../hooks/useRecords';
 import type { ListedRecordWithTitles } from '../../types/records';
 import { OptionSheet } from '../ui';
 import { formatRecordSummary } from './useRecordSummary';
@@ -28,7 +28,9 @@ export function RecordPickerSheet({
   const { data: agenda } = useAgenda(agendaId);
   const formatValue = useFieldFormatter();
   const [search, setSearch] = useState('');
-  const query = useRecordList({ agendaId, search }, 'title');
+  const filter = { agendaId, search };
+  const query = useRecordList(filter, 'title');
+  const isSearchingServer = useServerSearch(filter, query.refetch);
   const { data: records = [], hasNextPage } = query;
 
   function describeRecord(record: ListedRecordWithTitles): string {
@@ -47,6 +49,7 @@ export function RecordPickerSheet({
       }))}
       selectedValue={selectedId ?? undefined}
       emptyMessage={t('picker.noRecords')}
+      isLoading={query.isPending || isSearchingServer}
       onSearch={setSearch}
       onEndReached={() => hasNextPage && void loadNextPage(query)}
     />

@@ -8,12 +8,15 @@ import { EmptyState, NoResults } from './EmptyState';
 import { Toolbar } from './Layout';
 import type { SheetOption } from './OptionRow';
 import { SearchField } from './SearchField';
+import { SkeletonList } from './Skeleton';
 
 export interface OptionSearchProps {
   /** Lets the owner filter `options`. Without it they are filtered by label, ignoring accents. */
   onSearch?: (searchText: string) => void;
   onEndReached?: () => void;
   emptyMessage?: string;
+  /** Replaces the empty state with a skeleton. */
+  isLoading?: boolean;
 }
 
 interface SearchableOptionsProps<Value> extends OptionSearchProps {
@@ -35,6 +38,7 @@ export function SearchableOptions<Value>({
   onSearch,
   onEndReached,
   emptyMessage,
+  isLoading,
 }: SearchableOptionsProps<Value>): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
@@ -45,6 +49,17 @@ export function SearchableOptions<Value>({
   useEffect(() => {
     reportSearch(searchText);
   }, [searchText]);
+
+  function renderEmptyState(): ReactElement {
+    if (isLoading) {
+      return <SkeletonList />;
+    }
+    return searchText.trim() ? (
+      <NoResults searchText={searchText} />
+    ) : (
+      <EmptyState icon="list-outline" tone="gray" title={t('noOptions')} message={emptyMessage} />
+    );
+  }
 
   return (
     <>
@@ -58,18 +73,7 @@ export function SearchableOptions<Value>({
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
-        ListEmptyComponent={
-          searchText.trim() ? (
-            <NoResults searchText={searchText} />
-          ) : (
-            <EmptyState
-              icon="list-outline"
-              tone="gray"
-              title={t('noOptions')}
-              message={emptyMessage}
-            />
-          )
-        }
+        ListEmptyComponent={renderEmptyState()}
       />
     </>
   );

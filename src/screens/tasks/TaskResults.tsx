@@ -14,28 +14,30 @@ const EMPTY_STATES = {
   done: { icon: 'file-tray-outline', tone: 'gray' },
 } as const;
 
-function EmptyTaskList({ segment }: { segment: 'open' | 'done' }): ReactElement {
+function NoTasks({ segment }: { segment: 'open' | 'done' }): ReactElement {
   const { t } = useTranslation('workflow');
-  const refreshControl = useSyncRefreshControl();
   const variant = useSyncStatus().firstSync ? 'downloading' : segment;
   return (
-    <ScrollContent refreshControl={refreshControl} isCentered>
-      <EmptyState
-        {...EMPTY_STATES[variant]}
-        title={t(`empty.${variant}.title`)}
-        message={t(`empty.${variant}.message`)}
-      />
-    </ScrollContent>
+    <EmptyState
+      {...EMPTY_STATES[variant]}
+      title={t(`empty.${variant}.title`)}
+      message={t(`empty.${variant}.message`)}
+    />
   );
 }
 
 export const TaskResults = memo(({ isOpen, search }: TaskFilter): ReactElement => {
   const query = useTaskList({ isOpen, search });
+  const refreshControl = useSyncRefreshControl();
   if (query.data?.length === 0) {
-    return search ? (
-      <NoResults searchText={search} />
-    ) : (
-      <EmptyTaskList segment={isOpen ? 'open' : 'done'} />
+    return (
+      <ScrollContent refreshControl={refreshControl} isCentered>
+        {search ? (
+          <NoResults searchText={search} />
+        ) : (
+          <NoTasks segment={isOpen ? 'open' : 'done'} />
+        )}
+      </ScrollContent>
     );
   }
   return <QueryState query={query}>{tasks => <TaskList tasks={tasks} query={query} />}</QueryState>;
