@@ -1,13 +1,11 @@
 import { HttpError, TransportError } from '../api/errors';
+import { MAX_SEARCH_LENGTH } from '../config/search';
 import { getRecordsByCodes } from '../repositories/recordCodes';
 import { addReferenceTitles } from '../repositories/recordReferences';
 import type { Account } from '../sync/account';
 import { lookUpRecords } from '../sync/lookup';
 import type { RecordWithTitles } from '../types/records';
 import { listCodeCandidates, normalizeCode } from '../utils/barcodes';
-
-/** The API's limit on search text. A QR code can hold much more. */
-const MAX_SERVER_CODE_LENGTH = 200;
 
 export interface CodeMatches {
   records: RecordWithTitles[];
@@ -19,7 +17,7 @@ export interface CodeMatches {
 export async function findRecordsByCode(account: Account, rawCode: string): Promise<CodeMatches> {
   const code = normalizeCode(rawCode, account.serverUrl);
   const records = await getCachedMatches(account, rawCode);
-  if (records.length > 0 || code.length > MAX_SERVER_CODE_LENGTH) {
+  if (records.length > 0 || code.length > MAX_SEARCH_LENGTH) {
     return { records, isServerUnchecked: false };
   }
   try {

@@ -10,7 +10,7 @@ import { PendingBadge } from '../records/SyncIndicators';
 import { Badge, Card, Section, TimelineRow } from '../ui';
 import { useTransferDescription } from './usePlacementText';
 
-export function TransferHistory({ record }: RecordViewProps): ReactElement | null {
+export function TransferHistory({ record }: Pick<RecordViewProps, 'record'>): ReactElement | null {
   const { t } = useTranslation('transfers');
   const { data: changes } = useEntityChanges(record.id);
   if (record.transfers.length === 0) {

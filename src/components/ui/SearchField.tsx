@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAX_SEARCH_LENGTH } from '../../config/search';
 import { spacing } from '../../theme';
 import { useCardStyles } from './Card';
 import { Icon } from './Icon';
@@ -14,9 +15,6 @@ interface SearchFieldProps {
   placeholder: string;
   trailing?: ReactNode;
 }
-
-// The server refuses longer search text.
-const MAX_SEARCH_LENGTH = 200;
 
 export function SearchField({ trailing, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { WorkflowHistory } from '../../components/workflow/WorkflowHistory';
 import { useEditorName } from '../../hooks/useEditorName';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export function HistoryTab({ record, agenda }: RecordViewProps): ReactElement {
+export function HistoryTab({ record }: Pick<RecordViewProps, 'record'>): ReactElement {
   const { t } = useTranslation('records');
   const { formatDate, formatTime } = useFormatters();
   const getEditorName = useEditorName();
@@ -18,7 +18,7 @@ export function HistoryTab({ record, agenda }: RecordViewProps): ReactElement {
   return (
     <>
       <WorkflowHistory record={record} />
-      <TransferHistory record={record} agenda={agenda} />
+      <TransferHistory record={record} />
       <PaymentHistory record={record} />
       <Section title={t('detail.lastChange')}>
         <Card>
