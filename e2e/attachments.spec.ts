@@ -149,7 +149,10 @@ test('a double tap zooms into a photo', async ({ phone }) => {
   const photo = phone.getField('Rating plate');
   await expect(photo).toHaveCSS('width', '390px');
 
+  // With the timers paused, a stall cannot exceed the gesture's limits on duration and delay.
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
   await photo.dblclick({ delay: 30 });
+  await phone.page.clock.resume();
 
   await expect.poll(async () => (await photo.boundingBox())!.width).toBeGreaterThan(2 * 390);
 });

@@ -86,6 +86,10 @@ test('batch transfer', async ({ phone, captureScene }) => {
   await phone.getButton('Close').click();
   await expect(phone.getButton('Continue transfer (3)')).toBeVisible();
   await captureScene('scan-unfinished-transfer');
+
+  await phone.getButton('Continue transfer (3)').click();
+  await expect(phone.getText('Restored the draft')).toBeVisible();
+  await captureScene('transfer-restored');
 });
 
 test('single transfer', async ({ phone, captureScene }) => {
@@ -107,6 +111,9 @@ test('transfer conflict', async ({ phone, mainSystem, captureScene }) => {
   await openTransferConflict(phone, mainSystem);
   await expect(phone.getText('Van 3 · Petr Dvořák')).toBeVisible();
   await captureScene('transfer-conflict');
+  await captureScene('transfer-conflict-discard', ({ common }) =>
+    phone.getButton(common.discard).first().click(),
+  );
 });
 
 test('GPS and barcode inputs', async ({ phone, captureScene }) => {
@@ -183,5 +190,17 @@ test('map of records at one position', async ({ phone, mainSystem, captureScene 
 
 test('map without positions', async ({ phone, mainSystem, captureScene }) => {
   await openMapOfSites(phone, mainSystem, [null]);
+  await expect(phone.getButton('Go back')).toBeVisible();
   await captureScene('map-empty');
+});
+
+test('holder picker with namesakes', async ({ phone, mainSystem, captureScene }) => {
+  const displayName = 'Radek Svoboda';
+  await mainSystem.createUser({ displayName, email: 'radek.svoboda@example.com' });
+  await mainSystem.createUser({ displayName, email: 'radek.svoboda.sklad@example.com' });
+  await phone.signIn('mhorak');
+  await openBatchTransfer(phone);
+  await phone.getButton('Holder').click();
+  await phone.app.getByRole('searchbox').fill('svoboda');
+  await captureScene('user-picker-namesakes');
 });

@@ -37,6 +37,7 @@ for (const { name, prepare, getOpener, expectedText } of LOADING_CASES) {
   test(`${name} shows a skeleton, then a read error that Retry clears`, async ({
     phone,
     captureScene,
+    captureLoadingScene,
   }) => {
     await phone.signIn('jnovakova');
     // A sync of another test's writes would repeat the failed reads before Retry does.
@@ -47,7 +48,7 @@ for (const { name, prepare, getOpener, expectedText } of LOADING_CASES) {
     await phone.setDatabaseState('stalled');
     await getOpener(phone).click();
     await expect(phone.app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await captureScene(`${name}-loading`);
+    await captureLoadingScene(`${name}-loading`);
 
     await phone.setDatabaseState('failing');
     await expect(phone.getText('This could not be shown')).toBeVisible();

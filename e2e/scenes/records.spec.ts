@@ -35,10 +35,9 @@ test('agenda scenes', async ({ phone, captureScene }) => {
   await captureScene('record-detail-history');
   await phone.getButton('Back').click();
   await phone.getButton(/^Customer /).click();
-  await phone
-    .getText(/^(Invoices|Service orders) · /)
-    .last()
-    .scrollIntoViewIfNeeded();
+  // Other tests add orders of this customer, which replace the rows while they scroll into view.
+  const lastReferringRecord = phone.getText(/^(Invoices|Service orders) · /).last();
+  await expect(() => lastReferringRecord.scrollIntoViewIfNeeded()).toPass();
   await captureScene('record-detail-related');
   await phone.getButton('More actions').click();
   await captureScene('record-menu');
@@ -207,4 +206,14 @@ test('failed edit scenes', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('record-list-failed');
   await phone.getText(order.key).click();
   await captureScene('record-detail-failed');
+});
+
+test('server search scene', async ({ phone, captureLoadingScene }) => {
+  await phone.page.route('**/changes?*since=*', route => route.abort());
+  await phone.page.route('**/records?*q=*', () => undefined);
+  await phone.submitCredentials('jnovakova', DEMO_PASSWORD);
+  await expect(phone.getText(/^\d+ of \d+/)).toBeVisible();
+  await phone.getField('Search all records').fill('pekarna xyz');
+  await expect(phone.skeleton).toBeVisible();
+  await captureLoadingScene('agendas-server-search');
 });

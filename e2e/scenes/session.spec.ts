@@ -58,3 +58,21 @@ test('launch failure scene', async ({ phone, captureScene }) => {
   await expect(phone.getText('Tereno could not open your data')).toBeVisible();
   await captureScene('launch-failure');
 });
+
+test('launch screen scene', async ({ phone, captureScene }) => {
+  await phone.signIn('jnovakova');
+  await phone.openTab('More');
+  await expect(phone.getButton('Sign out')).toBeVisible();
+  // Sign-out shows the launch screen until the running reads have ended and the database is closed.
+  await phone.setDatabaseState('stalled');
+  await phone.openTab('Documents');
+  await expect(phone.skeleton).toBeVisible();
+  await phone.openTab('More');
+
+  await phone.getButton('Sign out').click();
+  await phone.getSheetButton('Sign out').click();
+
+  await expect(phone.getTab('More')).toBeHidden();
+  await expect(phone.app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScene('launch');
+});

@@ -11,6 +11,8 @@ interface Fixtures {
   openSecondPhone: () => Promise<Phone>;
   /** Runs axe on the current screen. Under `npm run screenshots` it also saves its variants. */
   captureScene: (name: string, showOverlay?: Scene['showOverlay']) => Promise<void>;
+  /** Like `captureScene`, but does not wait for the skeleton to go. */
+  captureLoadingScene: (name: string) => Promise<void>;
   screenshotDirectory: string | undefined;
 }
 
@@ -22,6 +24,12 @@ async function openPhone(page: Page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(process.env.TERENO_E2E_PREVIEW_URL!);
   return new Phone(page);
+}
+
+function checkOrSaveScene(phone: Phone, scene: Scene, screenshotDirectory: string | undefined) {
+  return screenshotDirectory
+    ? saveScreenshotSheet(phone, scene, screenshotDirectory)
+    : checkScene(phone, scene);
 }
 
 export const test = base.extend<Fixtures>({
@@ -55,10 +63,12 @@ export const test = base.extend<Fixtures>({
 
   captureScene: async ({ phone, screenshotDirectory }, provide) => {
     await provide((name, showOverlay) =>
-      screenshotDirectory
-        ? saveScreenshotSheet(phone, { name, showOverlay }, screenshotDirectory)
-        : checkScene(phone, { name, showOverlay }),
+      checkOrSaveScene(phone, { name, showOverlay }, screenshotDirectory),
     );
+  },
+
+  captureLoadingScene: async ({ phone, screenshotDirectory }, provide) => {
+    await provide(name => checkOrSaveScene(phone, { name, isLoading: true }, screenshotDirectory));
   },
 });
 

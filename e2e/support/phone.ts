@@ -14,12 +14,14 @@ export class Phone {
   readonly panel: Locator;
   readonly deviceLog: Locator;
   readonly toast: Locator;
+  readonly skeleton: Locator;
 
   constructor(readonly page: Page) {
     this.app = page.locator('#app');
     this.panel = page.locator('#panel');
     this.deviceLog = this.panel.getByRole('region', { name: 'Device log' });
     this.toast = this.app.getByTestId('toast');
+    this.skeleton = this.filterForeground(this.app.getByTestId('skeleton'));
   }
 
   getButton(name: string | RegExp) {

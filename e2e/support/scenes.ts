@@ -18,6 +18,8 @@ export interface Scene {
    * runs once for each variant, with that variant's texts. A confirmation is closed afterwards.
    */
   showOverlay?: (texts: Texts) => Promise<void>;
+  /** The scene shows a skeleton. Any other scene is inspected only once its skeletons are gone. */
+  isLoading?: boolean;
 }
 
 interface Variant {
@@ -69,7 +71,7 @@ async function applyVariant({ page, panel }: Phone, variant: Variant) {
 /** Calls `inspect` while `scene` is on screen and laid out. */
 async function inspectScene(
   phone: Phone,
-  { showOverlay }: Scene,
+  { showOverlay, isLoading }: Scene,
   texts: Texts,
   inspect: () => Promise<void>,
 ) {
@@ -78,6 +80,10 @@ async function inspectScene(
     await expect(phone.getSheet().or(phone.toast).first()).toBeVisible();
   }
   await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (!isLoading && (await phone.skeleton.count()) > 0) {
+    await expect(phone.skeleton).toHaveCount(0);
+    await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
   await inspect();
   if (showOverlay && (await phone.getSheet().isVisible())) {
     await phone.getSheetButton(texts.common.close).first().click();

@@ -21,6 +21,7 @@ function SkeletonFrame({ children }: { children: ReactNode }): ReactElement {
     <Scrollable>
       <Animated.View
         accessible
+        testID="skeleton"
         role="progressbar"
         aria-label={t('loading')}
         style={animationDuration > 0 && { ...PULSE, animationDuration }}
