@@ -39,6 +39,23 @@ test("an offline transfer appears in the asset's history", async ({ phone, mainS
   await expect(phone.getText('Warehouse A → Van 3')).toBeVisible();
 });
 
+test('closing the form during a slow save stays on the asset', async ({ phone, mainSystem }) => {
+  const asset = await mainSystem.createRecord('asset-1');
+  await phone.signIn('mhorak');
+  await phone.setConnection('offline');
+  await phone.openRecord(asset);
+  await phone.getButton('Transfer').click();
+  await chooseOption(phone, 'Location', 'Van 3');
+
+  await phone.setDatabaseState('stalled');
+  await phone.getButton('Transfer').click();
+  await phone.getButton('Close').click();
+  await phone.setDatabaseState('working');
+
+  await expect(phone.getText(/^Van 3$/)).toBeVisible();
+  await expect(phone.getHeading(asset.key)).toBeVisible();
+});
+
 test('the target must differ from the current location', async ({ phone }) => {
   await phone.signIn('mhorak');
   await phone.openRecord({ key: 'A-0042' });

@@ -14,7 +14,10 @@ export function useClosingAction(action: () => Promise<string>): ClosingAction {
   const showToast = useToast();
   const { mutate, isPending, isSuccess } = useLocalWrite(action, message => {
     showToast(message);
-    navigation.goBack();
+    // The user may have closed the screen during the write.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   return { runAction: () => mutate(), isBusy: isPending || isSuccess };
 }
