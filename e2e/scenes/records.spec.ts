@@ -1,5 +1,6 @@
 import { formatYearlyKey } from '../../dev/demo/demoRecord';
 import { DEMO_PASSWORD } from '../../dev/demo/users';
+import { openBatchTransfer } from '../support/fieldWork';
 import { expect, test } from '../support/fixtures';
 import {
   createCustomerAgenda,
@@ -208,7 +209,7 @@ test('failed edit scenes', async ({ phone, mainSystem, captureScene }) => {
   await captureScene('record-detail-failed');
 });
 
-test('server search scene', async ({ phone, captureLoadingScene }) => {
+test('server search scenes', async ({ phone, captureLoadingScene }) => {
   await phone.page.route('**/changes?*since=*', route => route.abort());
   await phone.page.route('**/records?*q=*', () => undefined);
   await phone.submitCredentials('jnovakova', DEMO_PASSWORD);
@@ -216,4 +217,10 @@ test('server search scene', async ({ phone, captureLoadingScene }) => {
   await phone.getField('Search all records').fill('pekarna xyz');
   await expect(phone.skeleton).toBeVisible();
   await captureLoadingScene('agendas-server-search');
+
+  await openBatchTransfer(phone);
+  await phone.getButton('Search').click();
+  await phone.getSheet().getByRole('searchbox').fill('pekarna xyz');
+  await expect(phone.getSheet().getByRole('progressbar')).toBeVisible();
+  await captureLoadingScene('record-picker-server-search');
 });

@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { foldAccents } from '../../utils/foldAccents';
@@ -52,7 +53,11 @@ export function SearchableOptions<Value>({
 
   function renderEmptyState(): ReactElement {
     if (isLoading) {
-      return <SkeletonList />;
+      return (
+        <View style={styles.skeleton}>
+          <SkeletonList />
+        </View>
+      );
     }
     return searchText.trim() ? (
       <NoResults searchText={searchText} />
@@ -78,3 +83,7 @@ export function SearchableOptions<Value>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: spacing.lg },
+});
