@@ -52,6 +52,18 @@ test.describe('an edit against an edit', () => {
     });
   });
 
+  test('closing the resolver during a slow save stays on the record', async ({ phone }) => {
+    await phone.getButton('All mine').click();
+
+    await phone.setDatabaseState('stalled');
+    await phone.getButton('Save my choices').click();
+    await phone.getButton('Close').click();
+    await phone.setDatabaseState('working');
+
+    await expect(phone.getButton('Edit')).toBeVisible();
+    await expect(phone.getHeading('My title')).toBeVisible();
+  });
+
   test('a choice lapses when their value changes again', async ({ phone, mainSystem }) => {
     await phone.getButton('All mine').click();
 

@@ -115,3 +115,18 @@ test('Retry on the record sends an edit that had failed', async ({ phone, mainSy
 
   await mainSystem.expectRecord(order.id, { title: 'Boiler replaced' });
 });
+
+test('a slow delete does not close the screen that was opened meanwhile', async ({
+  phone,
+  mainSystem,
+}) => {
+  await openNewCustomer(phone, mainSystem);
+
+  await phone.setDatabaseState('stalled');
+  await deleteRecord(phone);
+  await phone.getButton('Back').click();
+  await phone.getButton('New record').click();
+  await phone.setDatabaseState('working');
+
+  await expect(phone.getField('Title')).toBeVisible();
+});

@@ -182,6 +182,20 @@ test('conflicting deletion scene', async ({ phone, mainSystem, captureScene }) =
   await captureScene('conflict-resolver-own-deletion');
 });
 
+test('resolved conflict scene', async ({ phone, mainSystem, captureScene }) => {
+  await openDeletionConflict(phone, mainSystem, { town: 'Tišnov' });
+  await phone.app.getByRole('radio', { name: 'Keep the record with their changes' }).click();
+  // The detail offers the resolver until the choice is stored.
+  await phone.setDatabaseState('stalled');
+  await phone.getButton('Save my choice').click();
+  await phone.getButton('Close').click();
+  await phone.getButton('Resolve conflict').click();
+  await phone.setDatabaseState('working');
+
+  await expect(phone.getText('Nothing to resolve')).toBeVisible();
+  await captureScene('conflict-resolver-nothing');
+});
+
 test('refused edit scenes', async ({ phone, mainSystem, captureScene }) => {
   const { agenda } = await openNewCustomer(phone, mainSystem);
   await phone.setConnection('offline');

@@ -38,7 +38,10 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
   const save = useLocalWrite(
     (account, chosenSide: ConflictSide) => resolveDeletionConflict(account, conflict, chosenSide),
     keptRecordId => {
-      leaveResolver(keptRecordId);
+      // The user may have left during the write.
+      if (navigation.isFocused()) {
+        leaveResolver(keptRecordId);
+      }
       showToast(t('resolved'));
     },
   );

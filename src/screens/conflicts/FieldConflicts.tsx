@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Row, Section, Text, useToast } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ConflictSide } from '../../types/conflicts';
 import { resolveConflict } from '../../usecases/resolveConflict';
 import { PreselectedField } from './PreselectedField';
@@ -18,7 +18,7 @@ function getChoiceKey(field: FieldComparison): string {
 
 export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElement {
   const { t } = useTranslation('conflicts');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const fields = useFieldComparisons(conflict, agenda);
   const [choices, setChoices] = useState<Partial<Record<string, ConflictSide>>>({});
@@ -46,7 +46,7 @@ export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElemen
   const save = useLocalWrite(
     account => resolveConflict(account, conflict, finalSides),
     () => {
-      navigation.goBack();
+      closeScreen();
       showToast(t('resolved'));
     },
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
 import { useShareText } from '../../components/useShareText';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { deleteRecord } from '../../usecases/deleteRecord';
 import { isPaymentLocked } from '../../utils/payments';
@@ -20,14 +20,14 @@ import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
 
 export function RecordMenu({ record, agenda }: RecordViewProps): ReactElement {
   const { t } = useTranslation(['records', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const formatValue = useFieldFormatter();
   const confirm = useConfirm();
   const showToast = useToast();
   const sheet = useDisclosure();
   const sharing = useShareText();
   const deletion = useLocalWrite(deleteRecord, () => {
-    navigation.goBack();
+    closeScreen();
     showToast(t('deletion.done'));
   });
 

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useToast } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 interface ClosingAction {
   runAction: () => void;
@@ -10,14 +10,11 @@ interface ClosingAction {
 
 /** Runs a local write, then shows the message that it resolves to and closes the screen. */
 export function useClosingAction(action: () => Promise<string>): ClosingAction {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { mutate, isPending, isSuccess } = useLocalWrite(action, message => {
     showToast(message);
-    // The user may have closed the screen during the write.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
   return { runAction: () => mutate(), isBusy: isPending || isSuccess };
 }
