@@ -17,16 +17,18 @@ interface RuntimeProviderProps {
 export function RuntimeProvider({ services, children }: RuntimeProviderProps): ReactNode {
   const runtime = getRuntime(services);
   const [queryClient] = useState(() => createQueryClient(runtime.logger));
-  const [isRestored, setIsRestored] = useState(false);
+  const [canRender, setCanRender] = useState(false);
 
   useEffect(() => {
-    void restoreSession(runtime).then(() => setIsRestored(true));
+    const allowRendering = (): void => setCanRender(true);
+    // The callback is skipped if the settings fail to load, or a background task has loaded them.
+    void restoreSession(runtime, allowRendering).then(allowRendering);
   }, [runtime]);
 
   return (
     <RuntimeContext value={runtime}>
       <NetworkProvider network={services.network}>
-        <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>{canRender && children}</QueryClientProvider>
       </NetworkProvider>
     </RuntimeContext>
   );

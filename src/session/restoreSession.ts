@@ -29,8 +29,9 @@ async function applyStoredSession(runtime: Runtime): Promise<void> {
 }
 
 /** Loads the settings and the session, unless that has already succeeded. Never rejects. */
-export function restoreSession(runtime: Runtime): Promise<void> {
+export function restoreSession(runtime: Runtime, onSettingsLoaded?: () => void): Promise<void> {
   runtime.restoration ??= loadSettings(runtime)
+    .then(onSettingsLoaded)
     .then(() => applyStoredSession(runtime))
     .catch((error: unknown) => {
       runtime.logger.error('session', 'Restoring the session failed', error);
