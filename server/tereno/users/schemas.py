@@ -16,7 +16,7 @@ class DirectoryUser(ApiModel):
     """`taskAgendaIds` lists the caller's agendas in which this user may act on tasks.
 
     `nameQualifier` is present only when another user has the same name. It is the e-mail address,
-    or the login of a user without one.
+    or the id of a user without one.
     """
 
     id: str

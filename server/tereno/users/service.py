@@ -25,7 +25,6 @@ async def list_directory_users(session: AsyncSession, caller: Caller) -> list[Di
         UserRow.id,
         UserRow.display_name,
         UserRow.email,
-        UserRow.system_login,
         UserRow.active,
         UserRow.agenda_ids,
         (UserRow.active & UserRow.rights.contains([TASKS_ACT])).label("can_act"),
@@ -40,9 +39,7 @@ async def list_directory_users(session: AsyncSession, caller: Caller) -> list[Di
             id=row.id,
             display_name=row.display_name,
             name_qualifier=(
-                (row.email or row.system_login)
-                if name_counts[normalize_name(row.display_name)] > 1
-                else None
+                (row.email or row.id) if name_counts[normalize_name(row.display_name)] > 1 else None
             ),
             active=row.active,
             task_agenda_ids=sorted(caller_agenda_ids & set(row.agenda_ids)) if row.can_act else [],

@@ -35,8 +35,8 @@ def test_namesakes_are_qualified_by_email(main_system):
     assert directory["petr2"]["nameQualifier"] == "novak@example.test"
 
 
-def test_namesake_without_email_is_qualified_by_login(main_system):
+def test_namesake_without_email_is_qualified_by_id(main_system):
     main_system.put_user(id="petr1", displayName="Petr Novák", systemLogin="pnovak", email="")
     main_system.put_user(id="petr2", displayName="Petr Novák")
 
-    assert fetch_directory(main_system.sign_in())["petr1"]["nameQualifier"] == "pnovak"
+    assert fetch_directory(main_system.sign_in())["petr1"]["nameQualifier"] == "petr1"

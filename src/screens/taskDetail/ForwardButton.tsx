@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UserPickerSheet } from '../../components/records/UserPickerSheet';
 import { Avatar, Button, Card, ListRow, Sheet, useDisclosure } from '../../components/ui';
-import { useUserName } from '../../hooks/useUsers';
+import { useUserDirectory, useUserName } from '../../hooks/useUsers';
 import type { AssignedTask } from '../../types/tasks';
 import { canReceiveTask } from '../../utils/taskRules';
 import { CommentField } from './CommentField';
@@ -25,6 +25,7 @@ function ForwardForm({ decision, targetUserId, onClose }: ForwardFormProps): Rea
   const { t } = useTranslation('workflow');
   const getUserName = useUserName();
   const name = getUserName(targetUserId);
+  const qualifier = useUserDirectory().data?.find(({ id }) => id === targetUserId)?.nameQualifier;
   // A value that arrives through the sheet's portal is late, and would move the caret.
   const [comment, setComment] = useState(decision.comment);
 
@@ -41,7 +42,11 @@ function ForwardForm({ decision, targetUserId, onClose }: ForwardFormProps): Rea
   return (
     <>
       <Card>
-        <ListRow leading={<Avatar name={name} />} title={name} subtitle={t('forward.takesOver')} />
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={[qualifier, t('forward.takesOver')].filter(Boolean).join(' · ')}
+        />
       </Card>
       <CommentField
         value={comment}
