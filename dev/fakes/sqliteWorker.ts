@@ -1,15 +1,27 @@
-import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlValue } from '../../src/services/sqlite';
 
-const poolPromise = initializeSqlite().then(sqlite =>
-  sqlite.installOpfsSAHPoolVfs({ initialCapacity: 24 }),
-);
+const sqlitePromise = initializeSqlite();
 const databasesByName: Record<string, Database> = {};
+
+/** After a reload, the previous worker can outlive its page with the pool's files still open. */
+const lockPromise = new Promise<void>(resolve => {
+  void navigator.locks.request('sqlite', () => {
+    resolve();
+    return new Promise(() => {});
+  });
+});
+
+/** Opens the pool's files on the first call. */
+async function getPool(): Promise<SAHPoolUtil> {
+  await lockPromise;
+  return (await sqlitePromise).installOpfsSAHPoolVfs({ initialCapacity: 24 });
+}
 
 const sqliteWorker = {
   async openDatabase(name: string): Promise<void> {
-    const { OpfsSAHPoolDb } = await poolPromise;
+    const { OpfsSAHPoolDb } = await getPool();
     databasesByName[name] = new OpfsSAHPoolDb(`/${name}`);
   },
   executeStatement(name: string, sql: string, parameters: readonly SqlValue[]): unknown[] {
@@ -21,7 +33,7 @@ const sqliteWorker = {
     databasesByName[name].close();
   },
   async deleteDatabase(name: string): Promise<void> {
-    (await poolPromise).unlink(`/${name}`);
+    (await getPool()).unlink(`/${name}`);
   },
 };
 
