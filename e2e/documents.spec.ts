@@ -122,6 +122,21 @@ test('a file becomes a new document in the open folder', async ({ phone, mainSys
   await expect(phone.getButton(/^Zápis z porady\.txt Version 1.*Available offline/)).toBeVisible();
 });
 
+test('no file can be added until the opened folder has loaded', async ({ phone, mainSystem }) => {
+  const folderId = randomUUID();
+  await mainSystem.upsert('folders', { id: folderId, parentId: 'site-photos', name: folderId });
+  await phone.signIn('tkral');
+  await phone.openTab('Documents');
+  await phone.getButton(/^Site photos/).click();
+  await expect(phone.getText(folderId)).toBeVisible();
+  await expect(phone.getButton('Add document')).toBeVisible();
+
+  await phone.setDatabaseState('stalled');
+  await phone.getText(folderId).click();
+
+  await expect(phone.getButton('Add document')).toBeHidden();
+});
+
 test('the breadcrumbs lead back up the folder tree', async ({ phone }) => {
   await phone.signIn('mhorak');
   await phone.openTab('Documents');

@@ -64,10 +64,12 @@ export function DocumentsScreen(): ReactElement {
   const canWrite = useHasRight('documents:write');
   const [folderId, openFolder] = useState<string | null>(null);
   // Empty at the top level, and when the open folder was deleted.
-  const { data: path = [] } = useFolderPath(folderId);
+  const { data: path = [], isPlaceholderData: isPreviousPath } = useFolderPath(folderId);
   const [searchText, setSearchText] = useState('');
   const search = searchText.trim();
   const folder = search ? undefined : path.at(-1);
+  // A file that is added while the opened folder loads would go into the previous one.
+  const canAdd = canWrite && !isPreviousPath;
   const header = <TabHeader title={t('title')} right={<SyncPill />} />;
 
   useBackButton(search !== '' || folder !== undefined, () =>
@@ -91,7 +93,7 @@ export function DocumentsScreen(): ReactElement {
     );
   }
   return (
-    <Screen header={header} floating={canWrite && folder && <AddDocumentButton folder={folder} />}>
+    <Screen header={header} floating={canAdd && folder && <AddDocumentButton folder={folder} />}>
       <Toolbar>
         <OfflineBanner />
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
