@@ -108,33 +108,41 @@ test('Fix sends a check-in again after its check-out was released', async ({
   await expectServerDocument(mainSystem, document.id, { currentVersion: 2, checkedOutBy: null });
 });
 
-test('a file becomes a new document in the open folder', async ({ phone, mainSystem }) => {
-  const folderId = randomUUID();
-  await mainSystem.upsert('folders', { id: folderId, parentId: 'site-photos', name: folderId });
-  await phone.signIn('tkral');
-  await phone.openTab('Documents');
-  await phone.getButton(/^Site photos/).click();
-  await phone.getText(folderId).click();
+test.describe('in a folder with an empty subfolder', () => {
+  let subfolderId: string;
 
-  await phone.getButton('Add document').click();
-  await chooseFiles(phone, 'Choose from files', buildTextFile('Zápis z porady.txt'));
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    subfolderId = randomUUID();
+    await mainSystem.upsert('folders', {
+      id: subfolderId,
+      parentId: 'site-photos',
+      name: subfolderId,
+    });
+    await phone.signIn('tkral');
+    await phone.openTab('Documents');
+    await phone.getButton(/^Site photos/).click();
+  });
 
-  await expect(phone.getButton(/^Zápis z porady\.txt Version 1.*Available offline/)).toBeVisible();
-});
+  test('a file becomes a new document in the open folder', async ({ phone }) => {
+    await phone.getText(subfolderId).click();
 
-test('no file can be added until the opened folder has loaded', async ({ phone, mainSystem }) => {
-  const folderId = randomUUID();
-  await mainSystem.upsert('folders', { id: folderId, parentId: 'site-photos', name: folderId });
-  await phone.signIn('tkral');
-  await phone.openTab('Documents');
-  await phone.getButton(/^Site photos/).click();
-  await expect(phone.getText(folderId)).toBeVisible();
-  await expect(phone.getButton('Add document')).toBeVisible();
+    await phone.getButton('Add document').click();
+    await chooseFiles(phone, 'Choose from files', buildTextFile('Zápis z porady.txt'));
 
-  await phone.setDatabaseState('stalled');
-  await phone.getText(folderId).click();
+    await expect(
+      phone.getButton(/^Zápis z porady\.txt Version 1.*Available offline/),
+    ).toBeVisible();
+  });
 
-  await expect(phone.getButton('Add document')).toBeHidden();
+  test('no file can be added until the opened folder has loaded', async ({ phone }) => {
+    await expect(phone.getText(subfolderId)).toBeVisible();
+    await expect(phone.getButton('Add document')).toBeVisible();
+
+    await phone.setDatabaseState('stalled');
+    await phone.getText(subfolderId).click();
+
+    await expect(phone.getButton('Add document')).toBeHidden();
+  });
 });
 
 test('the breadcrumbs lead back up the folder tree', async ({ phone }) => {
