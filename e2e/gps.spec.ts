@@ -111,6 +111,25 @@ test.describe('during a capture', () => {
     await mainSystem.expectRecord(orderId, { values: { site: { lat: 49.18561 } } });
   });
 
+  test('Save asks before it leaves out an inaccurate position', async ({ phone, mainSystem }) => {
+    await phone.getField('Title').fill('Boiler check');
+    await setGpsSignal(phone, 'inaccurate');
+
+    await phone.getButton('Save').click();
+    await phone.getSheetButton('Save without it').click();
+
+    await mainSystem.expectRecord(orderId, { title: 'Boiler check', values: { site: null } });
+  });
+
+  test('Save sends an accepted inaccurate position', async ({ phone, mainSystem }) => {
+    await setGpsSignal(phone, 'inaccurate');
+    await phone.getButton('Use this position').click();
+
+    await phone.getButton('Save').click();
+
+    await mainSystem.expectRecord(orderId, { values: { site: { accuracyM: 240 } } });
+  });
+
   test('Skip cancels the capture and enables Save', async ({ phone }) => {
     await phone.getButton('Skip').click();
 

@@ -136,6 +136,7 @@ test('GPS and barcode inputs', async ({ phone, captureScene }) => {
   await setGpsSignal(phone, 'inaccurate');
   await phone.getButton('Use this position').scrollIntoViewIfNeeded();
   await captureScene('gps-inaccurate');
+  await captureScene('gps-save-unconfirmed', ({ common }) => phone.getButton(common.save).click());
 
   await phone.getButton('Use this position').click();
   await captureScene('gps-captured');

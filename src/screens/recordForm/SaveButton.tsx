@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsAddingFiles } from '../../components/attachments/useAddPickedFiles';
 import { useFieldCaptures } from '../../components/location/useFieldCaptures';
-import { Button } from '../../components/ui';
+import { Button, useConfirm } from '../../components/ui';
 
 interface SaveButtonProps {
   isBusy: boolean;
@@ -14,7 +14,20 @@ interface SaveButtonProps {
 export function SaveButton({ isBusy, onPress }: SaveButtonProps): ReactElement {
   const { t } = useTranslation(['recordForm', 'common']);
   const isAddingFiles = useIsAddingFiles();
-  const { isCapturing, cancelCaptures } = useFieldCaptures();
+  const { isCapturing, hasUnconfirmedFix, cancelCaptures } = useFieldCaptures();
+  const confirm = useConfirm();
+
+  async function confirmSave(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('unconfirmedFix.title'),
+      message: t('unconfirmedFix.message'),
+      confirmLabel: t('unconfirmedFix.confirm'),
+    });
+    if (isConfirmed) {
+      onPress();
+    }
+  }
+
   return (
     <>
       {isCapturing && <Button variant="secondary" label={t('skipGps')} onPress={cancelCaptures} />}
@@ -22,7 +35,7 @@ export function SaveButton({ isBusy, onPress }: SaveButtonProps): ReactElement {
         grow
         label={isCapturing ? t('waitingForGps') : t('common:save')}
         isBusy={isBusy || isAddingFiles || isCapturing}
-        onPress={onPress}
+        onPress={hasUnconfirmedFix ? () => void confirmSave() : onPress}
       />
     </>
   );

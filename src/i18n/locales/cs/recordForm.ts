@@ -9,6 +9,11 @@ export const recordForm = {
   agendaChanged: 'Pole agendy se změnila. Ponechte si koncept a znovu ho otevřete.',
   waitingForGps: 'Čekáme na GPS…',
   skipGps: 'Nečekat',
+  unconfirmedFix: {
+    title: 'Uložit bez nové polohy?',
+    message: 'Je nepřesná, proto se nevyplnila. Ve formuláři ji můžete použít, nebo zaměřit znovu.',
+    confirm: 'Uložit bez ní',
+  },
   saved: 'Záznam uložen',
   savedOffline: 'Uloženo v telefonu. Odešle se po připojení.',
   recordRemoved: 'Záznam byl smazán, nebo k němu už nemáte přístup. Váš koncept zůstal zachován.',

@@ -9,6 +9,12 @@ export const recordForm = {
   agendaChanged: 'This agenda’s fields have changed. Keep the draft and open it again.',
   waitingForGps: 'Waiting for GPS…',
   skipGps: 'Skip',
+  unconfirmedFix: {
+    title: 'Save without the new position?',
+    message:
+      'It is inaccurate, so it was not filled in. You can still use it, or capture it again, in the form.',
+    confirm: 'Save without it',
+  },
   saved: 'Record saved',
   savedOffline: 'Saved on this phone. It will sync later.',
   recordRemoved:
