@@ -187,17 +187,29 @@ test('a task search without matches can be pulled to refresh', async ({ phone, m
   await expect(phone.getText(record.title)).toBeVisible();
 });
 
-test('Forward tells namesakes apart by their e-mail addresses', async ({ phone, mainSystem }) => {
-  const { jana, petr, createTask } = await createApprovers(mainSystem);
-  const { displayName, agendaIds, rights } = petr;
-  const namesake = await mainSystem.createUser({ displayName, agendaIds, rights });
-  const task = await createTask();
-  await phone.signIn(jana.id);
-  await openTask(phone, task);
+test.describe('Forward to a namesake', () => {
+  let emails: string[];
 
-  await phone.getButton('Forward').click();
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    const { jana, petr, createTask } = await createApprovers(mainSystem);
+    const { displayName, agendaIds, rights } = petr;
+    const namesake = await mainSystem.createUser({ displayName, agendaIds, rights });
+    emails = [petr.email, namesake.email];
+    const task = await createTask();
+    await phone.signIn(jana.id);
+    await openTask(phone, task);
+    await phone.getButton('Forward').click();
+  });
 
-  await expect(phone.app.getByRole('radio', { name: petr.email })).toBeVisible();
-  await phone.app.getByRole('radio', { name: namesake.email }).click();
-  await expect(phone.getText(`${namesake.email} · Takes over this task`)).toBeVisible();
+  test('the picker shows each e-mail address', async ({ phone }) => {
+    for (const email of emails) {
+      await expect(phone.app.getByRole('radio', { name: email })).toBeVisible();
+    }
+  });
+
+  test('the confirmation shows the chosen e-mail address', async ({ phone }) => {
+    await phone.app.getByRole('radio', { name: emails[1] }).click();
+
+    await expect(phone.getText(`${emails[1]} · Takes over this task`)).toBeVisible();
+  });
 });

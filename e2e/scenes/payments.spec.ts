@@ -76,6 +76,31 @@ test('a payment that a server restore removed', async ({ phone, terminal, captur
   await terminal.presentCard();
 });
 
+test('an amount that a payment locked during an edit', async ({
+  phone,
+  openSecondPhone,
+  cashier,
+  invoice,
+  terminal,
+  captureScene,
+}) => {
+  await phone.getButton('Edit').click();
+  await phone.getField('Amount').fill('990');
+  const secondPhone = await openSecondPhone();
+  await secondPhone.signIn(cashier.systemLogin);
+  await secondPhone.openRecord(invoice);
+  await terminal.setNextResult(NO_CARD);
+  await chargeCard(secondPhone);
+  await expect(secondPhone.getButton('Cancel')).toBeEnabled();
+
+  await phone.getButton('Save').click();
+  await phone.getButton('Fix').click();
+
+  await expect(phone.getText('its amount and currency cannot change')).toBeVisible();
+  await captureScene('form-refused-amount');
+  await terminal.presentCard();
+});
+
 test('payment confirmation', async ({ phone, mainSystem, invoice, captureScene }) => {
   await phone.setConnection('offline');
   await expect(phone.getButton('Take payment')).toBeDisabled();

@@ -35,6 +35,20 @@ test('task detail and Forward', async ({ phone, captureScene }) => {
   await captureScene('task-forward-confirmation');
 });
 
+test('Forward to a namesake', async ({ phone, mainSystem, captureScene }) => {
+  const { jana, petr, createTask } = await createApprovers(mainSystem);
+  const { displayName, agendaIds, rights } = petr;
+  const email = 'petr.dvorak.servis@example.com';
+  await mainSystem.createUser({ displayName, agendaIds, rights, email });
+  const task = await createTask();
+  await phone.signIn(jana.id);
+  await openTask(phone, task);
+  await phone.getButton('Forward').click();
+  await phone.app.getByRole('radio', { name: email }).click();
+  await expect(phone.getButton('Forward task')).toBeVisible();
+  await captureScene('task-forward-namesake');
+});
+
 test('refused decisions', async ({ phone, mainSystem, captureScene }) => {
   const { jana, createTask } = await createApprovers(mainSystem);
   const changedTask = await createTask('purchase-1', { dueAt: new Date() });
