@@ -1,13 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 import type { BusinessRecord } from '../api/generated';
 import type { Transaction } from '../database/database';
-import { getRebasedVersion } from '../repositories/ownVersions';
+import { getRebasedVersion, saveOwnVersion, type VersionStep } from '../repositories/ownVersions';
 import {
   deleteChanges,
   getChange,
   getChanges,
   getChangesByIds,
   insertChange,
+  rebaseChanges,
   saveDeliveryState,
 } from '../repositories/pendingChanges';
 import type {
@@ -120,4 +121,10 @@ export async function removeChange(transaction: Transaction, changeId: string): 
     await stopDependents(transaction, change);
     await refreshRecords(transaction, [change.entityId]);
   }
+}
+
+/** Moves queued and later changes past a version that the user's own action produced. */
+export async function applyOwnVersion(transaction: Transaction, step: VersionStep): Promise<void> {
+  await rebaseChanges(transaction, step);
+  await saveOwnVersion(transaction, step);
 }

@@ -4,7 +4,8 @@ import { createPayment, type PaymentCreate } from '../api/generated';
 import { getPaymentAttempt, savePaymentAttempt } from '../repositories/paymentAttempts';
 import type { Account } from '../sync/account';
 import type { PaymentRefusal } from '../types/payments';
-import { dismissPaymentAttempt, refetchRecord, storePayment } from './pollPayment';
+import { dismissPaymentAttempt } from './dismissPaymentAttempt';
+import { refetchRecord, storePayment } from './paymentWrites';
 import { sendRecordChanges } from './sendRecordChanges';
 
 type PaymentInput = Omit<PaymentCreate, 'id'>;

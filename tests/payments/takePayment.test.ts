@@ -1,5 +1,6 @@
 import { getLatestAttemptRecordId } from '../../src/repositories/paymentAttempts';
-import { dismissPaymentAttempt, pollPayment } from '../../src/usecases/pollPayment';
+import { dismissPaymentAttempt } from '../../src/usecases/dismissPaymentAttempt';
+import { pollPayment } from '../../src/usecases/pollPayment';
 import { getRecordPaymentState } from '../../src/utils/payments';
 import { waitUntil } from '../support/waitUntil';
 import { AMOUNT, DELAYED_APPROVAL, setUpPayments } from './paymentFixture';

@@ -23,6 +23,9 @@ class Payment(ApiModel):
     terminal_id: str
     terminal_ref: str | None
     card_last_digits: str | None
+    record_version: int | None = Field(
+        description="The version that marked the record as paid. It changed nothing else."
+    )
     created_by: str
     created_at: datetime
     refunded_at: datetime | None

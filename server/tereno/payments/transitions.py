@@ -79,16 +79,22 @@ async def apply_outcome(
     payment.terminal_ref = outcome.terminal_ref
     payment.card_last_digits = outcome.card_last_digits
     if outcome.state == "approved":
-        await set_record_paid(session, payment, paid=True, author_id=author_id)
+        payment.record_version = await set_record_paid(
+            session, payment, paid=True, author_id=author_id
+        )
     event_name = "unresolved" if outcome.is_unresolved else outcome.state
     await publish_payment(session, payment, f"payment.{event_name}")
 
 
 async def set_record_paid(
     session: AsyncSession, payment: PaymentRow, *, paid: bool, author_id: str | None
-) -> None:
+) -> int | None:
+    """Return the record's new version, or None if it already had this value of `paid`."""
     record = await session.get_one(RecordRow, payment.record_id, populate_existing=True)
+    if record.paid == paid:
+        return None
     await update_record(session, record, author_id=author_id, paid=paid)
+    return record.version
 
 
 async def publish_payment(session: AsyncSession, payment: PaymentRow, event_type: str) -> None:

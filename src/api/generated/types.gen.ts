@@ -1144,6 +1144,12 @@ export type Payment = {
      */
     cardLastDigits: string | null;
     /**
+     * Recordversion
+     *
+     * The version that marked the record as paid. It changed nothing else.
+     */
+    recordVersion: number | null;
+    /**
      * Createdby
      */
     createdBy: string;

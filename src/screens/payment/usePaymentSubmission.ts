@@ -6,7 +6,8 @@ import { useToast } from '../../components/ui';
 import { useAccount } from '../../context/AccountContext';
 import type { RootScreenProps } from '../../types/navigation';
 import type { PaymentRefusal } from '../../types/payments';
-import { dismissPaymentAttempt, requestPaymentCancellation } from '../../usecases/pollPayment';
+import { dismissPaymentAttempt } from '../../usecases/dismissPaymentAttempt';
+import { requestPaymentCancellation } from '../../usecases/requestPaymentCancellation';
 import { takePayment } from '../../usecases/takePayment';
 import type { Money } from '../../utils/money';
 
