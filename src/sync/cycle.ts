@@ -6,7 +6,7 @@ import { reindexNextRecords } from './reindex';
 import { syncFiles } from './syncFiles';
 
 /**
- * Pushes, pulls and uploads in turns until nothing is left, so that neither a long first sync nor
+ * Pushes, uploads and pulls in turns until nothing is left, so that neither a long first sync nor
  * a series of photos delays an edit. It uses no timer, because Android stops them in the background.
  */
 export async function runCycle(
@@ -30,8 +30,9 @@ export async function runCycle(
       pageRequest = null;
       continue;
     }
-    pageRequest = await runStep(() => pullNextPage(context, pageRequest));
+    // Precedes the pull, so that a feed that keeps failing holds back no file.
     const hasUploaded = await runStep(pushNextUpload);
+    pageRequest = await runStep(() => pullNextPage(context, pageRequest));
     const hasReindexed = await runStep(reindexNextRecords);
     hasMoreWork = pageRequest !== null || hasUploaded || hasReindexed;
   }

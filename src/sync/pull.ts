@@ -1,5 +1,5 @@
 import { fetchChangePage } from '../api/changeFeed';
-import { HttpError } from '../api/errors';
+import { HttpError, TransportError } from '../api/errors';
 import type { ChangePage } from '../api/generated';
 import type { Transaction } from '../database/database';
 import { type FeedState, getFeedState, saveFeedState } from '../repositories/feedState';
@@ -15,21 +15,28 @@ export interface PageRequest {
   response: Promise<ChangePage>;
 }
 
-/** Small, so that the first list is usable at once. */
-const FIRST_PAGE_SIZE = 200;
+/** For the first page, so that the first list is usable at once, and for a slow connection. */
+const SMALL_PAGE_SIZE = 200;
 const PAGE_SIZE = 1000;
 
-async function fetchPage(context: CycleContext, cursor: string | null): Promise<ChangePage> {
+async function fetchPage(
+  context: CycleContext,
+  cursor: string | null,
+  limit = cursor === null ? SMALL_PAGE_SIZE : PAGE_SIZE,
+): Promise<ChangePage> {
   try {
     return await fetchChangePage({
       client: context.account.api.client,
       signal: context.signal,
-      query: cursor === null ? { limit: FIRST_PAGE_SIZE } : { limit: PAGE_SIZE, since: cursor },
+      query: { limit, since: cursor ?? undefined },
     });
   } catch (error) {
     // An upgraded server may no longer read the cursors that it once issued.
     if (cursor !== null && error instanceof HttpError && error.body?.code === 'invalid_cursor') {
       return fetchPage(context, null);
+    }
+    if (limit > SMALL_PAGE_SIZE && error instanceof TransportError && error.reason === 'timeout') {
+      return fetchPage(context, cursor, SMALL_PAGE_SIZE);
     }
     throw error;
   }

@@ -1,11 +1,11 @@
 import type { Transaction } from '../database/database';
-import { saveOwnVersion } from '../repositories/ownVersions';
-import { deleteChanges, getChange, rebaseChanges } from '../repositories/pendingChanges';
+import { deleteChanges, getChange } from '../repositories/pendingChanges';
 import type { PendingChange } from '../types/changes';
 import type { Acknowledgement } from './changeKinds/changeKind';
 import { getDeliveryAfterFailure, type Outcome } from './outcomes';
-import { updateDelivery } from './queue';
+import { applyOwnVersion, updateDelivery } from './queue';
 import { refreshRecords, storeServerRecords } from './recordCache';
+import { removeUploads } from './uploadQueue';
 
 interface SentChange {
   change: PendingChange;
@@ -19,15 +19,17 @@ async function acknowledgeChange(
 ): Promise<void> {
   await deleteChanges(transaction, [change.id]);
   await acknowledgement.store?.(transaction);
+  // Not when the delete is queued: a refused one must leave the record with its files.
+  if (change.kind === 'deleteRecord') {
+    await removeUploads(transaction, change.entityId);
+  }
   const { previousVersion, version } = acknowledgement;
   if (
     typeof previousVersion === 'number' &&
     typeof version === 'number' &&
     version > previousVersion
   ) {
-    const step = { recordId: change.entityId, previousVersion, version };
-    await rebaseChanges(transaction, step);
-    await saveOwnVersion(transaction, step);
+    await applyOwnVersion(transaction, { recordId: change.entityId, previousVersion, version });
   }
 }
 

@@ -3,6 +3,7 @@ import { fetchAgendas, fetchTasks } from '../../src/api/generated';
 import { uploadKind } from '../../src/sync/changeKinds/upload';
 import { getConflict } from '../../src/sync/conflicts';
 import { createRecord } from '../../src/usecases/createRecord';
+import { deleteRecord } from '../../src/usecases/deleteRecord';
 import { discardChange } from '../../src/usecases/discardChange';
 import { createDraftWriter } from '../../src/usecases/draftWriter';
 import { resolveDeletionConflict } from '../../src/usecases/resolveConflict';
@@ -46,6 +47,37 @@ test('a sync sends the content of a queued file', async () => {
   const [attachment] = await getAttachments();
   expect(attachment.uploadState).toBe('done');
   expect(String(await downloadFile(attachment.id))).toBe(FILE_CONTENT);
+});
+
+test('a file is sent while the feed keeps failing', async () => {
+  const { client, addPdf } = await createPhone();
+  client.device.transport.interceptRequests('GET /changes', createFaultInterceptor(500));
+  await addPdf();
+
+  await client.sync();
+
+  expect(await client.getChanges()).toEqual([]);
+});
+
+test('a delete takes the unsent files of its record out of the queue', async () => {
+  const { client, recordId, addPdf } = await createPhone();
+  await addPdf();
+  await deleteRecord(client.account, await client.requireRecord(recordId));
+
+  await client.sync();
+
+  expect(await client.getChanges()).toEqual([]);
+});
+
+test('a refused delete still sends the files of its record', async () => {
+  const { client, recordId, addPdf, getAttachments } = await createPhone();
+  await addPdf();
+  await deleteRecord(client.account, await client.requireRecord(recordId));
+  await company.updateRecord(recordId, { title: 'Their title' });
+
+  await client.sync();
+
+  expect(await getAttachments()).toMatchObject([{ uploadState: 'done' }]);
 });
 
 test('a decomposed name is displayed in NFC before it is sent', async () => {

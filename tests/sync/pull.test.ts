@@ -7,6 +7,7 @@ import { lookUpRecords } from '../../src/sync/lookup';
 import { dismissRejection } from '../../src/usecases/dismissRejection';
 import { setUpSyncedRecord } from '../support/syncedRecord';
 import { setUpTestCompany } from '../support/testCompany';
+import { createFaultInterceptor } from '../support/testTransport';
 import { waitUntil } from '../support/waitUntil';
 
 const company = setUpTestCompany();
@@ -42,6 +43,20 @@ describe('the feed', () => {
     await client.sync();
 
     expect(await client.listTitles()).toEqual(expectedTitles);
+  });
+
+  test('arrives in small pages when a full page times out', async () => {
+    const { client, recordId, transport } = await setUpSyncedRecord(company);
+    await company.updateRecord(recordId, { title: 'Pump 8' });
+    transport.interceptRequests('GET /changes', (send, request) =>
+      request.url!.includes('limit=200')
+        ? send()
+        : createFaultInterceptor('timeout')(send, request),
+    );
+
+    await client.sync();
+
+    expect(await client.listTitles()).toEqual(['Pump 8']);
   });
 
   test('never replaces a value with a pending change', async () => {
