@@ -75,6 +75,24 @@ test('offline decisions open the next task and sync on reconnect', async ({
   await expectServerTasks(mainSystem, secondTask.recordId, [{ state: 'approved' }]);
 });
 
+test('leaving a task during a slow decision stays on the list', async ({ phone, mainSystem }) => {
+  const { jana, createTask } = await createApprovers(mainSystem);
+  const firstTask = await createTask('purchase-1');
+  const secondTask = await createTask('purchase-2');
+  await phone.signIn(jana.id);
+  await openTask(phone, firstTask);
+  await expect(phone.getButton('Approve')).toBeEnabled();
+  await phone.setDatabaseState('stalled');
+
+  await phone.getButton('Approve').click();
+  await phone.getButton('Back').click();
+  await phone.setDatabaseState('working');
+
+  await expectServerTasks(mainSystem, firstTask.recordId, [{ state: 'approved' }]);
+  await expect(phone.app.getByRole('button', { name: secondTask.record.title })).toBeVisible();
+  await expect(phone.getTab('Tasks')).toBeVisible();
+});
+
 test('search finds a task by its supplier without accents', async ({ phone }) => {
   await phone.signIn('jnovakova');
   await phone.openTab('Tasks');

@@ -42,11 +42,14 @@ export function useTaskDecision(
       ),
     onSuccess(nextTaskId, { state }) {
       showToast(`${t(`state.${state}`)}: ${task.record.title}`);
-      navigation.dispatch(
-        nextTaskId
-          ? StackActions.replace('TaskDetail', { taskId: nextTaskId })
-          : StackActions.pop(),
-      );
+      // The user may have left during the write.
+      if (navigation.isFocused()) {
+        navigation.dispatch(
+          nextTaskId
+            ? StackActions.replace('TaskDetail', { taskId: nextTaskId })
+            : StackActions.pop(),
+        );
+      }
     },
     onError(error) {
       // `task_closed` needs no message: it is a second tap, or the screen shows who closed the task.
