@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
   const type = conflict.type === 'deletedByMe' ? 'deletedByMe' : 'deletedByThem';
   const editingSide = type === 'deletedByMe' ? 'theirs' : 'mine';
   const editedFields = useFieldComparisons(conflict, agenda).filter(
-    field => field[editingSide] !== field.base,
+    field => !isEqual(field[editingSide], field.base),
   );
   const canKeepMine = type === 'deletedByMe' ? agenda.canDelete : agenda.canCreate;
   const sides: ConflictSide[] = canKeepMine ? ['mine', 'theirs'] : ['theirs'];
@@ -83,7 +84,7 @@ export function DeletionConflict({ conflict, agenda }: ResolverProps): ReactElem
         <Section title={t(`${type}.changes`)}>
           <Card>
             {editedFields.map(field => (
-              <ValueRow key={field.key} label={field.label} value={field[editingSide]} />
+              <ValueRow key={field.key} label={field.label} value={field.texts[editingSide]} />
             ))}
           </Card>
         </Section>

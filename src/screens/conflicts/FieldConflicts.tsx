@@ -13,7 +13,7 @@ import { useFieldComparisons, type FieldComparison } from './useFieldComparisons
 
 /** Includes their value, so that a choice lapses when a sync changes that value again. */
 function getChoiceKey(field: FieldComparison): string {
-  return `${field.key}=${field.theirs}`;
+  return `${field.key}=${JSON.stringify(field.theirs)}`;
 }
 
 export function FieldConflicts({ conflict, agenda }: ResolverProps): ReactElement {

@@ -21,7 +21,7 @@ export function PreselectedField({
     <View>
       <ValueRow
         label={field.label}
-        value={field[side]}
+        value={field.texts[side]}
         trailing={
           <Row gap="md">
             <Badge label={t(side)} tone={side === 'mine' ? 'blue' : 'gray'} />

@@ -20,7 +20,7 @@ export interface SideChooserProps {
 /** The two values of a field as a radio group, with the original value below. */
 export function SideChooser({ field, side, onChoose }: SideChooserProps): ReactElement {
   const { t } = useTranslation('conflicts');
-  const isStacked = SIDES.some(option => LONG_TEXT_PATTERN.test(field[option]));
+  const isStacked = SIDES.some(option => LONG_TEXT_PATTERN.test(field.texts[option]));
 
   return (
     <Column gap="sm">
@@ -33,7 +33,7 @@ export function SideChooser({ field, side, onChoose }: SideChooserProps): ReactE
           <ChoiceTile
             key={option}
             label={t(option)}
-            value={field[option]}
+            value={field.texts[option]}
             isSelected={side === option}
             onPress={() => onChoose(option)}
           />
@@ -41,7 +41,7 @@ export function SideChooser({ field, side, onChoose }: SideChooserProps): ReactE
       </View>
       <View>
         <Text variant="caption" color="textMuted" numberOfLines={3}>
-          {t('originalValue', { value: field.base })}
+          {t('originalValue', { value: field.texts.base })}
         </Text>
         {field.theirEdit !== undefined && (
           <Text variant="caption" color="textMuted">

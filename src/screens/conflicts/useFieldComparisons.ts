@@ -6,15 +6,13 @@ import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordFields } from '../../hooks/useRecordFields';
 import { useRecordTitles } from '../../hooks/useRecords';
-import type { Conflict, ConflictField } from '../../types/conflicts';
+import type { Conflict, ConflictField, ConflictSide } from '../../types/conflicts';
 import { getStatusLabel } from '../../utils/recordFields';
 
-/** A conflict field with its values as display text. */
 export interface FieldComparison extends ConflictField {
   label: string;
-  base: string;
-  mine: string;
-  theirs: string;
+  /** For display only: two records or users may read the same. */
+  texts: Record<ConflictSide | 'base', string>;
   /** Who last changed the field on the server and when, if the record has had several edits. */
   theirEdit?: string;
 }
@@ -46,9 +44,7 @@ export function useFieldComparisons(conflict: Conflict, agenda: Agenda): FieldCo
     return {
       ...field,
       label: definition.label,
-      base: toText(field.base),
-      mine: toText(field.mine),
-      theirs: toText(field.theirs),
+      texts: { base: toText(field.base), mine: toText(field.mine), theirs: toText(field.theirs) },
       theirEdit:
         edit && conflict.edits.length > 1
           ? `${getEditorName(edit.userId)}, ${formatTimeOrDate(edit.editedAt)}`
