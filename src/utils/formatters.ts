@@ -123,8 +123,9 @@ function createNumberFormatters(locale: string): NumberFormatters {
   }
 
   function formatFileSize(sizeBytes: number): string {
+    const roundedSize = Number(sizeBytes.toPrecision(3));
     const unitIndex = Math.min(
-      Math.floor(Math.log10(Math.max(sizeBytes, 1)) / 3),
+      Math.floor(Math.log10(Math.max(roundedSize, 1)) / 3),
       FILE_SIZE_UNITS.length - 1,
     );
     return `${fileSizeFormat.format(sizeBytes / 1000 ** unitIndex)}\u00a0${FILE_SIZE_UNITS[unitIndex]}`;

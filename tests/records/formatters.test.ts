@@ -55,6 +55,7 @@ test('a number keeps all of its decimals', () => {
 test.each([
   [0, '0\u00a0B'],
   [412_300, '412\u00a0kB'],
+  [999_700, '1\u00a0MB'],
   [2_450_000, '2.45\u00a0MB'],
 ])('formats %d bytes as "%s"', (sizeBytes, expected) => {
   expect(english.formatFileSize(sizeBytes)).toBe(expected);
