@@ -1,6 +1,6 @@
-import { TransferError, type TransferResponse } from '../services/mediaServices';
+import type { TransferResponse } from '../services/mediaServices';
 import type { ApiClient } from './apiClient';
-import { HttpError, TransportError } from './errors';
+import { HttpError } from './errors';
 
 /** Gives a file transfer the token refresh and the errors of any API call. Returns its body. */
 export function sendAuthorizedTransfer(
@@ -8,9 +8,7 @@ export function sendAuthorizedTransfer(
   transfer: (headers: Record<string, string>) => Promise<TransferResponse>,
 ): Promise<string> {
   return api.sendAuthorized(async headers => {
-    const { status, body } = await transfer(headers).catch((error: unknown) => {
-      throw error instanceof TransferError ? new TransportError(error.reason, error) : error;
-    });
+    const { status, body } = await transfer(headers);
     if (status !== 200) {
       throw new HttpError(status, body);
     }

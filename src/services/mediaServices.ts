@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-export interface FileDigest {
+interface FileDigest {
   sizeBytes: number;
   sha256: string;
 }
@@ -47,23 +47,14 @@ export interface TransferResponse {
   body: string;
 }
 
-export class TransferError extends Error {
-  readonly reason: 'unreachable' | 'timeout' | 'aborted';
-
-  constructor(reason: TransferError['reason'], cause?: unknown) {
-    super(`File transfer failed: ${reason}`, { cause });
-    this.reason = reason;
-  }
-}
-
-/** Both methods resolve for every HTTP status, and reject with `TransferError` without one. */
+/** Both methods resolve for every HTTP status, and reject with `TransportError` without one. */
 export interface FileTransfer {
   uploadFile(request: UploadRequest): Promise<TransferResponse>;
   /** Creates `path` only when the status is 200. */
   downloadFile(request: TransferRequest): Promise<TransferResponse>;
 }
 
-export interface ResizeOptions {
+interface ResizeOptions {
   maxEdgePixels: number;
   /** JPEG quality from 0 to 100. */
   quality: number;

@@ -5,13 +5,13 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
-import {
-  TransferError,
-  type FileStore,
-  type FileTransfer,
-  type ImageResizer,
-  type PickedFile,
-  type TransferRequest,
+import { TransportError } from '../../src/api/errors';
+import type {
+  FileStore,
+  FileTransfer,
+  ImageResizer,
+  PickedFile,
+  TransferRequest,
 } from '../../src/services/mediaServices';
 import type { TestTransport } from './testTransport';
 
@@ -139,7 +139,7 @@ export class TestMedia {
       if (response) {
         return { status: response.status, content: JSON.stringify(response.data) };
       }
-      throw new TransferError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', error);
+      throw new TransportError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', error);
     }
   }
 }

@@ -1,9 +1,6 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import {
-  TransferError,
-  type FileTransfer,
-  type TransferRequest,
-} from '../../../src/services/mediaServices';
+import { TransportError } from '../../../src/api/errors';
+import type { FileTransfer, TransferRequest } from '../../../src/services/mediaServices';
 import { isOffline } from '../deviceStore';
 import { readBlob, writeBlob } from './fileStore';
 
@@ -12,7 +9,7 @@ async function sendRequest(
   config: AxiosRequestConfig,
 ): Promise<AxiosResponse<Blob>> {
   if (isOffline()) {
-    throw new TransferError('unreachable');
+    throw new TransportError('unreachable');
   }
   try {
     return await axios<Blob>({
@@ -24,7 +21,7 @@ async function sendRequest(
       validateStatus: null,
     });
   } catch (error) {
-    throw new TransferError(axios.isCancel(error) ? 'aborted' : 'unreachable', error);
+    throw new TransportError(axios.isCancel(error) ? 'aborted' : 'unreachable', error);
   }
 }
 

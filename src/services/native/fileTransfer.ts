@@ -3,7 +3,8 @@ import ReactNativeBlobUtil, {
   type StatefulPromise,
 } from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
-import { TransferError, type FileTransfer, type TransferRequest } from '../mediaServices';
+import { TransportError } from '../../api/errors';
+import type { FileTransfer, TransferRequest } from '../mediaServices';
 import {
   createParentDirectory,
   deleteIfPresent,
@@ -31,8 +32,8 @@ async function superviseTask(
   progressMethod: 'progress' | 'uploadProgress',
   request: TransferRequest,
 ): Promise<FetchBlobResponse> {
-  let failureReason: TransferError['reason'] = 'unreachable';
-  const cancelTask = (reason: TransferError['reason']): void => {
+  let failureReason: TransportError['reason'] = 'unreachable';
+  const cancelTask = (reason: TransportError['reason']): void => {
     failureReason = reason;
     void task.cancel();
   };
@@ -53,7 +54,7 @@ async function superviseTask(
   try {
     return await task;
   } catch (error) {
-    throw new TransferError(failureReason, error);
+    throw new TransportError(failureReason, error);
   } finally {
     clearTimeout(stallTimer);
     request.signal?.removeEventListener('abort', handleAbort);
