@@ -12,5 +12,4 @@ export const fakeKeychain: KeychainService = {
 export const fakeKeyValueStorage: KeyValueStorageService = {
   getItem: async key => localStorage.getItem(`app.${key}`),
   setItem: async (key, value) => localStorage.setItem(`app.${key}`, value),
-  removeItem: async key => localStorage.removeItem(`app.${key}`),
 };

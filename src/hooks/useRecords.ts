@@ -1,18 +1,10 @@
-import {
-  type QueryKey,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useAccount } from '../context/AccountContext';
+import type { QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { Database } from '../database/database';
-import { addRecentRecord, getRecentRecords } from '../repositories/recentRecords';
+import { getRecentRecords } from '../repositories/recentRecords';
 import type { RecordCursor } from '../repositories/recordFilters';
 import { countRecords, getRecordPage, getReferringRecordPage } from '../repositories/recordList';
 import { addReferenceTitles, getRecordTitles } from '../repositories/recordReferences';
 import { getRecords } from '../repositories/records';
-import { lookUpRecords } from '../sync/lookup';
 import type { Page } from '../types/pages';
 import type {
   ListedRecord,
@@ -23,7 +15,6 @@ import type {
   RecordWithTitles,
 } from '../types/records';
 import { useDatabasePages, useDatabaseQuery } from './useDatabaseQuery';
-import { useIsOnline } from './useNetwork';
 import { useIsFirstSyncIncomplete } from './useSyncStatus';
 
 const RECORD_TABLES = ['records', 'agendas'];
@@ -33,31 +24,6 @@ async function addTitlesToPage(
   page: Page<ListedRecord, RecordCursor>,
 ): Promise<Page<ListedRecordWithTitles, RecordCursor>> {
   return { ...page, items: await addReferenceTitles(database, page.items) };
-}
-
-/**
- * Until the cache is complete, a search also stores the server's matches. Returns true from the
- * request until `refetchList` has read them.
- */
-export function useServerSearch(
-  { search = '', agendaId }: RecordFilter,
-  refetchList: () => Promise<unknown>,
-): boolean {
-  const account = useAccount();
-  const isOnline = useIsOnline();
-  const isCacheIncomplete = useIsFirstSyncIncomplete();
-  const q = search.trim();
-  const isEnabled = q !== '' && isOnline && isCacheIncomplete;
-  const { isLoading } = useQuery({
-    queryKey: ['serverSearch', agendaId, q],
-    enabled: isEnabled,
-    async queryFn() {
-      const records = await lookUpRecords(account, { q, agendaId });
-      await refetchList();
-      return records;
-    },
-  });
-  return isEnabled && isLoading;
 }
 
 /** A list that is not visible ignores the first sync, so that it does not slow the screen in front. */
@@ -132,13 +98,4 @@ export function useRecentRecords(): UseQueryResult<RecordWithTitles[]> {
     tables: [...RECORD_TABLES, 'recent_records'],
     read: async database => addReferenceTitles(database, await getRecentRecords(database)),
   });
-}
-
-export function useMarkRecordOpened(recordId: string): void {
-  const { database, logger } = useAccount();
-  useEffect(() => {
-    database
-      .transaction(transaction => addRecentRecord(transaction, recordId))
-      .catch((error: unknown) => logger.warn('records', 'Storing a recent record failed', error));
-  }, [database, logger, recordId]);
 }

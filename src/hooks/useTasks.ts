@@ -9,12 +9,12 @@ import {
 import type { AssignedTask, TaskFilter } from '../types/tasks';
 import { useDatabasePages, useDatabaseQuery } from './useDatabaseQuery';
 
-const TABLES = ['assigned_tasks', 'records', 'pending_changes'];
+const TASK_TABLES = ['assigned_tasks', 'records', 'pending_changes'];
 
 export function useTaskList(filter: TaskFilter): UseInfiniteQueryResult<AssignedTask[]> {
   return useDatabasePages({
     queryKey: ['taskList', filter],
-    tables: TABLES,
+    tables: TASK_TABLES,
     keepsPreviousData: true,
     read: (database, cursor: TaskCursor | null) => getTaskPage(database, filter, cursor),
   });
@@ -24,7 +24,7 @@ export function useTaskList(filter: TaskFilter): UseInfiniteQueryResult<Assigned
 export function useAssignedTask(taskId: string): UseQueryResult<AssignedTask | null> {
   return useDatabaseQuery({
     queryKey: ['task', taskId],
-    tables: TABLES,
+    tables: TASK_TABLES,
     read: database => getAssignedTask(database, taskId),
   });
 }

@@ -4,7 +4,7 @@ import type { SqlFragment } from '../database/sql';
 import type { DisplayedDocument } from '../types/files';
 import type { Page } from '../types/pages';
 import { applyDocumentChanges, buildQueuedDocument } from '../utils/documentChanges';
-import { foldAccents } from '../utils/foldAccents';
+import { containsSearchWords } from '../utils/searchWords';
 import { filterLocalAttachmentIds } from './localFiles';
 import { getChangesByIds, getEntityChanges } from './pendingChanges';
 import { buildSearchQuery } from './recordSearch';
@@ -38,10 +38,7 @@ function buildSelection(filter: DocumentFilter, cursor: DocumentCursor | null): 
 
 function matchesFilter(document: Document, filter: DocumentFilter): boolean {
   if ('search' in filter) {
-    const name = foldAccents(document.name);
-    return foldAccents(filter.search)
-      .split(/\s+/)
-      .every(word => name.includes(word));
+    return containsSearchWords(document.name, filter.search);
   }
   return 'folderId' in filter && document.folderId === filter.folderId;
 }

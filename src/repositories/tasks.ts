@@ -3,7 +3,7 @@ import type { SqlReader } from '../database/database';
 import type { ChangeWithBase } from '../types/changes';
 import type { Page } from '../types/pages';
 import type { AssignedTask, TaskFilter } from '../types/tasks';
-import { foldAccents } from '../utils/foldAccents';
+import { splitSearchWords } from '../utils/searchWords';
 import { getTaskSortValue } from '../utils/taskDates';
 import { getEntityChanges } from './pendingChanges';
 import { addReferenceTitles } from './recordReferences';
@@ -53,7 +53,7 @@ export async function getTaskPage(
   filter: TaskFilter,
   cursor: TaskCursor | null,
 ): Promise<Page<AssignedTask, TaskCursor>> {
-  const words = foldAccents(filter.search).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(filter.search);
   const { sortValue, id } = cursor ?? START_CURSOR;
   const rows = await reader.query<TaskIndexRow>(
     `${SELECT_INDEX_ROWS}

@@ -6,7 +6,8 @@ import { getEntityChanges } from '../repositories/pendingChanges';
 import { getRecordIncludingHidden, getServerRecord } from '../repositories/records';
 import type { RecordChangeWithBase } from '../types/changes';
 import type { Conflict, ConflictField, ConflictSide } from '../types/conflicts';
-import { type FlatPatch, flattenPatch, isFieldWritable } from '../utils/recordPatch';
+import { isFieldWritable } from '../utils/fieldRights';
+import { type FlatPatch, flattenPatch } from '../utils/recordPatch';
 import { buildAbsentRecord } from './displayedRecord';
 import { mergePatches, selectEditsFrom } from './recordEdits';
 

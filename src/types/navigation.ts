@@ -31,7 +31,6 @@ export type RootStackParamList = {
   /** `attachments` are the files to page through. Without them, the file must be on the phone. */
   FileViewer: { attachmentId: string; attachments?: Attachment[] };
   Storage: undefined;
-  /** Without `recordId`, the list of assets starts empty. */
   /** `recordId` adds that asset to the list. `draftId` reopens a draft as it was left. */
   AssetTransfer: { recordId?: string; draftId?: string };
   StoppedTransfer: { changeId: string };

@@ -5,7 +5,8 @@ import type { Account } from '../sync/account';
 import { enqueueChange, getChangeTarget, replaceChanges } from '../sync/queue';
 import { mergePatches, selectEditsFrom } from '../sync/recordEdits';
 import type { RecordChangeWithBase, RecordPatch } from '../types/changes';
-import { applyPatch, isEmptyPatch, selectWritableFields } from '../utils/recordPatch';
+import { selectWritableFields } from '../utils/fieldRights';
+import { applyPatch, isEmptyPatch } from '../utils/recordPatch';
 import {
   buildCreateChange,
   buildUpdateChange,

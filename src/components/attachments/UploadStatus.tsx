@@ -22,7 +22,7 @@ export function UploadStatus({ attachment }: { attachment: Attachment }): ReactE
     <Column gap="xs">
       <StatusLine icon={icon} color={color} message={label} />
       {sentBytes !== null && (
-        <ProgressBar progress={sentBytes / attachment.sizeBytes} label={label} />
+        <ProgressBar value={sentBytes} total={attachment.sizeBytes} label={label} />
       )}
     </Column>
   );

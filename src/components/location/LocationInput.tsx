@@ -38,7 +38,7 @@ export function LocationInput({
     <Column gap="sm">
       <FieldFrame
         label={label}
-        required={isRequired}
+        isRequired={isRequired}
         error={error}
         hint={isCapturing ? t('capturingHint') : stampHint}
         isFocused={isCapturing}

@@ -28,7 +28,7 @@ export function ChoiceInput({
   const selectedOption = options.find(option => option.value === value);
   const selectedLabel = selectedOption?.label ?? value;
   const placeholder = t('records:picker.chooseOption');
-  const frameProps = { label, error, required: isRequired };
+  const frameProps = { label, error, isRequired };
 
   // Picker shows its first item for a value that no item has, so `value` always gets an item.
   const items = [

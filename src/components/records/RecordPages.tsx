@@ -5,7 +5,8 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAgendas } from '../../hooks/useAgendas';
-import { useRecordCount, useRecordList, useServerSearch } from '../../hooks/useRecords';
+import { useRecordCount, useRecordList } from '../../hooks/useRecords';
+import { useServerSearch } from '../../hooks/useServerSearch';
 import type { RecordFilter, RecordSort, ListedRecordWithTitles } from '../../types/records';
 import { SyncedList } from '../sync/SyncedList';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';

@@ -28,7 +28,7 @@ export function ReferenceInput({
     <>
       <SelectField
         label={label}
-        required={isRequired}
+        isRequired={isRequired}
         error={error}
         value={value && title}
         placeholder={t('picker.chooseRecord')}

@@ -21,7 +21,7 @@ export function UserInput({
     <>
       <SelectField
         label={label}
-        required={isRequired}
+        isRequired={isRequired}
         error={error}
         value={value && getUserName(value)}
         placeholder={t('picker.chooseUser')}

@@ -22,7 +22,7 @@ export function BarcodeInput({
       <TextField
         {...focusProps}
         label={label}
-        required={isRequired}
+        isRequired={isRequired}
         error={error}
         value={value ?? ''}
         onChangeText={text => onChange(text || null)}

@@ -74,7 +74,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         value={value ? formatDate(value) : null}
         placeholder={t('chooseDate')}
         onPress={open}
-        onClear={fieldProps.required ? undefined : () => onChange(null)}
+        onClear={fieldProps.isRequired ? undefined : () => onChange(null)}
       />
       {datePickerPresentation === 'dialog' ? (
         isOpen && <DatePicker {...pickerProps} />

@@ -9,7 +9,7 @@ export interface FieldProps {
   error?: string;
   /** Shown under the input while there is no error. */
   hint?: string;
-  required?: boolean;
+  isRequired?: boolean;
 }
 
 interface FieldFrameProps extends FieldProps {
@@ -22,7 +22,7 @@ export function FieldFrame({
   label,
   error,
   hint,
-  required,
+  isRequired,
   isFocused,
   children,
 }: FieldFrameProps): ReactElement {
@@ -30,7 +30,7 @@ export function FieldFrame({
   return (
     <View style={styles.field}>
       <Text variant="label" color="textSecondary">
-        {required ? `${label} *` : label}
+        {isRequired ? `${label} *` : label}
       </Text>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}

@@ -4,15 +4,15 @@ import Animated from 'react-native-reanimated';
 import { createThemedStyles, radii, useTransitionStyle } from '../../theme';
 
 interface ProgressBarProps {
-  /** From 0 to 1. */
-  progress: number;
+  value: number;
+  total: number;
   label: string;
 }
 
-export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
+export function ProgressBar({ value, total, label }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const transition = useTransitionStyle('width');
-  const percent = Math.round(Math.min(progress, 1) * 100);
+  const percent = total > 0 ? Math.round(Math.min(value / total, 1) * 100) : 0;
   return (
     <View
       accessible

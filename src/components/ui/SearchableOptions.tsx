@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
-import { foldAccents } from '../../utils/foldAccents';
+import { containsSearchWords } from '../../utils/searchWords';
 import { EmptyState, NoResults } from './EmptyState';
 import { Toolbar } from './Layout';
 import type { SheetOption } from './OptionRow';
@@ -23,14 +23,6 @@ export interface OptionSearchProps {
 interface SearchableOptionsProps<Value> extends OptionSearchProps {
   options: readonly SheetOption<Value>[];
   renderOption: (option: SheetOption<Value>) => ReactElement;
-}
-
-function filterOptions<Value>(
-  options: readonly SheetOption<Value>[],
-  searchText: string,
-): SheetOption<Value>[] {
-  const words = foldAccents(searchText).split(/\s+/);
-  return options.filter(({ label }) => words.every(word => foldAccents(label).includes(word)));
 }
 
 export function SearchableOptions<Value>({
@@ -72,7 +64,9 @@ export function SearchableOptions<Value>({
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
       </Toolbar>
       <BottomSheetFlatList<SheetOption<Value>>
-        data={onSearch ? options : filterOptions(options, searchText)}
+        data={
+          onSearch ? options : options.filter(({ label }) => containsSearchWords(label, searchText))
+        }
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         onEndReached={onEndReached}

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface SelectFieldProps extends FieldProps {
   /** The text that represents the selection. */
   value: string | null;
-  placeholder?: string;
+  placeholder: string;
   onPress: () => void;
   /** Replaces `icon` with a clear button while there is a value. */
   onClear?: () => void;
@@ -28,7 +28,7 @@ export function SelectField({
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
   const { label, error, hint } = frameProps;
-  const text = value ?? placeholder ?? t('choose');
+  const text = value ?? placeholder;
   const isClearable = onClear !== undefined && value !== null;
   return (
     <FieldFrame {...frameProps}>

@@ -11,7 +11,8 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackButton } from './useBackButton';
 
 const HasOpenSheetContext = createContext(false);
 const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {
@@ -63,17 +64,7 @@ export function useModalBehavior(isOpen: boolean, onClose: () => void): void {
     [isOpen, navigation],
   );
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return;
-    }
-    // The newest listener runs first, so the topmost sheet closes before the navigator goes back.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen]);
+  useBackButton(isOpen, onClose);
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ interface SwitchRowProps {
   isFlush?: boolean;
 }
 
-/** The whole row is one switch, for touch and for screen readers. */
+/** The whole row is one switch. A `Switch` inside it would be a second control for screen readers. */
 export function SwitchRow({ label, value, onChange, icon, isFlush }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const trackTransition = useTransitionStyle('backgroundColor');

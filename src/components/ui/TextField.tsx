@@ -10,13 +10,19 @@ export function TextField({
   label,
   error,
   hint,
-  required,
+  isRequired,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} error={error} hint={hint} required={required} isFocused={isFocused}>
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={hint}
+      isRequired={isRequired}
+      isFocused={isFocused}
+    >
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

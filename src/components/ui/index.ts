@@ -47,5 +47,6 @@ export { TimelineRow } from './TimelineRow';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { UnavailableState } from './UnavailableState';
+export { useBackButton } from './useBackButton';
 export { useDisclosure } from './useDisclosure';
 export { ValueRow } from './ValueRow';

@@ -18,10 +18,7 @@ export function FirstSyncProgress(): ReactElement | null {
     <Card isPadded>
       <Column gap="sm">
         <Text variant="bodyStrong">{t('firstSync.title')}</Text>
-        <ProgressBar
-          label={t('firstSync.title')}
-          progress={totalCount ? Math.min(receivedCount / totalCount, 1) : 0}
-        />
+        <ProgressBar label={t('firstSync.title')} value={receivedCount} total={totalCount ?? 0} />
         <Text variant="caption" color="textMuted">
           {totalCount !== null && `${t('firstSync.progress', { receivedCount, totalCount })} · `}
           {t(`firstSync.${isPausedOnCellular ? 'waitingForWifi' : connectionState}`)}

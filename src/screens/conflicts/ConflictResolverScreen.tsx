@@ -20,7 +20,7 @@ export function ConflictResolverScreen({
   const { t } = useTranslation('conflicts');
   const conflictQuery = useConflict(route.params.recordId);
   const conflict = conflictQuery.data;
-  const agendaQuery = useAgenda(conflict?.record.agendaId ?? null);
+  const agendaQuery = useAgenda(conflict?.record.agendaId);
 
   if (conflict && agendaQuery.data) {
     const Resolver = conflict.type === 'fields' ? FieldConflicts : DeletionConflict;

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import type { Folder } from '../../api/generated';
 import { useAddPickedFiles } from '../../components/attachments/useAddPickedFiles';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -14,6 +13,7 @@ import {
   SearchField,
   TabHeader,
   Toolbar,
+  useBackButton,
   useDisclosure,
 } from '../../components/ui';
 import { useFolderPath } from '../../hooks/useDocuments';
@@ -41,24 +41,9 @@ function AddDocumentButton({ folder }: { folder: Folder }): ReactElement {
   );
 }
 
-/** While the screen is focused and `isEnabled`, Android's back button calls `onPress` instead. */
-function useBackButton(isEnabled: boolean, onPress: () => void): void {
-  const isFocused = useIsFocused();
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (!isEnabled || !isFocused) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, isFocused]);
-}
-
 export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation('documents');
+  const isFocused = useIsFocused();
   const currentUser = useCurrentUser();
   const canRead = useHasRight('documents:read');
   const canWrite = useHasRight('documents:write');
@@ -72,7 +57,7 @@ export function DocumentsScreen(): ReactElement {
   const canAdd = canWrite && !isPreviousPath;
   const header = <TabHeader title={t('title')} right={<SyncPill />} />;
 
-  useBackButton(search !== '' || folder !== undefined, () =>
+  useBackButton(isFocused && (search !== '' || folder !== undefined), () =>
     folder ? openFolder(folder.parentId) : setSearchText(''),
   );
 

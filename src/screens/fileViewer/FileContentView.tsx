@@ -82,7 +82,8 @@ export function FileContentView({ attachment, onMove }: FileContentViewProps): R
           })}
         >
           <ProgressBar
-            progress={content.receivedBytes / Math.max(attachment.sizeBytes, 1)}
+            value={content.receivedBytes}
+            total={attachment.sizeBytes}
             label={t('viewer.downloading')}
           />
         </EmptyState>

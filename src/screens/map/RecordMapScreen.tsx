@@ -35,7 +35,7 @@ export function RecordMapScreen({
         ? getFieldPin(database, params.recordId, params.fieldKey)
         : getAgendaPins(database, params.agendaId, params.filter),
   });
-  const { data: agenda } = useAgenda(query.data?.agendaId ?? null);
+  const { data: agenda } = useAgenda(query.data?.agendaId);
 
   function renderPins(pinSet: PinSet): ReactElement | null {
     if (pinSet.agendaId === null) {

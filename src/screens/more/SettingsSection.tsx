@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, MenuRow, Section, SwitchRow } from '../../components/ui';
 import { PHOTO_PRESETS } from '../../config/files';
+import { APPEARANCES, PHOTO_QUALITIES } from '../../config/settings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { SettingRow } from './SettingRow';
-
-const PHOTO_QUALITIES = ['standard', 'reduced', 'low'] as const;
-const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 // Never translated, so that users can find their own language from any other.
 const LANGUAGE_OPTIONS = [

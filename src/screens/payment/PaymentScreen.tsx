@@ -28,7 +28,7 @@ function LoadedPaymentScreen(input: PaymentFlowInput): ReactElement {
 export function PaymentScreen({ route }: RootScreenProps<'Payment'>): ReactElement {
   const { recordId, paymentId } = route.params;
   const record = useRecord(recordId);
-  const agenda = useAgenda(record.data?.agendaId ?? null);
+  const agenda = useAgenda(record.data?.agendaId);
   const user = useCurrentUser();
   const attempt = usePaymentAttempt(recordId);
 

@@ -8,7 +8,6 @@ import { useSyncRefreshControl } from '../../components/sync/useSyncRefreshContr
 import { Screen, ScreenHeader, ScrollContent, SegmentedControl } from '../../components/ui';
 import { AgendaActionButtons } from '../../components/workflow/AgendaActionButtons';
 import { OpenTaskNotice } from '../../components/workflow/OpenTaskNotice';
-import { useMarkRecordOpened } from '../../hooks/useRecords';
 import type { RecordDetailTab } from '../../types/navigation';
 import { DetailsTab } from './DetailsTab';
 import { DraftNotice } from './DraftNotice';
@@ -18,6 +17,7 @@ import { RecordHeader } from './RecordHeader';
 import { RecordMenu } from './RecordMenu';
 import { StoppedChangeNotice } from './StoppedChangeNotice';
 import { useFooterButtons } from './useFooterButtons';
+import { useMarkRecordOpened } from './useMarkRecordOpened';
 
 const TAB_COMPONENTS = { details: DetailsTab, attachments: RecordAttachments, history: HistoryTab };
 

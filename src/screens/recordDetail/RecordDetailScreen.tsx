@@ -12,7 +12,7 @@ import { useOpenResolverOnConflict } from './useOpenResolverOnConflict';
 export function RecordDetailScreen({ route }: RootScreenProps<'RecordDetail'>): ReactElement {
   const { t } = useTranslation('records');
   const recordQuery = useRecord(route.params.recordId);
-  const agendaQuery = useAgenda(recordQuery.data?.agendaId ?? null);
+  const agendaQuery = useAgenda(recordQuery.data?.agendaId);
   useOpenResolverOnConflict(recordQuery.data);
 
   if (recordQuery.data && agendaQuery.data) {

@@ -54,7 +54,7 @@ export function FieldInput({
       return (
         <DateField
           label={label}
-          required={required}
+          isRequired={required}
           error={error}
           value={text && isDateOnly(text) ? text : null}
           onChange={onChange}
@@ -81,7 +81,7 @@ export function FieldInput({
           {...KEYBOARD_PROPS[field.type]}
           {...focusProps}
           label={label}
-          required={required}
+          isRequired={required}
           error={error}
           multiline={field.multiline}
           value={text ?? ''}

@@ -1,8 +1,10 @@
 import type { Agenda, BusinessRecord, FieldDef } from '../../api/generated';
 import type { RecordDraft } from '../../hooks/useRecordDrafts';
 import type { PendingChange } from '../../types/changes';
+import { isFieldWritable } from '../../utils/fieldRights';
 import { isEditableField } from '../../utils/fieldValidation';
-import { flattenPatch, isFieldWritable, type FlatPatch } from '../../utils/recordPatch';
+import { findWritableBarcodeField } from '../../utils/recordFields';
+import { flattenPatch, type FlatPatch } from '../../utils/recordPatch';
 import { toInput, type FormDefinition } from './formSchema';
 
 /** What the form opened on. It does not follow later syncs, so typed input is never replaced. */
@@ -41,7 +43,7 @@ function getInitialValues({ agenda, baseRecord, barcode }: FormSubject): FlatPat
   if (baseRecord) {
     return flattenPatch(baseRecord);
   }
-  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode' && !field.readOnly);
+  const barcodeField = findWritableBarcodeField(agenda);
   return {
     status: agenda.statuses.at(0)?.value,
     ...(barcodeField && { [barcodeField.key]: barcode }),

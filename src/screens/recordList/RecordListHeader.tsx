@@ -6,7 +6,7 @@ import type { Agenda } from '../../api/generated';
 import { IconButton, OptionSheet, ScreenHeader, useDisclosure } from '../../components/ui';
 import type { RecordFilter, RecordSort } from '../../types/records';
 
-const SORT_ORDERS: RecordSort[] = ['newest', 'oldest', 'title', 'key'];
+const SORT_OPTIONS: RecordSort[] = ['newest', 'oldest', 'title', 'key'];
 
 interface RecordListHeaderProps {
   agenda: Agenda;
@@ -50,7 +50,7 @@ export function RecordListHeader({
       <OptionSheet
         isOpen={sortSheet.isOpen}
         title={t('list.sort')}
-        options={SORT_ORDERS.map(value => ({ value, label: t(`sortOrders.${value}`) }))}
+        options={SORT_OPTIONS.map(value => ({ value, label: t(`sortOrders.${value}`) }))}
         selectedValue={sort}
         onSelect={onSortChange}
         onClose={sortSheet.close}

@@ -36,7 +36,7 @@ export function WaitingChangeRow({ change, isBlocked }: WaitingChangeRowProps): 
         leading={leading}
         footer={
           <View style={styles.progress}>
-            <ProgressBar label={title} progress={sentBytes / Math.max(sizeBytes, 1)} />
+            <ProgressBar label={title} value={sentBytes} total={sizeBytes} />
           </View>
         }
       />

@@ -17,7 +17,7 @@ export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>): Reac
   const { t } = useTranslation('workflow');
   const taskQuery = useAssignedTask(route.params.taskId);
   const task = taskQuery.data;
-  const agendaQuery = useAgenda(task?.record.agendaId ?? null);
+  const agendaQuery = useAgenda(task?.record.agendaId);
 
   if (task && agendaQuery.data) {
     return <TaskDetail key={task.id} task={task} agenda={agendaQuery.data} />;

@@ -6,13 +6,13 @@ import { LineItems } from '../../components/records/LineItems';
 import type { RecordViewProps } from '../../components/records/recordViewProps';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
 import { Card, ListRow } from '../../components/ui';
-import { getAmountCurrency, getFilledFields } from '../../utils/recordFields';
+import { getAmountCurrency, getFilledFields, isSummaryField } from '../../utils/recordFields';
 
 /** What a decision needs from the record: its summary fields and line items. */
 export const TaskRecord = memo(({ record, agenda }: RecordViewProps): ReactElement => {
   const openRecord = useOpenRecord();
   const fields = getFilledFields(agenda, record.values);
-  const summaryFields = fields.filter(field => field.showInSummary && field.type !== 'table');
+  const summaryFields = fields.filter(isSummaryField);
   const tableFields = fields.filter(field => field.type === 'table');
 
   return (

@@ -51,7 +51,7 @@ export function TransferDetailsCard({
         />
         <DateField
           label={t('form.date')}
-          required
+          isRequired
           value={date}
           onChange={value => value && onChange({ date: value })}
         />

@@ -6,7 +6,7 @@ export type ScanOutcome =
   | { status: 'added' | 'repeated' | TransferProblem; item: TransferItem };
 
 /** False for a record that the user cannot transfer to any target. */
-export function isListable({ problem }: TransferItem): boolean {
+export function isTransferable({ problem }: TransferItem): boolean {
   return problem !== 'notAnAsset' && problem !== 'noRights';
 }
 
@@ -16,7 +16,7 @@ export function classifyScan(matches: TransferItem[], listedIds: string[]): Scan
     return { status: 'unknown' };
   }
   // A service order may carry the serial number of the asset that it is about.
-  const assets = matches.filter(isListable);
+  const assets = matches.filter(isTransferable);
   if (assets.length > 1) {
     return { status: 'ambiguous' };
   }

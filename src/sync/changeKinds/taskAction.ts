@@ -10,7 +10,7 @@ import { type ChangeKind, UnsendableChangeError } from './changeKind';
  * The user may have decided on values from their own queued edit, which was then undone. The
  * server cannot detect that, because the record's version is the same.
  */
-async function requireSeenValues(reader: SqlReader, change: PendingChange): Promise<void> {
+async function requireMatchingBaseRecord(reader: SqlReader, change: PendingChange): Promise<void> {
   const record = await getServerRecord(reader, change.entityId);
   const baseRecord = (await getChange(reader, change.id))?.baseRecord;
   if (
@@ -25,7 +25,7 @@ export const taskActionKind: ChangeKind<'taskAction'> = {
   isUndoneOnRefusal: true,
 
   async send(change, { account, signal }) {
-    await requireSeenValues(account.database, change);
+    await requireMatchingBaseRecord(account.database, change);
     const { id, payload, baseVersion } = change;
     const { taskId, state, comment, targetUserId } = payload;
     const { data } = await actOnTask({

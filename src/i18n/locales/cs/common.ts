@@ -2,7 +2,6 @@ export const common = {
   back: 'Zpět',
   cancel: 'Zrušit',
   change: 'Změnit',
-  choose: 'Vybrat',
   chooseDate: 'Vyberte datum',
   clearField: 'Vymazat: {{label}}',
   clearSearch: 'Vymazat hledání',

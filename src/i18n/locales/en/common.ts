@@ -2,7 +2,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   change: 'Change',
-  choose: 'Choose',
   chooseDate: 'Choose a date',
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
