@@ -8,8 +8,8 @@ import { buildChange } from './buildChange';
 
 jest.mock('../../src/context/AccountContext', () => ({ useAccount: () => ({}) }));
 
-function renderForRemovedDependency(state: ChangeState) {
-  const change = buildChange({ state, error: { status: null, code: 'dependency_removed' } });
+function renderStoppedChange(state: ChangeState, code: string) {
+  const change = buildChange({ state, error: { status: null, code } });
   return renderUi(
     <QueryClientProvider client={new QueryClient()}>
       <NavigationContainer>
@@ -20,13 +20,19 @@ function renderForRemovedDependency(state: ChangeState) {
 }
 
 test('an edit that refers to a discarded record can be fixed', async () => {
-  await renderForRemovedDependency('invalid');
+  await renderStoppedChange('invalid', 'dependency_removed');
 
   expect(screen.getByRole('button', { name: 'Fix' })).toBeOnTheScreen();
 });
 
 test('an edit of a discarded record has no recovery', async () => {
-  await renderForRemovedDependency('undone');
+  await renderStoppedChange('undone', 'dependency_removed');
+
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('a change whose file is missing has no recovery', async () => {
+  await renderStoppedChange('invalid', 'file_missing');
 
   expect(screen.queryByRole('button')).toBeNull();
 });

@@ -50,6 +50,9 @@ export function RecoveryButton({ change }: { change: PendingChange }): ReactElem
   if (change.error?.code === 'dependency_removed' && !findRefusedEdit([change])) {
     return null;
   }
+  if (change.error?.code === 'file_missing') {
+    return null;
+  }
   if (change.state === 'conflict') {
     return (
       <Button
