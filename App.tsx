@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeProvider, useServices } from './src/context/RuntimeContext';
+import { useIsInForeground } from './src/hooks/useIsInForeground';
 import { useSettings } from './src/hooks/useSettings';
 import { I18nProvider } from './src/i18n';
 import { RouteErrorBoundary } from './src/navigation/RouteErrorBoundary';
@@ -12,10 +13,14 @@ import { ThemeProvider } from './src/theme';
 function ThemedApp(): ReactElement {
   const { settings } = useSettings();
   const { locale, setSystemColorScheme } = useServices();
+  const isInForeground = useIsInForeground();
 
+  // iOS applies the scheme to open windows, and a background launch has none.
   useEffect(() => {
-    setSystemColorScheme(settings.appearance === 'system' ? 'unspecified' : settings.appearance);
-  }, [settings.appearance, setSystemColorScheme]);
+    if (isInForeground) {
+      setSystemColorScheme(settings.appearance === 'system' ? 'unspecified' : settings.appearance);
+    }
+  }, [isInForeground, settings.appearance, setSystemColorScheme]);
 
   return (
     <ThemeProvider appearance={settings.appearance}>
