@@ -31,9 +31,6 @@ export function CaptureFailure({ capture }: { capture: PositionCapture }): React
           icon="location-outline"
           title={t('permission.title')}
           message={t('permission.message')}
-          isBlocked={permissionStatus === 'blocked'}
-          requestLabel={t('permission.request')}
-          onRequest={startCapture}
         />
       </Sheet>
     </>

@@ -58,14 +58,16 @@ export function useScanner({
 
   function renderFallback(): ReactNode {
     if (status === 'requestable' || status === 'blocked') {
+      const requestAction = {
+        label: t('permission.request'),
+        onPress: () => void requestPermission(),
+      };
       return (
         <PermissionPrompt
           icon="barcode-outline"
           title={t('permission.title')}
           message={t('permission.message')}
-          isBlocked={status === 'blocked'}
-          requestLabel={t('permission.request')}
-          onRequest={() => void requestPermission()}
+          requestAction={status === 'requestable' ? requestAction : undefined}
         />
       );
     }

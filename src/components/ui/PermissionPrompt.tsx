@@ -9,16 +9,12 @@ interface PermissionPromptProps {
   icon: IconName;
   title: string;
   message: string;
-  /** True when only the system settings can grant the permission. */
-  isBlocked: boolean;
-  requestLabel: string;
-  onRequest: () => void;
+  /** Asks for the permission. Without it, the prompt leads to the system settings. */
+  requestAction?: { label: string; onPress: () => void };
 }
 
 export function PermissionPrompt({
-  isBlocked,
-  requestLabel,
-  onRequest,
+  requestAction,
   ...contentProps
 }: PermissionPromptProps): ReactElement {
   const { t } = useTranslation();
@@ -29,8 +25,6 @@ export function PermissionPrompt({
     links.openSettings().catch(() => showToast(t('errors.unexpected'), 'error'));
   }
 
-  const action = isBlocked
-    ? { label: t('openSettings'), onPress: openSettings }
-    : { label: requestLabel, onPress: onRequest };
+  const action = requestAction ?? { label: t('openSettings'), onPress: openSettings };
   return <EmptyState {...contentProps} action={action} />;
 }

@@ -61,15 +61,14 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
     );
   }
   if (permissionStatus === 'requestable' || permissionStatus === 'blocked') {
+    const requestAction = { label: t('camera.enable'), onPress: () => void requestPermission() };
     return (
       <Screen header={<ScreenHeader leading="close" title={t('camera.title')} />}>
         <PermissionPrompt
           icon="camera-outline"
           title={t('camera.permissionTitle')}
           message={t(`camera.permissionMessage.${permissionStatus}`)}
-          isBlocked={permissionStatus === 'blocked'}
-          requestLabel={t('camera.enable')}
-          onRequest={() => void requestPermission()}
+          requestAction={permissionStatus === 'requestable' ? requestAction : undefined}
         />
       </Screen>
     );

@@ -25,6 +25,5 @@ export const gps = {
     title: 'Povolte přístup k poloze',
     message:
       'Tereno podle ní ukládá k záznamům místo práce a zobrazuje vás na mapě. Na pozadí vás nikdy nesleduje.',
-    request: 'Povolit polohu',
   },
 } as const;

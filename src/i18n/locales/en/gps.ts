@@ -25,6 +25,5 @@ export const gps = {
     title: 'Location access is needed',
     message:
       'Tereno uses your location to stamp records with where the work was done and to show you on the map. It never tracks you in the background.',
-    request: 'Allow location',
   },
 } as const;
