@@ -110,7 +110,7 @@ async def collect_results(
     return BatchResults(results=results)
 
 
-async def apply_each(
+async def apply_items(
     session: AsyncSession,
     batch: Batch[ItemT],
     apply_item: Callable[[AsyncSession, ItemT], Awaitable[None]],

@@ -54,7 +54,7 @@ async def take_change_sequence(
     return change_sequence
 
 
-async def raise_metadata_version(session: AsyncSession) -> None:
+async def increment_metadata_version(session: AsyncSession) -> None:
     """Make every client fetch its user, agendas and user directory again."""
     await session.execute(
         update(ChangeCounterRow).values(metadata_version=ChangeCounterRow.metadata_version + 1)

@@ -5,11 +5,11 @@ from pydantic import Field, StringConstraints, model_validator
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tereno.agendas.schemas import Agenda, StatusColor
-from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each
-from tereno.core.change_counter import raise_metadata_version
+from tereno.core.batches import Batch, BatchItem, BatchResults, apply_items
+from tereno.core.change_counter import increment_metadata_version
 from tereno.core.dependencies import DatabaseSession
 from tereno.core.errors import InvalidInputError
-from tereno.core.rows import assign_changed
+from tereno.core.rows import assign_changed_fields
 from tereno.core.schemas import EmptyAsNone, Id, Name, RequestModel
 from tereno.models.agendas import AgendaRow
 from tereno.records.derived_columns import refresh_derived_columns
@@ -103,7 +103,7 @@ class AgendaItem(BatchItem):
 
 @router.put("/agendas")
 async def upsert_agendas(batch: Batch[AgendaItem], session: DatabaseSession) -> BatchResults:
-    return await apply_each(session, batch, upsert_agenda)
+    return await apply_items(session, batch, upsert_agenda)
 
 
 async def upsert_agenda(session: AsyncSession, item: AgendaItem) -> None:
@@ -114,12 +114,12 @@ async def upsert_agenda(session: AsyncSession, item: AgendaItem) -> None:
         agenda = AgendaRow(**item.model_dump())
         validate_field_defs(agenda)
         session.add(agenda)
-        await raise_metadata_version(session)
-    elif changed_names := assign_changed(agenda, item.get_sent_fields()):
+        await increment_metadata_version(session)
+    elif changed_names := assign_changed_fields(agenda, item.get_sent_fields()):
         validate_field_defs(agenda)
         if "field_defs" in changed_names:
             await refresh_derived_columns(session, Agenda.model_validate(agenda))
-        await raise_metadata_version(session)
+        await increment_metadata_version(session)
 
 
 def validate_field_defs(agenda: AgendaRow) -> None:

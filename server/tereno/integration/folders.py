@@ -2,7 +2,7 @@ from fastapi import APIRouter
 from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each
+from tereno.core.batches import Batch, BatchItem, BatchResults, apply_items
 from tereno.core.change_counter import take_change_sequence
 from tereno.core.dependencies import DatabaseSession
 from tereno.core.errors import ConflictError, InvalidInputError
@@ -22,7 +22,7 @@ class FolderItem(BatchItem):
 @router.put("/folders")
 async def upsert_folders(batch: Batch[FolderItem], session: DatabaseSession) -> BatchResults:
     """Create, rename, move or delete folders. A parent must precede its children."""
-    return await apply_each(session, batch, upsert_folder)
+    return await apply_items(session, batch, upsert_folder)
 
 
 async def upsert_folder(session: AsyncSession, item: FolderItem) -> None:

@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tereno.auth.passwords import hash_password, verify_password
 from tereno.auth.schemas import Password, SystemLogin
 from tereno.auth.service import end_sessions
-from tereno.core.batches import Batch, BatchItem, BatchResults, apply_each, list_valid_items
+from tereno.core.batches import Batch, BatchItem, BatchResults, apply_items, list_valid_items
 from tereno.core.bulk import is_any_of
-from tereno.core.change_counter import lock_change_counter, raise_metadata_version
+from tereno.core.change_counter import increment_metadata_version, lock_change_counter
 from tereno.core.dependencies import AppSettings, DatabaseSession, PathId
 from tereno.core.errors import ConflictError
 from tereno.core.notifications import format_user_topic, notify_topics
-from tereno.core.rows import assign_changed
+from tereno.core.rows import assign_changed_fields
 from tereno.core.schemas import EmptyAsNone, Id, Name
 from tereno.core.settings import Settings
 from tereno.models.users import UserRow
@@ -44,7 +44,7 @@ class UserItem(BatchItem):
 
     @field_validator("rights", "agenda_ids")
     @classmethod
-    def sort_unique(cls, values: list[str]) -> list[str]:
+    def sort_unique_values(cls, values: list[str]) -> list[str]:
         """A different order must not count as a change of access, which restarts the feed."""
         return sorted(set(values))
 
@@ -64,7 +64,7 @@ async def upsert_users(
     await lock_change_counter(session)
     # While these rows are referenced `session.get` needs no query, so unchanged users cost nothing.
     _stored_users = await load_users(session, items)
-    return await apply_each(session, batch, upsert_user)
+    return await apply_items(session, batch, upsert_user)
 
 
 async def load_users(session: AsyncSession, items: list[UserItem]) -> list[UserRow]:
@@ -97,8 +97,8 @@ async def upsert_user(session: AsyncSession, item: UserItem) -> None:
         fields["email"] = item.email or ""
     if user is None:
         session.add(UserRow(**fields, access_version=1))
-        await raise_metadata_version(session)
-    elif changed_names := assign_changed(user, fields):
+        await increment_metadata_version(session)
+    elif changed_names := assign_changed_fields(user, fields):
         await propagate_user_change(session, user, changed_names)
 
 
@@ -118,7 +118,7 @@ async def propagate_user_change(
         await notify_topics(session, [format_user_topic(user.id)])
     if changed_names & {"active", "password_hash"}:
         await end_sessions(session, user_id=user.id)
-    await raise_metadata_version(session)
+    await increment_metadata_version(session)
 
 
 @router.delete("/users/{id}/sessions", status_code=HTTPStatus.NO_CONTENT)

@@ -9,14 +9,14 @@ class ChangeCounterRow(Base):
 
     __tablename__ = "change_counter"
 
-    # Redrawn after a restore, which rewinds every sequence and so invalidates every cursor.
+    # Regenerated after a restore, which rewinds every sequence and so invalidates every cursor.
     epoch: Mapped[str] = mapped_column(primary_key=True)
-    # The sequence of the last event that existed when the epoch was drawn.
+    # The sequence of the last event that existed when the epoch was generated.
     epoch_event_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
     change_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
     # The lowest number for a new version of a record. Each epoch raises it past all earlier ones.
     min_record_version: Mapped[int] = mapped_column(BigInteger, server_default="1")
-    # Raised by every change of a user or an agenda.
+    # Incremented by every change of a user or an agenda.
     metadata_version: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 

@@ -95,7 +95,7 @@ class Push:
 
     def decide_change(self, change: RecordChange | InvalidItem) -> ChangeResult:
         try:
-            return self.apply_once(require_valid_item(change))
+            return self.apply_change_once(require_valid_item(change))
         except VersionConflictError as conflict:
             self.conflict_base_versions[conflict.record_id] = conflict.base_version
             record = self.records[conflict.record_id]
@@ -105,7 +105,7 @@ class Push:
         except ApiError as error:
             return ChangeResult(id=change.id, status=error.status, error=error.body)
 
-    def apply_once(self, change: RecordChange) -> ChangeResult:
+    def apply_change_once(self, change: RecordChange) -> ChangeResult:
         key = ChangeKey(self.user.id, change.id)
         if applied_change := self.state.applied_changes.get(key):
             applied_change.require_entity(change.entity_id)

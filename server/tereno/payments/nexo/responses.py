@@ -29,35 +29,45 @@ FAILURE_OUTCOMES: dict[str | None, PaymentOutcome] = {
 NOT_DELIVERED_DETAILS = "Failed to send message to POI"
 
 
-def read_from(path: str) -> object:
+def build_alias_field(path: str) -> object:
     return Field(validation_alias=AliasPath(*path.split(".")))
 
 
 class PaymentResponse(BaseModel):
-    result: Annotated[Literal["Success", "Partial", "Failure"], read_from("Response.Result")]
-    error_condition: Annotated[str | None, read_from("Response.ErrorCondition")] = None
-    terminal_ref: Annotated[str | None, read_from("POIData.POITransactionID.TransactionID")] = None
+    result: Annotated[
+        Literal["Success", "Partial", "Failure"], build_alias_field("Response.Result")
+    ]
+    error_condition: Annotated[str | None, build_alias_field("Response.ErrorCondition")] = None
+    terminal_ref: Annotated[
+        str | None, build_alias_field("POIData.POITransactionID.TransactionID")
+    ] = None
     authorized_amount: Annotated[
-        Decimal | None, read_from("PaymentResult.AmountsResp.AuthorizedAmount")
+        Decimal | None, build_alias_field("PaymentResult.AmountsResp.AuthorizedAmount")
     ] = None
     masked_pan: Annotated[
-        str, read_from("PaymentResult.PaymentInstrumentData.CardData.MaskedPan")
+        str, build_alias_field("PaymentResult.PaymentInstrumentData.CardData.MaskedPan")
     ] = ""
 
 
 class DirectMessage(BaseModel):
     """The answer to a Payment request."""
 
-    service_id: Annotated[str | None, read_from("SaleToPOIResponse.MessageHeader.ServiceID")] = None
-    response: Annotated[PaymentResponse | None, read_from("SaleToPOIResponse.PaymentResponse")] = (
-        None
-    )
-    event_details: Annotated[str, read_from("SaleToPOIRequest.EventNotification.EventDetails")] = ""
+    service_id: Annotated[
+        str | None, build_alias_field("SaleToPOIResponse.MessageHeader.ServiceID")
+    ] = None
+    response: Annotated[
+        PaymentResponse | None, build_alias_field("SaleToPOIResponse.PaymentResponse")
+    ] = None
+    event_details: Annotated[
+        str, build_alias_field("SaleToPOIRequest.EventNotification.EventDetails")
+    ] = ""
 
 
 class RepeatedMessage(BaseModel):
-    service_id: Annotated[str, read_from("MessageHeader.ServiceID")]
-    response: Annotated[PaymentResponse, read_from("RepeatedResponseMessageBody.PaymentResponse")]
+    service_id: Annotated[str, build_alias_field("MessageHeader.ServiceID")]
+    response: Annotated[
+        PaymentResponse, build_alias_field("RepeatedResponseMessageBody.PaymentResponse")
+    ]
 
 
 class StatusMessage(BaseModel):
@@ -65,7 +75,7 @@ class StatusMessage(BaseModel):
 
     repeated_message: Annotated[
         RepeatedMessage | None,
-        read_from("SaleToPOIResponse.TransactionStatusResponse.RepeatedMessageResponse"),
+        build_alias_field("SaleToPOIResponse.TransactionStatusResponse.RepeatedMessageResponse"),
     ] = None
 
 
