@@ -23,13 +23,15 @@ export function AgendaRecords({ agenda }: { agenda: Agenda }): ReactElement {
   const [sort, setSort] = useState<RecordSort>('newest');
   const search = useDeferredValue(searchText.trim());
   const filter = { agendaId: agenda.id, search, ...toRecordFilter(filters) };
-  const isAgendaEmpty = useRecordCount({ agendaId: agenda.id }).data?.count === 0;
+  const countQuery = useRecordCount({ agendaId: agenda.id });
+  // An empty agenda replaces this screen, which would swallow a tap in progress.
+  const canCreate = agenda.canCreate && !countQuery.isPending;
 
   function openCreateForm(): void {
     navigation.navigate('RecordForm', { agendaId: agenda.id });
   }
 
-  if (isAgendaEmpty) {
+  if (countQuery.data?.count === 0) {
     return <EmptyAgenda agenda={agenda} onCreate={openCreateForm} />;
   }
   return (
@@ -37,9 +39,7 @@ export function AgendaRecords({ agenda }: { agenda: Agenda }): ReactElement {
       header={
         <RecordListHeader agenda={agenda} filter={filter} sort={sort} onSortChange={setSort} />
       }
-      floating={
-        agenda.canCreate && <FloatingButton label={t('newRecord')} onPress={openCreateForm} />
-      }
+      floating={canCreate && <FloatingButton label={t('newRecord')} onPress={openCreateForm} />}
     >
       <Toolbar>
         <OfflineBanner />

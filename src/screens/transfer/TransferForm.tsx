@@ -118,6 +118,7 @@ export function TransferForm({
           <Button
             grow
             label={items.length > 1 ? t('submit', { count: readyCount }) : t('transfer')}
+            disabled={!assetsQuery.data || assetsQuery.isPlaceholderData}
             isBusy={isBusy}
             onPress={submitForm}
           />
