@@ -8,6 +8,8 @@ import {
   saveNewRecord,
 } from './support/records';
 
+const INVALID_COLOR = 'rgb(185, 28, 28)';
+
 test.describe('in an empty agenda', () => {
   test.beforeEach(async ({ phone, mainSystem }) => {
     const { user } = await createCustomerAgenda(mainSystem);
@@ -20,6 +22,7 @@ test.describe('in an empty agenda', () => {
     await fillFields(phone, { Title: 'Mlékárna Olešnice', Town: 'Olešnice' });
 
     const recordId = await saveNewRecord(phone);
+    await expect(phone.getButton('Edit')).toBeVisible();
     await phone.getButton('Back').click();
 
     await expect(phone.getButton(/^Mlékárna Olešnice C-\d+/)).toBeVisible();
@@ -36,6 +39,7 @@ test.describe('in an empty agenda', () => {
     await phone.getButton('Save').click();
 
     await expect(phone.getText('Town is required.')).toBeInViewport();
+    await expect(phone.getField('Town').locator('..')).toHaveCSS('border-color', INVALID_COLOR);
     await phone.getButton('Close').click();
     await phone.getButton('Discard').click();
     await expect(phone.getText('No records yet')).toBeVisible();

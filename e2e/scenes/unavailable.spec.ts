@@ -15,6 +15,7 @@ async function openDiscardedChange(phone: Phone, buttonName: string) {
 
 test('discarded transfer scene', async ({ phone, mainSystem, captureScene }) => {
   await openTransferConflict(phone, mainSystem);
+  await expect(phone.getButton('Confirm transfer')).toBeVisible();
   await phone.getButton('Close').click();
   await phone.getButton('Back').click();
   await openSyncStatus(phone);

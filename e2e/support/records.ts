@@ -28,6 +28,7 @@ export async function openNewCustomer(
   await phone.signIn(context.user.systemLogin);
   await openAgenda(phone, 'Customers');
   await phone.getText(record.key).click();
+  await expect(phone.getHeading(record.key)).toBeVisible();
   return { ...context, record };
 }
 
