@@ -8,35 +8,39 @@ import {
   takePhoto,
 } from './support/files';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
 import { openSyncStatus } from './support/syncStatus';
 
-test('a document passes from one user to another by check-out and check-in', async ({
-  phone,
-  openSecondPhone,
-  mainSystem,
-}) => {
-  const document = await createDocument(mainSystem);
-  const colleaguePhone = await openSecondPhone();
-  await phone.signIn('pdvorak');
-  await colleaguePhone.signIn('emala');
-  await openDocument(phone, document.name);
-  await openDocument(colleaguePhone, document.name);
+test.describe('a check-out', () => {
+  let colleaguePhone: Phone;
 
-  await phone.getButton('Check out').click();
+  test.beforeEach(async ({ phone, openSecondPhone, mainSystem }) => {
+    const document = await createDocument(mainSystem);
+    colleaguePhone = await openSecondPhone();
+    await phone.signIn('pdvorak');
+    await colleaguePhone.signIn('emala');
+    await openDocument(phone, document.name);
+    await openDocument(colleaguePhone, document.name);
+    await phone.getButton('Check out').click();
+  });
 
-  await expect(colleaguePhone.getText('Checked out by Petr Dvořák')).toBeVisible();
-  await expect(colleaguePhone.getButton('Check out')).toBeHidden();
+  test('makes the document read-only for a colleague', async () => {
+    await expect(colleaguePhone.getText('Checked out by Petr Dvořák')).toBeVisible();
+    await expect(colleaguePhone.getButton('Check out')).toBeHidden();
+  });
 
-  await phone.getButton('Check in').click();
-  await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
-  await phone.getField('What changed?').fill('Nové chybové kódy');
-  await phone.getSheetButton('Check in').click();
+  test('ends with a check-in, whose version reaches the colleague', async ({ phone }) => {
+    await phone.getButton('Check in').click();
+    await chooseFiles(phone, 'Choose from files', buildTextFile('Návod.txt'));
+    await phone.getField('What changed?').fill('Nové chybové kódy');
+    await phone.getSheetButton('Check in').click();
 
-  await expect(
-    colleaguePhone.getButton(/^Version 2.*Petr Dvořák.*Nové chybové kódy/),
-  ).toBeVisible();
-  await expect(colleaguePhone.getButton('Check out')).toBeEnabled();
-  await expect(phone.getButton('Check out')).toBeEnabled();
+    await expect(
+      colleaguePhone.getButton(/^Version 2.*Petr Dvořák.*Nové chybové kódy/),
+    ).toBeVisible();
+    await expect(colleaguePhone.getButton('Check out')).toBeEnabled();
+    await expect(phone.getButton('Check out')).toBeEnabled();
+  });
 });
 
 test.describe('a tap outside the check-in sheet', () => {

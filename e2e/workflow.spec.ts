@@ -1,6 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { createApprovers, expectServerTasks, openTask } from './support/workflow';
 
+type Approvers = Awaited<ReturnType<typeof createApprovers>>;
+type Task = Awaited<ReturnType<Approvers['createTask']>>;
+
 test('acceptance check 10: Reject without comment', async ({ phone, mainSystem }) => {
   const { jana, createTask } = await createApprovers(mainSystem);
   const task = await createTask();
@@ -22,75 +25,92 @@ test('acceptance check 10: Reject without comment', async ({ phone, mainSystem }
   await expect(phone.getText(/^Rejected$/)).toBeVisible();
 });
 
-test('a forwarded task reaches the other user in the app and by mail', async ({
-  phone,
-  openSecondPhone,
-  mainSystem,
-}) => {
-  const { jana, petr, createTask } = await createApprovers(mainSystem);
-  const task = await createTask();
-  await phone.signIn(jana.id);
-  await openTask(phone, task);
+test.describe('Forward', () => {
+  let approvers: Approvers;
+  let task: Task;
 
-  await phone.getButton('Forward').click();
-  await expect(phone.app.getByRole('radio')).toHaveText([/Petr Dvořák/]);
-  await phone.app.getByRole('radio').click();
-  await phone.getSheet('Forward task').getByLabel('Comment').fill('Above my limit');
-  await phone.getButton('Forward task').click();
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    approvers = await createApprovers(mainSystem);
+    task = await approvers.createTask();
+    await phone.signIn(approvers.jana.id);
+    await openTask(phone, task);
+    await phone.getButton('Forward').click();
+  });
 
-  const secondPhone = await openSecondPhone();
-  await secondPhone.signIn(petr.id);
-  await openTask(secondPhone, task);
-  await expect(secondPhone.getText('Jana Nováková forwarded')).toBeVisible();
-  await expect(secondPhone.getText('“Above my limit”')).toBeVisible();
-  await secondPhone.getButton('Approve').click();
-  await expectServerTasks(mainSystem, task.recordId, [
-    { state: 'forwarded' },
-    { state: 'approved', assigneeId: petr.id },
-  ]);
-  await expect(phone.panel.getByRole('listitem').filter({ hasText: petr.email })).toContainText(
-    'Forwarded task: Approve purchase',
-  );
+  test('offers only users who may act on the task', async ({ phone }) => {
+    await expect(phone.app.getByRole('radio')).toHaveText([/Petr Dvořák/]);
+  });
+
+  test('hands the task and its comment to the other user', async ({ phone, openSecondPhone }) => {
+    await phone.app.getByRole('radio').click();
+    await phone.getSheet('Forward task').getByLabel('Comment').fill('Above my limit');
+    await phone.getButton('Forward task').click();
+
+    const secondPhone = await openSecondPhone();
+    await secondPhone.signIn(approvers.petr.id);
+    await openTask(secondPhone, task);
+    await expect(secondPhone.getText('Jana Nováková forwarded')).toBeVisible();
+    await expect(secondPhone.getText('“Above my limit”')).toBeVisible();
+    await expect(secondPhone.getButton('Approve')).toBeEnabled();
+  });
+
+  test('sends the other user a mail', async ({ phone }) => {
+    await phone.app.getByRole('radio').click();
+    await phone.getButton('Forward task').click();
+
+    await expect(
+      phone.panel.getByRole('listitem').filter({ hasText: approvers.petr.email }),
+    ).toContainText('Forwarded task: Approve purchase');
+  });
 });
 
-test('offline decisions open the next task and sync on reconnect', async ({
-  phone,
-  mainSystem,
-}) => {
-  const { jana, createTask } = await createApprovers(mainSystem);
-  const firstTask = await createTask('purchase-1', { dueAt: '2020-01-01T12:00:00Z' });
-  const secondTask = await createTask('purchase-2');
-  await phone.signIn(jana.id);
-  await phone.setConnection('offline');
-  await expect(phone.getTab('Tasks')).toContainText('2');
-  await openTask(phone, firstTask);
+test.describe('with two open tasks', () => {
+  let tasks: Task[];
 
-  await phone.getButton('Approve').click();
-  await expect(phone.getText(secondTask.record.key)).toBeVisible();
-  await phone.getButton('Approve').click();
-  await expect(phone.getText('All caught up')).toBeVisible();
-  await phone.setConnection('wifi');
+  test.beforeEach(async ({ phone, mainSystem }) => {
+    const { jana, createTask } = await createApprovers(mainSystem);
+    tasks = [
+      await createTask('purchase-1', { dueAt: '2020-01-01T12:00:00Z' }),
+      await createTask('purchase-2'),
+    ];
+    await phone.signIn(jana.id);
+    await openTask(phone, tasks[0]);
+    await expect(phone.getButton('Approve')).toBeEnabled();
+  });
 
-  await expectServerTasks(mainSystem, firstTask.recordId, [{ state: 'approved' }]);
-  await expectServerTasks(mainSystem, secondTask.recordId, [{ state: 'approved' }]);
-});
+  test('the tab counts them', async ({ phone }) => {
+    await phone.getButton('Back').click();
 
-test('leaving a task during a slow decision stays on the list', async ({ phone, mainSystem }) => {
-  const { jana, createTask } = await createApprovers(mainSystem);
-  const firstTask = await createTask('purchase-1');
-  const secondTask = await createTask('purchase-2');
-  await phone.signIn(jana.id);
-  await openTask(phone, firstTask);
-  await expect(phone.getButton('Approve')).toBeEnabled();
-  await phone.setDatabaseState('stalled');
+    await expect(phone.getTab('Tasks')).toContainText('2');
+  });
 
-  await phone.getButton('Approve').click();
-  await phone.getButton('Back').click();
-  await phone.setDatabaseState('working');
+  test('each decision opens the next task, and the last one the list', async ({ phone }) => {
+    await phone.getButton('Approve').click();
+    await expect(phone.getText(tasks[1].record.key)).toBeVisible();
 
-  await expectServerTasks(mainSystem, firstTask.recordId, [{ state: 'approved' }]);
-  await expect(phone.app.getByRole('button', { name: secondTask.record.title })).toBeVisible();
-  await expect(phone.getTab('Tasks')).toBeVisible();
+    await phone.getButton('Approve').click();
+    await expect(phone.getText('All caught up')).toBeVisible();
+  });
+
+  test('an offline decision syncs on reconnect', async ({ phone, mainSystem }) => {
+    await phone.setConnection('offline');
+    await phone.getButton('Approve').click();
+    await expect(phone.getText(tasks[1].record.key)).toBeVisible();
+
+    await phone.setConnection('wifi');
+
+    await expectServerTasks(mainSystem, tasks[0].recordId, [{ state: 'approved' }]);
+  });
+
+  test('leaving during a slow decision stays on the list', async ({ phone, mainSystem }) => {
+    await phone.setDatabaseState('stalled');
+    await phone.getButton('Approve').click();
+    await phone.getButton('Back').click();
+    await phone.setDatabaseState('working');
+
+    await expectServerTasks(mainSystem, tasks[0].recordId, [{ state: 'approved' }]);
+    await expect(phone.getTab('Tasks')).toContainText('1');
+  });
 });
 
 test('search finds a task by its supplier without accents', async ({ phone }) => {

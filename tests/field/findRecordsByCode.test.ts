@@ -77,6 +77,12 @@ test("a URL stands for a key only on the server's host", async () => {
   expect(await findIds('https://other.example.test/A-0042')).toEqual([]);
 });
 
+test('a scanned URL is never requested', async () => {
+  await findIds(`${company.server.url}/ht/A-0042`);
+
+  expect(client.device.transport.countRequests('GET /ht/A-0042')).toBe(0);
+});
+
 test('every record with the code is returned once, by title', async () => {
   const pumpId = await createAsset('A-1', { title: 'Pump', key: 'A-1' });
   const drillId = await createAsset('A-1', { title: 'Drill' });

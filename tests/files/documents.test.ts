@@ -40,15 +40,26 @@ async function createPhoneWithRefusedCheckIn() {
 }
 
 describe('browsing', () => {
-  test('subfolders are sorted by name without accents, and count their content', async () => {
+  test('subfolders are sorted by name without accents', async () => {
     const parentId = await createFolder();
     await createFolder({ parentId, name: 'Dodavatelé' });
-    await createDocument(await createFolder({ parentId, name: 'Čerpadla' }));
+    await createFolder({ parentId, name: 'Čerpadla' });
     const { client } = await createPhone();
 
     expect(await getSubfolders(client.account.database, parentId)).toMatchObject([
-      { name: 'Čerpadla', documentCount: 1 },
-      { name: 'Dodavatelé', documentCount: 0 },
+      { name: 'Čerpadla' },
+      { name: 'Dodavatelé' },
+    ]);
+  });
+
+  test.each([0, 1])('a subfolder counts its %i documents', async documentCount => {
+    const parentId = await createFolder();
+    const folderId = await createFolder({ parentId });
+    await Promise.all(Array.from({ length: documentCount }, () => createDocument(folderId)));
+    const { client } = await createPhone();
+
+    expect(await getSubfolders(client.account.database, parentId)).toMatchObject([
+      { documentCount },
     ]);
   });
 

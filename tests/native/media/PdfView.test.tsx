@@ -13,11 +13,12 @@ async function emitNativeMessage(message: string) {
   await fireEvent(await renderNativeView(), 'change', { nativeEvent: { message } });
 }
 
-test('the native view gets the local path, and does not trust all certificates', async () => {
-  expect((await renderNativeView()).props).toMatchObject({
-    path: '/App Data/1.pdf',
-    trustAllCerts: false,
-  });
+test('the native view gets the decoded local path', async () => {
+  expect((await renderNativeView()).props.path).toBe('/App Data/1.pdf');
+});
+
+test('the native view does not trust all certificates', async () => {
+  expect((await renderNativeView()).props.trustAllCerts).toBe(false);
 });
 
 test.each([
