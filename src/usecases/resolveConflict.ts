@@ -5,12 +5,8 @@ import type { Account } from '../sync/account';
 import { enqueueChange, getChangeTarget, removeChange, replaceChanges } from '../sync/queue';
 import { moveUploads } from '../sync/uploadQueue';
 import type { Conflict, ConflictSide } from '../types/conflicts';
-import {
-  flattenPatch,
-  isEmptyPatch,
-  selectWritableFields,
-  unflattenPatch,
-} from '../utils/recordPatch';
+import { selectWritableFields } from '../utils/fieldRights';
+import { flattenPatch, isEmptyPatch, unflattenPatch } from '../utils/recordPatch';
 import {
   buildBlankRecord,
   buildCreateChange,

@@ -10,7 +10,7 @@ import type { TransferDraft } from '../../hooks/useTransfers';
 import { getAssets } from '../../repositories/assets';
 import { findRecordsByCode } from '../../usecases/findRecordsByCode';
 import { normalizeCode } from '../../utils/barcodes';
-import { classifyScan, isListable, type ScanOutcome } from './classifyScan';
+import { classifyScan, isTransferable, type ScanOutcome } from './classifyScan';
 import { buildTransferItem } from './transferItems';
 
 interface BatchScanSheetProps {
@@ -47,7 +47,7 @@ export function BatchScanSheet({
         return;
       }
       account.services.vibration.playPattern(status === 'added' ? 'success' : 'warning');
-      if (item && isListable(item)) {
+      if (item && isTransferable(item)) {
         onAdd(item.record.id);
       }
     },
