@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal, Self
 
-from pydantic import Field, PositiveInt, SecretStr, model_validator
+from pydantic import Field, PositiveInt, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from tereno.core.urls import require_secure_url
@@ -19,6 +19,15 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = Field(validation_alias="DATABASE_URL", repr=False)
     database_pool_size: PositiveInt = 8
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, url: str) -> str:
+        # psycopg parses any other value as key=value pairs and quotes it, with the password, in
+        # its error.
+        if not url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("DATABASE_URL must start with postgresql:// or postgres://")
+        return url
 
 
 class Settings(DatabaseSettings):

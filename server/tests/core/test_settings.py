@@ -20,6 +20,7 @@ def test_defaults_are_restrictive():
     ("name", "value"),
     [
         ("DATABASE_URL", ""),
+        ("DATABASE_URL", "postgresql+psycopg://localhost/tereno"),
         ("TERENO_JWT_SECRET", ""),
         ("TERENO_JWT_SECRET", "too short"),
         ("TERENO_INTEGRATION_KEY", "too short"),
@@ -32,3 +33,12 @@ def test_missing_or_unsafe_setting_is_refused(monkeypatch, name, value):
 
     with pytest.raises(ValidationError):
         Settings()
+
+
+def test_error_for_a_database_url_omits_its_password(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql+psycopg://tereno:hunter2@localhost/tereno")
+
+    with pytest.raises(ValidationError) as error:
+        Settings()
+
+    assert "hunter2" not in str(error.value)
