@@ -11,6 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from tereno.core.errors import ApiError, UnavailableError, convert_validation_errors
+from tereno.core.logs import REQUEST_ID_HEADER
 
 logger = structlog.get_logger()
 
@@ -47,7 +48,9 @@ def register_error_handlers(app: FastAPI) -> None:
         )
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(
-            ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The request failed.")
-        )
+    async def handle_unexpected_error(request: Request, _: Exception) -> JSONResponse:
+        error = ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The request failed.")
+        # Starlette calls this handler outside the middleware that sets these headers.
+        error.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
+        error.headers["Cache-Control"] = "no-store"
+        return build_error_response(error)

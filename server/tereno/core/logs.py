@@ -41,6 +41,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
         request_id = get_request_id(Headers(scope=scope))
+        scope["request_id"] = request_id
         structlog.contextvars.clear_contextvars()
         structlog.contextvars.bind_contextvars(request_id=request_id)
         status = HTTPStatus.INTERNAL_SERVER_ERROR
