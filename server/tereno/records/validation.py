@@ -13,6 +13,10 @@ from tereno.agendas.schemas import FieldDef
 MAX_SIGNIFICANT_DIGITS = 15
 MAX_NUMBER = 1e308
 DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
+# The RFC 3339 form that the app accepts. Pydantic alone also accepts Unix time and other forms.
+TIMESTAMP_PATTERN = re.compile(
+    r"\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?(Z|[+-]\d{2}:\d{2})", re.ASCII
+)
 PHONE_PATTERN = re.compile(r"(?=.*[0-9])[0-9+ -]{6,20}")
 EMAIL_PATTERN = re.compile(r"[^\s@]+@[^\s@]+")
 URL_PATTERN = re.compile(r"https?://[^\s/?#]\S*", re.IGNORECASE)
@@ -55,9 +59,15 @@ def is_date(value: object) -> bool:
     return True
 
 
+def has_timestamp_format(value: object) -> bool:
+    return isinstance(value, str) and TIMESTAMP_PATTERN.fullmatch(value) is not None
+
+
 def is_location(value: object) -> bool:
-    # Pydantic would also read a number as a timestamp, which the app does not.
-    if not isinstance(value, dict) or not isinstance(value.get("takenAt"), str | None):
+    if not isinstance(value, dict):
+        return False
+    taken_at = value.get("takenAt")
+    if taken_at is not None and not has_timestamp_format(taken_at):
         return False
     try:
         GpsStamp.model_validate(value)
