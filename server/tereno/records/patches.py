@@ -10,10 +10,11 @@ from tereno.core.errors import TooLargeError
 from tereno.core.schemas import JsonObject
 from tereno.core.search import fold_accents
 from tereno.records.schemas import BusinessRecord
-from tereno.records.validation import is_empty_value
+from tereno.records.validation import is_empty_value, is_number, is_string
 
 MAX_VALUES_KILOBYTES = 256
-SEARCHABLE_FIELD_TYPES = frozenset({"text", "choice", "phone", "email", "url", "barcode"})
+# The app's equivalent is SEARCHED_FIELD_TYPES in src/repositories/indexedFields.ts.
+SEARCHABLE_FIELD_TYPES = frozenset({"text", "number", "choice", "phone", "email", "url", "barcode"})
 
 
 @dataclass(frozen=True)
@@ -74,4 +75,4 @@ def build_search_text(record: BusinessRecord, agenda: Agenda) -> str:
         if field_def.type in SEARCHABLE_FIELD_TYPES
     )
     parts = [record.key, record.title, record.barcode, *field_values]
-    return fold_accents(" ".join(part for part in parts if isinstance(part, str)))
+    return fold_accents(" ".join(str(part) for part in parts if is_string(part) or is_number(part)))

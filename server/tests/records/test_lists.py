@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.main_system import build_field
 from tests.support.responses import get_json
 from tests.support.sync import list_record_ids
 
@@ -44,6 +45,14 @@ def test_search_matches_title_key_and_values_ignoring_case_and_accents(main_syst
     main_system.put_record(id="other")
 
     assert fetch_ids(jana, q=query) == ["r1"]
+
+
+def test_search_matches_a_number_field(main_system, jana):
+    main_system.put_agenda(fieldDefs=[build_field("amount", "number")])
+    main_system.put_record(values={"amount": 12480.5})
+    main_system.put_record(id="other", values={"amount": 990})
+
+    assert fetch_ids(jana, q="12480.5") == ["r1"]
 
 
 @pytest.mark.parametrize("character", ["%", "_", "\\", "/", "'"])
