@@ -1,23 +1,15 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
-from http import HTTPStatus
 
 from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tereno.core.batches import (
-    Batch,
-    BatchItem,
-    BatchResults,
-    ItemResult,
-    list_valid_items,
-    require_valid_item,
-)
+from tereno.core.batches import Batch, BatchItem, BatchResults, collect_results, list_valid_items
 from tereno.core.change_counter import lock_change_counter
 from tereno.core.dependencies import DatabaseSession
-from tereno.core.errors import ApiError, InvalidInputError
+from tereno.core.errors import InvalidInputError
 from tereno.core.schemas import EmptyAsNone, Id, JsonObject, Name, Timestamp
 from tereno.mail.settings import AppMailSettings
 from tereno.models.records import RecordRow
@@ -63,18 +55,16 @@ async def upsert_tasks(
     """Create or change tasks. The state `withdrawn` withdraws an open task."""
     await lock_change_counter(session)
     task_import = await load_task_import(session, list_valid_items(batch.items))
-    results = []
-    for item in batch.items:
-        try:
-            upsert_task(task_import, require_valid_item(item))
-            results.append(ItemResult(id=item.id, status=HTTPStatus.OK))
-        except ApiError as error:
-            results.append(ItemResult.from_error(item.id, error))
+
+    async def stage_item(item: TaskItem) -> None:
+        upsert_task(task_import, item)
+
+    results = await collect_results(batch, stage_item)
     session.add_all(task_import.tasks_by_id.values())
     await session.flush()
     await touch_records(session, task_import.changed_record_ids)
     await enqueue_new_task_mails(session, mail_settings, task_import.assigned_task_ids)
-    return BatchResults(results=results)
+    return results
 
 
 async def load_task_import(session: AsyncSession, items: Sequence[TaskItem]) -> TaskImport:
