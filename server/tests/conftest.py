@@ -12,11 +12,11 @@ from sqlalchemy.orm import Session
 from tereno.app import create_app
 from tereno.core.database import build_engine_url
 from tereno.core.settings import Settings
-from tereno.models.base import Base
 from tereno.models.sync import ChangeCounterRow
 from tests.support.database import build_alembic_config, create_temporary_database
 from tests.support.live_server import LiveServer, build_authorization_header, build_environment
 from tests.support.main_system import MainSystem
+from tests.support.snapshot import DELETE_ALL_ROWS
 
 
 def pytest_configure():
@@ -59,15 +59,10 @@ def lifespan_client(settings):
 @pytest.fixture
 def database(engine, settings):
     """An autocommit session on the emptied database."""
-    tables = [
-        table for table in Base.metadata.sorted_tables if table is not ChangeCounterRow.__table__
-    ]
     shutil.rmtree(settings.storage_directory)
     settings.storage_directory.mkdir()
     with Session(engine) as session:
-        # On tables this small DELETE is much faster than TRUNCATE.
-        statements = [f"DELETE FROM {table.name}" for table in reversed(tables)]
-        session.connection().exec_driver_sql(";".join(statements))
+        session.connection().exec_driver_sql(DELETE_ALL_ROWS)
         session.execute(update(ChangeCounterRow).values(min_record_version=1))
         yield session
 

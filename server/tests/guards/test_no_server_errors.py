@@ -7,6 +7,7 @@ import pytest
 import schemathesis
 from hypothesis import HealthCheck, given, seed, strategies
 from hypothesis import settings as hypothesis_settings
+from schemathesis import GenerationMode
 
 from tests.guards.operations import (
     EXAMPLES,
@@ -15,6 +16,7 @@ from tests.guards.operations import (
     Example,
     send_example,
 )
+from tests.support.snapshot import create_snapshot
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
 OPERATIONS_WITH_INPUT = [name for name, example in EXAMPLES.items() if example != Example()]
@@ -37,8 +39,19 @@ EXTREME_VALUES = [
 
 
 @pytest.fixture
-def authorized_client(operation_id, jana, main_system):
-    return main_system.client if operation_id in INTEGRATION_EXAMPLES else jana
+def send_isolated(operation_id, jana, main_system, engine):
+    """Sends an example and undoes its writes, so that the next one does not stop at a conflict."""
+    client = main_system.client if operation_id in INTEGRATION_EXAMPLES else jana
+    with create_snapshot(engine) as restore_snapshot:
+
+        def send_and_restore(example):
+            response = send_example(client, operation_id, example)
+            # Other refusals can write: a failed login counts towards the throttle.
+            if response.request.method != "GET" and response.status_code != 422:
+                restore_snapshot()
+            return response
+
+        yield send_and_restore
 
 
 def generate_mutations(value):
@@ -66,8 +79,16 @@ def mix_values(random, valid, generated):
     return valid if random.random() < 0.7 else generated
 
 
+@pytest.mark.parametrize("operation_id", ["act_on_task", "create_asset_transfer"])
+def test_accepted_write_does_not_block_the_next_request(send_isolated, operation_id):
+    example = EXAMPLES[operation_id]
+    send_isolated(replace(example, body=example.body | {"id": "earlier"})).raise_for_status()
+
+    assert send_isolated(example).status_code == 200
+
+
 @pytest.mark.parametrize("operation_id", OPERATIONS_WITH_INPUT)
-def test_extreme_value_in_any_input_gives_no_server_error(authorized_client, operation_id):
+def test_extreme_value_in_any_input_gives_no_server_error(send_isolated, operation_id):
     example = EXAMPLES[operation_id]
     mutations = [
         *(replace(example, path_id=value) for value in EXTREME_VALUES if example.path_id),
@@ -76,10 +97,11 @@ def test_extreme_value_in_any_input_gives_no_server_error(authorized_client, ope
     ]
 
     for mutation in mutations:
-        assert send_example(authorized_client, operation_id, mutation).status_code < 500, mutation
+        assert send_isolated(mutation).status_code < 500, mutation
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS_WITH_INPUT)
+@pytest.mark.parametrize("mode", GenerationMode, ids=lambda mode: mode.value)
 @seed(int(os.environ.get("API_FUZZ_SEED", "1")))
 @hypothesis_settings(
     max_examples=int(os.environ.get("API_FUZZ_EXAMPLES", "20")),
@@ -88,9 +110,10 @@ def test_extreme_value_in_any_input_gives_no_server_error(authorized_client, ope
     suppress_health_check=list(HealthCheck),
 )
 @given(data=strategies.data(), random=strategies.randoms(use_true_random=True))
-def test_generated_request_gives_no_server_error(authorized_client, operation_id, data, random):
+def test_generated_request_gives_no_server_error(send_isolated, operation_id, mode, data, random):
     valid = EXAMPLES[operation_id]
-    case = data.draw(SCHEMA.find_operation_by_id(operation_id).as_strategy())
+    operation = SCHEMA.find_operation_by_id(operation_id)
+    case = data.draw(operation.as_strategy(mode))
     generated = {
         "path_id": case.path_parameters.get("id", ""),
         "query": case.query,
@@ -99,5 +122,4 @@ def test_generated_request_gives_no_server_error(authorized_client, operation_id
     mixed = {name: mix_values(random, getattr(valid, name), generated[name]) for name in generated}
 
     for fields in (generated, mixed):
-        response = send_example(authorized_client, operation_id, replace(valid, **fields))
-        assert response.status_code < 500
+        assert send_isolated(replace(valid, **fields)).status_code < 500
