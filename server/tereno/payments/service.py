@@ -51,6 +51,7 @@ async def take_payment(
 async def abort_payment(
     session: AsyncSession, terminal: NexoTerminal, user: Caller, *, payment_id: str
 ) -> PaymentRow:
+    """The right `pay` is not required: an author who lost it can still stop their own payment."""
     payment = await get_visible_payment(session, user, payment_id=payment_id)
     if payment.created_by != user.id:
         raise ForbiddenError(f"Payment {payment_id!r} was started by another user.")

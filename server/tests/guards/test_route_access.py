@@ -10,8 +10,12 @@ from tests.guards.operations import (
     ROUTES,
     USER_EXAMPLES,
     WRITE_EXAMPLES,
+    Example,
     send_example,
 )
+
+DOCUMENT_READS = {"fetch_folders", "fetch_documents"}
+DOCUMENT_WRITES = {"create_document", "check_out_document", "cancel_check_out", "check_in_document"}
 
 
 def get_status(client, operation_id):
@@ -23,7 +27,15 @@ def get_status(client, operation_id):
 
 
 def get_statuses(client, operation_ids):
-    return {operation_id: get_status(client, operation_id) for operation_id in operation_ids}
+    return {
+        operation_id: get_status(client, operation_id) for operation_id in sorted(operation_ids)
+    }
+
+
+def exclude_from_readers(main_system):
+    """Restrict every seeded record to a user other than jana."""
+    for record_id in ("r1", "r2", "r3"):
+        main_system.put_record(id=record_id, baseVersion=1, ownerId="petr", readerIds=["petr"])
 
 
 def test_every_route_has_an_example():
@@ -55,6 +67,47 @@ def test_routes_refuse_a_user_whose_access_was_revoked(jana, main_system):
     operation_ids = READ_EXAMPLES | WRITE_EXAMPLES
 
     assert get_statuses(jana, operation_ids) == dict.fromkeys(operation_ids, 403)
+
+
+def test_routes_refuse_a_user_who_kept_the_agenda_but_lost_the_rights(jana, main_system):
+    main_system.put_user(rights=[])
+    operation_ids = (DOCUMENT_READS | WRITE_EXAMPLES.keys()) - {"cancel_payment"}
+
+    assert get_statuses(jana, operation_ids) == dict.fromkeys(operation_ids, 403)
+
+
+def test_author_can_cancel_a_payment_without_the_right_to_pay(jana, main_system):
+    main_system.put_user(rights=[])
+
+    assert get_status(jana, "cancel_payment") == 200
+
+
+def test_record_routes_refuse_a_user_who_is_not_a_reader(jana, main_system):
+    exclude_from_readers(main_system)
+    unrelated_ids = DOCUMENT_READS | DOCUMENT_WRITES | {"fetch_agenda_records"}
+    operation_ids = (READ_EXAMPLES | WRITE_EXAMPLES).keys() - unrelated_ids
+
+    assert get_statuses(jana, operation_ids) == dict.fromkeys(operation_ids, 403)
+
+
+@pytest.mark.parametrize(
+    ("operation_id", "protected_text"),
+    [
+        ("fetch_records", "Pump 7"),
+        ("fetch_agenda_records", "Pump 7"),
+        ("fetch_changes", "Pump 7"),
+        ("fetch_tasks", "Approval"),
+    ],
+)
+def test_list_route_omits_a_record_of_other_readers(
+    jana, main_system, operation_id, protected_text
+):
+    unfiltered_example = Example(EXAMPLES[operation_id].path_id)
+    assert protected_text in send_example(jana, operation_id, unfiltered_example).text
+
+    exclude_from_readers(main_system)
+
+    assert protected_text not in send_example(jana, operation_id, unfiltered_example).text
 
 
 def test_writing_routes_refuse_a_user_who_may_only_read(jana, main_system):
