@@ -23,7 +23,19 @@ def test_mail_uses_the_configured_language_and_time_zone(
     assert "Termín 7. 1. 2027, 12:00 CET" in message.get_content()
 
 
-def test_forwarded_task_is_mailed_once_with_its_comment(jana, main_system, deliver_mails):
+def test_forwarded_task_is_mailed_with_its_comment(jana, main_system, deliver_mails):
+    put_task(main_system)
+    deliver_mails()
+
+    act_on_task(jana, state="forwarded", targetUserId="petr", comment="Prosím.")
+
+    [message] = deliver_mails()
+    assert message["To"] == "petr@example.test"
+    assert "Jana forwarded a task to you." in message.get_content()
+    assert "Comment: Prosím." in message.get_content()
+
+
+def test_replayed_forward_sends_no_second_mail(jana, main_system, deliver_mails):
     put_task(main_system)
     deliver_mails()
     forward = {"id": "c1", "state": "forwarded", "targetUserId": "petr", "comment": "Prosím."}
@@ -31,10 +43,7 @@ def test_forwarded_task_is_mailed_once_with_its_comment(jana, main_system, deliv
     act_on_task(jana, **forward)
     act_on_task(jana, **forward)
 
-    [message] = deliver_mails()
-    assert message["To"] == "petr@example.test"
-    assert "Jana forwarded a task to you." in message.get_content()
-    assert "Comment: Prosím." in message.get_content()
+    assert len(deliver_mails()) == 1
 
 
 def test_reassigned_task_is_mailed_to_the_new_assignee(main_system, deliver_mails):
