@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import { RecordUnavailable } from '../../components/records/RecordUnavailable';
 import { QueryState, Screen, ScreenHeader, SkeletonDetail } from '../../components/ui';
 import { useDraft } from '../../hooks/useDraft';
+import { useDraftFiles } from '../../hooks/useDraftFiles';
 import { getRecordDraftId, type RecordDraft } from '../../hooks/useRecordDrafts';
 import type { RootScreenProps } from '../../types/navigation';
 import { canSaveForm } from './formDefinition';
@@ -18,6 +19,8 @@ export function RecordFormScreen({
   const { t } = useTranslation('records');
   const [recordId] = useState(() => params.recordId ?? createUuid());
   const draft = useDraft<RecordDraft>(getRecordDraftId(recordId));
+  // Read before the subject, so that the form knows from the start whether it has photos.
+  useDraftFiles(getRecordDraftId(recordId));
   const subjectQuery = useFormSubject(params, recordId, draft.restoredDraft);
   const subject = subjectQuery.data;
 

@@ -22,8 +22,8 @@ export function useDraftAutosave(
 
   const updateDraft = useEffectEvent(() => {
     const changedInputs = getChangedInputs(definition, form.getValues('inputs'));
-    // Until `photoCount` is read, a restored draft may have photos and must not be discarded.
-    const mayHavePhotos = photoCount === undefined ? Boolean(draft.restoredDraft) : photoCount > 0;
+    // Until `photoCount` is read, an existing draft may have photos and must not be discarded.
+    const mayHavePhotos = photoCount === undefined ? hasDraft : photoCount > 0;
     const hasChanges = Object.keys(changedInputs).length > 0 || mayHavePhotos;
     if (hasChanges) {
       draft.saveDraft({ recordId, agendaId: agenda.id, baseRecord, barcode, changedInputs });
