@@ -3,11 +3,16 @@ import type { ReactElement } from 'react';
 import { useAgendas } from '../../hooks/useAgendas';
 import type { ListedRecordWithTitles } from '../../types/records';
 import { Card } from '../ui';
-import { RecordRow } from './RecordRow';
+import { RecordRow, type RecordRowVariant } from './RecordRow';
 import { useOpenRecord } from './useOpenRecord';
 
+interface RecordCardProps {
+  records: ListedRecordWithTitles[];
+  variant?: RecordRowVariant;
+}
+
 /** A card with a few records from any agendas. */
-export function RecordCard({ records }: { records: ListedRecordWithTitles[] }): ReactElement {
+export function RecordCard({ records, variant = 'withAgenda' }: RecordCardProps): ReactElement {
   const { data: agendas } = useAgendas();
   const openRecord = useOpenRecord();
   return (
@@ -20,7 +25,7 @@ export function RecordCard({ records }: { records: ListedRecordWithTitles[] }): 
               key={record.id}
               record={record}
               agenda={agenda}
-              variant="withAgenda"
+              variant={variant}
               onPress={openRecord}
             />
           )

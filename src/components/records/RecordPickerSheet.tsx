@@ -8,7 +8,7 @@ import { useRecordList } from '../../hooks/useRecords';
 import { useServerSearch } from '../../hooks/useServerSearch';
 import type { ListedRecordWithTitles } from '../../types/records';
 import { OptionSheet } from '../ui';
-import { formatRecordSummary } from './useRecordSummary';
+import { formatRecordSummary } from './formatRecordSummary';
 
 interface RecordPickerSheetProps {
   isOpen: boolean;

@@ -7,11 +7,13 @@ import { CaptionLine, ListRow, StatusLine } from '../ui';
 import type { ListedRecordProps } from './recordViewProps';
 import { RecordStatusBadge } from './RecordStatusBadge';
 import { PendingIcon } from './SyncIndicators';
-import { formatRecordSummary } from './useRecordSummary';
+import { formatRecordSummary } from './formatRecordSummary';
+
+export type RecordRowVariant = 'summary' | 'withAgenda' | 'compact';
 
 interface RecordRowProps extends ListedRecordProps {
-  /** `withAgenda` names the agenda in place of the summary, for lists that mix agendas. */
-  variant?: 'summary' | 'withAgenda';
+  /** `withAgenda` names the agenda, for lists that mix agendas. `compact` does so in two lines. */
+  variant?: RecordRowVariant;
   onPress: (recordId: string) => void;
 }
 
@@ -46,6 +48,11 @@ function SummaryLines({ record, agenda, recordKey }: SummaryLinesProps): ReactEl
   );
 }
 
+function SummaryCaption({ record, agenda }: ListedRecordProps): ReactElement | null {
+  const summary = formatRecordSummary(useFieldFormatter(), record, agenda);
+  return summary.length > 0 ? <CaptionLine text={summary.join(' · ')} numberOfLines={1} /> : null;
+}
+
 export const RecordRow = memo(function RecordRowView({
   record,
   agenda,
@@ -76,6 +83,7 @@ export const RecordRow = memo(function RecordRowView({
       footer={
         <>
           {hasSummary && <SummaryLines record={record} agenda={agenda} recordKey={recordKey} />}
+          {variant === 'withAgenda' && <SummaryCaption record={record} agenda={agenda} />}
           {(syncState === 'conflict' || syncState === 'failed') && (
             <StatusLine color="red" message={t(`syncState.${syncState}`)} />
           )}

@@ -19,6 +19,11 @@ const SEPARATOR_WIDTH = 12;
 /** When less is left for the facts, `trailing` moves below them. */
 const MIN_FACTS_WIDTH = 112;
 
+/** A long e-mail address then wraps before its domain, not in the middle of a word. */
+function allowBreakInEmail(text: string): string {
+  return text.replace('@', '\u200b@');
+}
+
 /** Wraps between facts, so that a key, a name or a date is not split across lines. */
 export function CaptionLine({
   text,
@@ -44,7 +49,7 @@ export function CaptionLine({
               numberOfLines={numberOfLines}
               style={styles.factText}
             >
-              {fact}
+              {allowBreakInEmail(fact)}
             </Text>
           </View>
         ))}

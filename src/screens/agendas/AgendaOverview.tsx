@@ -44,7 +44,7 @@ export function AgendaOverview({ agendas }: { agendas: Agenda[] }): ReactElement
       </Card>
       {recentRecords.length > 0 && (
         <Section title={t('agendas.recent')}>
-          <RecordCard records={recentRecords} />
+          <RecordCard variant="compact" records={recentRecords} />
         </Section>
       )}
     </ScrollContent>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Agenda } from '../../api/generated';
 import { AgendaIcon } from '../../components/records/AgendaIcon';
+import { formatRecordSummary } from '../../components/records/formatRecordSummary';
 import { PendingIcon } from '../../components/records/SyncIndicators';
-import { useRecordSummary } from '../../components/records/useRecordSummary';
 import { CaptionLine, ListRow, StatusLine, Text } from '../../components/ui';
 import { TaskBadge } from '../../components/workflow/TaskBadge';
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AssignedTask } from '../../types/tasks';
 import { getTaskGroup } from '../../utils/taskDates';
@@ -35,7 +36,13 @@ export const TaskRow = memo(({ task, agenda, now }: TaskRowProps): ReactElement 
   const { t } = useTranslation('workflow');
   const navigation = useNavigation();
   const { record, change } = task;
-  const summary = useRecordSummary(record, agenda);
+  // A date of the record would read as the task's due date.
+  const summary = formatRecordSummary(
+    useFieldFormatter(),
+    record,
+    agenda,
+    field => field.type !== 'date',
+  );
   const isStopped = change !== null && change.state !== 'waiting';
 
   return (

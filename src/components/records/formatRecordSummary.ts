@@ -1,5 +1,5 @@
 import type { Agenda, FieldDef } from '../../api/generated';
-import { useFieldFormatter, type FieldFormatter } from '../../hooks/useFieldFormatter';
+import type { FieldFormatter } from '../../hooks/useFieldFormatter';
 import type { ListedRecordWithTitles } from '../../types/records';
 import { getAmountCurrency, getFilledFields, isSummaryField } from '../../utils/recordFields';
 
@@ -17,8 +17,4 @@ export function formatRecordSummary(
     .map(field =>
       field.type === 'boolean' ? field.label : formatValue(field, values[field.key], options),
     );
-}
-
-export function useRecordSummary(record: ListedRecordWithTitles, agenda: Agenda): string[] {
-  return formatRecordSummary(useFieldFormatter(), record, agenda);
 }
