@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppLogo } from '../../components/AppLogo';
 import {
   Banner,
@@ -47,6 +48,15 @@ export function SignInScreen({ session }: SignInScreenProps): ReactElement {
     session.systemLogin,
   );
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+
+  // On a short screen, the failure and the button lie below the fields.
+  useEffect(() => {
+    if (formFailure) {
+      scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+    }
+  }, [formFailure, isMotionReduced]);
 
   const passwordToggle = (
     <IconButton
@@ -59,7 +69,7 @@ export function SignInScreen({ session }: SignInScreenProps): ReactElement {
 
   return (
     <Screen>
-      <ScrollContent isCentered>
+      <ScrollContent ref={scrollViewRef} isCentered>
         <Column style={styles.content}>
           <SignInHeader />
           {session.isExpired && (
