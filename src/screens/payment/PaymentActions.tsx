@@ -46,6 +46,11 @@ function PrimaryAction({ flow }: PaymentActionProps): ReactElement | null {
     navigation.navigate('SyncStatus');
   }
 
+  function openForm(): void {
+    submission.restartPayment();
+    navigation.navigate('RecordForm', { agendaId: flow.agenda.id, recordId: flow.record.id });
+  }
+
   switch (stage) {
     case 'confirm':
     case 'amountChanged':
@@ -74,6 +79,10 @@ function PrimaryAction({ flow }: PaymentActionProps): ReactElement | null {
       ) : null;
     case 'unsentChanges':
       return <Button grow label={t('openSyncStatus')} onPress={openSyncStatus} />;
+    case 'invalidAmount':
+      return flow.agenda.canUpdate ? (
+        <Button grow label={t('common:edit')} onPress={openForm} />
+      ) : null;
     default:
       return null;
   }

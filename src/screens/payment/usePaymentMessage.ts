@@ -33,7 +33,7 @@ export function usePaymentMessage(flow: PaymentFlow): string {
     case 'error':
       return t(flow.isUnpaid ? 'messages.notChargedAndUnpaid' : 'messages.notCharged');
     case 'noRights':
-      return t('common:errors.noRights');
+      return `${t('common:errors.noRights')}. ${t('messages.askAdministrator')}`;
     default:
       return t(`messages.${stage}`);
   }

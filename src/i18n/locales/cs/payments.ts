@@ -41,6 +41,7 @@ export const payments = {
     outcomeUnknown: 'Výsledek platby není znám',
   },
   messages: {
+    askAdministrator: 'Požádejte správce o přístup.',
     confirm: 'Potvrďte si částku se zákazníkem a odešlete ji do terminálu.',
     amountChanged: 'Původně {{previousAmount}}. Potvrďte si novou částku se zákazníkem.',
     waiting: 'Požádejte zákazníka, aby přiložil nebo vložil platební kartu.',

@@ -41,6 +41,7 @@ export const payments = {
     outcomeUnknown: 'Payment result unknown',
   },
   messages: {
+    askAdministrator: 'Ask your administrator for access.',
     confirm: 'Check the amount with the customer, then send it to the terminal.',
     amountChanged: 'It was {{previousAmount}}. Check the new amount with the customer.',
     waiting: 'Ask the customer to tap or insert their card on the terminal.',
