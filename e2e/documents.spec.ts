@@ -133,9 +133,7 @@ test.describe('in a folder with an empty subfolder', () => {
     await phone.getButton('Add document').click();
     await chooseFiles(phone, 'Choose from files', buildTextFile('Zápis z porady.txt'));
 
-    await expect(
-      phone.getButton(/^Zápis z porady\.txt Version 1.*Available offline/),
-    ).toBeVisible();
+    await expect(phone.getButton(/^Zápis z porady\.txt Version 1.*On this phone/)).toBeVisible();
   });
 
   test('no file can be added until the opened folder has loaded', async ({ phone }) => {

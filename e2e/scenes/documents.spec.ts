@@ -14,7 +14,7 @@ test('folders and search', async ({ phone, captureScene }) => {
   await phone.getButton(/^Contracts/).click();
   await phone.getText('Rámcová smlouva.pdf').click();
   await phone.getText('Keep offline').click();
-  await expect(phone.getText('Available offline')).toBeVisible();
+  await expect(phone.getText('On this phone')).toBeVisible();
   await captureScene('document-detail');
 
   await phone.getButton('Back').click();
@@ -99,7 +99,7 @@ test('storage', async ({ phone, captureScene }) => {
   await phone.getText('Keep offline').click();
   await phone.getButton('Back').click();
   await openDocument(phone, 'Pekárna U Mlýna, dvůr.jpg');
-  await expect(phone.getText('Available offline')).toBeVisible();
+  await expect(phone.getText('On this phone')).toBeVisible();
   await captureScene('document-photo');
 
   await phone.getButton('Back').click();

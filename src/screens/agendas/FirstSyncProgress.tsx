@@ -13,15 +13,18 @@ export function FirstSyncProgress(): ReactElement | null {
   }
   const { receivedCount, totalCount } = firstSync;
   const connectionState = isOnline && !isServerUnreachable ? 'running' : 'waitingForConnection';
+  const state = isPausedOnCellular ? 'waitingForWifi' : connectionState;
 
   return (
     <Card isPadded>
       <Column gap="sm">
-        <Text variant="bodyStrong">{t('firstSync.title')}</Text>
+        <Text variant="bodyStrong">
+          {t(state === 'running' ? 'firstSync.title' : 'firstSync.pausedTitle')}
+        </Text>
         <ProgressBar label={t('firstSync.title')} value={receivedCount} total={totalCount ?? 0} />
         <Text variant="caption" color="textMuted">
           {totalCount !== null && `${t('firstSync.progress', { receivedCount, totalCount })} · `}
-          {t(`firstSync.${isPausedOnCellular ? 'waitingForWifi' : connectionState}`)}
+          {t(`firstSync.${state}`)}
         </Text>
       </Column>
     </Card>

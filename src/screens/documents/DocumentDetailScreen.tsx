@@ -27,6 +27,12 @@ import { CheckOutNotice, SyncNotice } from './DocumentNotice';
 import { FileCard } from './FileCard';
 import { VersionHistory } from './VersionHistory';
 
+const VERSION_BADGES = {
+  synced: { tone: 'blue' },
+  pending: { tone: 'gray', icon: 'cloud-upload-outline' },
+  failed: { tone: 'red', icon: 'alert-circle' },
+} as const;
+
 function DocumentDetail({ document }: { document: DisplayedDocument }): ReactElement {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
@@ -62,7 +68,10 @@ function DocumentDetail({ document }: { document: DisplayedDocument }): ReactEle
           title={document.name}
           badge={
             <>
-              <Badge tone="blue" label={t('version', { version: document.currentVersion })} />
+              <Badge
+                {...VERSION_BADGES[document.syncState]}
+                label={t('version', { version: document.currentVersion })}
+              />
               {document.isDownloaded && (
                 <Badge tone="green" icon="arrow-down-circle" label={t('downloaded')} />
               )}

@@ -25,16 +25,12 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
   const sheet = useDisclosure();
   const { from, to } = getDateRange(value);
 
-  function getChipLabel(): string {
+  function formatPeriod(): string {
     if (typeof value === 'string') {
       return t(`filters.${value}`);
     }
-    if (from) {
-      return to
-        ? `${formatShortDate(from)} – ${formatShortDate(to)}`
-        : `${t('filters.from')} ${formatShortDate(from)}`;
-    }
-    return to ? `${t('filters.to')} ${formatShortDate(to)}` : t('filters.date');
+    const period = [from, to].flatMap(date => (date ? formatShortDate(date) : [])).join(' – ');
+    return from && to ? period : `${t(from ? 'filters.from' : 'filters.to')} ${period}`;
   }
 
   function selectPreset(preset: DatePreset): void {
@@ -49,7 +45,7 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
   return (
     <>
       <Chip
-        label={getChipLabel()}
+        label={value ? t('filters.changed', { period: formatPeriod() }) : t('filters.date')}
         isSelected={value !== null}
         hasMenu
         onPress={sheet.open}

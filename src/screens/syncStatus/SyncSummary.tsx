@@ -35,9 +35,9 @@ function ConnectionBanner({ status }: { status: SyncStatus }): ReactElement | nu
   const problem = getConnectionProblem(status);
   if (problem) {
     const { name, tone, icon } = problem;
-    return (
-      <Banner tone={tone} icon={icon} title={t(`${name}.title`)} message={t(`${name}.message`)} />
-    );
+    const isQueueEmpty = status.waitingCount + status.failedCount + status.conflictCount === 0;
+    const message = isQueueEmpty && name !== 'paused' ? t('outdatedData') : t(`${name}.message`);
+    return <Banner tone={tone} icon={icon} title={t(`${name}.title`)} message={message} />;
   }
   return (
     status.firstSync && (

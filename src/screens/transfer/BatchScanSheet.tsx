@@ -84,7 +84,11 @@ export function BatchScanSheet({
           )}
         </Card>
       </LiveRegion>
-      <Button label={t('scanner.done', { assetCount })} onPress={closeSheet} />
+      {draft.recordIds.length > 0 ? (
+        <Button label={t('scanner.done', { assetCount })} onPress={closeSheet} />
+      ) : (
+        <Button variant="secondary" label={t('common:cancel')} onPress={closeSheet} />
+      )}
     </ScannerSheet>
   );
 }

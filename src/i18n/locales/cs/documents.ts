@@ -15,7 +15,7 @@ export const documents = {
   documentCount_other: '{{count, number}} dokumentů',
   emptyFolder: 'Prázdná',
   version: 'Verze {{version, number}}',
-  downloaded: 'Dostupné offline',
+  downloaded: 'V telefonu',
   heldBy: 'Rezervaci má {{name}}',
   syncState: { failed: 'Neodesláno' },
   empty: {

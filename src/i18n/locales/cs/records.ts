@@ -31,6 +31,7 @@ export const records = {
   firstSync: {
     notStarted: 'Čeká na stažení',
     title: 'Stahují se vaše záznamy',
+    pausedTitle: 'Stahování je pozastaveno',
     progress: '{{receivedCount, number}} z {{totalCount, number}}',
     running: 'Pracovat můžete už teď',
     waitingForConnection: 'Bude pokračovat po připojení',
@@ -65,6 +66,7 @@ export const records = {
     showRecords: 'Zobrazit záznamy',
     me: 'Já',
     date: 'Datum',
+    changed: 'Změněno: {{period}}',
     lastChanged: 'Poslední změna',
     today: 'Dnes',
     last7Days: 'Posledních 7 dní',

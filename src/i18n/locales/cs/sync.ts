@@ -46,6 +46,7 @@ export const sync = {
     title: 'Server není dostupný',
     message: 'Změny jsou uložené v telefonu a odešlou se, jakmile server odpoví.',
   },
+  outdatedData: 'Zobrazená data nemusí být aktuální.',
   firstSync: 'Záznamy se ještě stahují. Mezitím můžete pracovat.',
   sections: { attention: 'Vyžaduje vaši pozornost', waiting: 'Čeká na odeslání' },
   empty: {

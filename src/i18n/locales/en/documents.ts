@@ -11,7 +11,7 @@ export const documents = {
   documentCount_other: '{{count, number}} documents',
   emptyFolder: 'Empty',
   version: 'Version {{version, number}}',
-  downloaded: 'Available offline',
+  downloaded: 'On this phone',
   heldBy: 'Checked out by {{name}}',
   syncState: { failed: 'Not sent' },
   empty: {

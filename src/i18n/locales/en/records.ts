@@ -25,6 +25,7 @@ export const records = {
   firstSync: {
     notStarted: 'Waiting for download',
     title: 'Downloading your records',
+    pausedTitle: 'Download paused',
     progress: '{{receivedCount, number}} of {{totalCount, number}}',
     running: 'You can start working now',
     waitingForConnection: 'Continues when you are connected',
@@ -59,6 +60,7 @@ export const records = {
     showRecords: 'Show records',
     me: 'Me',
     date: 'Date',
+    changed: 'Changed: {{period}}',
     lastChanged: 'Last changed',
     today: 'Today',
     last7Days: 'Last 7 days',

@@ -8,7 +8,7 @@ export const sync = {
     syncing: 'Syncing',
     offline: 'Offline',
     paused: 'Paused',
-    unreachable: 'Not connected',
+    unreachable: 'No server',
     waiting_one: '{{count, number}} to sync',
     waiting_other: '{{count, number}} to sync',
     conflicts_one: '{{count, number}} conflict',
@@ -40,6 +40,7 @@ export const sync = {
     title: 'Cannot reach the server',
     message: 'Your changes are safe on this phone. Tereno keeps trying.',
   },
+  outdatedData: 'You may not see the latest data.',
   firstSync: 'Your records are still downloading. You can start working now.',
   sections: { attention: 'Needs your attention', waiting: 'Waiting' },
   empty: {
