@@ -39,3 +39,14 @@ export function findRecordDifferences(
     )
     .filter(({ before, after }) => !isEqual(before, after));
 }
+
+/** Whether a table's difference is the edit of one row, which kept its value of `columnKey`. */
+export function isCellUnchanged({ before, after }: RecordDifference, columnKey: string): boolean {
+  return (
+    Array.isArray(before) &&
+    Array.isArray(after) &&
+    before.length === 1 &&
+    after.length === 1 &&
+    isEqual(before[0][columnKey], after[0][columnKey])
+  );
+}

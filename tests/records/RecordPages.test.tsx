@@ -2,7 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { act, screen } from '@testing-library/react-native';
 
 import { RecordPages } from '../../src/components/records/RecordPages';
-import { formatRecordSummary } from '../../src/components/records/useRecordSummary';
+import { formatRecordSummary } from '../../src/components/records/formatRecordSummary';
 import { AccountProvider } from '../../src/context/AccountContext';
 import { RuntimeProvider } from '../../src/context/RuntimeContext';
 import { RootStack } from '../../src/navigation/RootStack';
@@ -14,7 +14,7 @@ import { TestDevice } from '../support/testDevice';
 
 jest.mock('../../src/components/sync/useSyncRefreshControl');
 // Every render of a row calls it with the row's record.
-jest.mock('../../src/components/records/useRecordSummary', () => ({
+jest.mock('../../src/components/records/formatRecordSummary', () => ({
   formatRecordSummary: jest.fn(() => []),
 }));
 

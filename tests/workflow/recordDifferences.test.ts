@@ -1,4 +1,4 @@
-import { findRecordDifferences } from '../../src/utils/recordDifferences';
+import { findRecordDifferences, isCellUnchanged } from '../../src/utils/recordDifferences';
 
 test('changed, cleared and added values are listed', () => {
   const oldRecord = { title: 'Pump 7', values: { amount: 100, note: 'Urgent' } };
@@ -34,4 +34,12 @@ test('a duplicated table row is an added row', () => {
   expect(findRecordDifferences(oldRecord, newRecord)).toEqual([
     { key: 'lines', before: [], after: [{ price: 1 }] },
   ]);
+});
+
+test.each([
+  ['an equal cell of the edited row', [{ price: 5 }], true],
+  ['an edited cell', [{ price: 6 }], false],
+  ['a cell among several changed rows', [{ price: 5 }, { price: 7 }], false],
+])('isCellUnchanged judges %s', (_name, after, expected) => {
+  expect(isCellUnchanged({ key: 'lines', before: [{ price: 5 }], after }, 'price')).toBe(expected);
 });

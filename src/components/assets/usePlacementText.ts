@@ -28,7 +28,8 @@ export function useTransferDescription(): (route: TransferRoute) => string[] {
   return ({ fromLocation, toLocation, fromHolderId, toHolderId }) =>
     [
       fromLocation !== toLocation &&
-        `${formatLocation(fromLocation)} → ${formatLocation(toLocation)}`,
-      fromHolderId !== toHolderId && `${formatHolder(fromHolderId)} → ${formatHolder(toHolderId)}`,
+        `${formatLocation(fromLocation)} →\u00a0${formatLocation(toLocation)}`,
+      fromHolderId !== toHolderId &&
+        `${formatHolder(fromHolderId)} →\u00a0${formatHolder(toHolderId)}`,
     ].filter(line => line !== false);
 }

@@ -67,10 +67,11 @@ export function RecordPages({ filter, sort, header, emptyState }: RecordPagesPro
   }
 
   if (records.length === 0) {
+    const skeleton = <SkeletonList hasIcons={false} />;
     return (
       <ScrollContent refreshControl={refreshControl} hasFloatingButton>
-        <QueryState query={query}>
-          {() => (isSearchingServer ? <SkeletonList /> : emptyState)}
+        <QueryState query={query} skeleton={skeleton}>
+          {() => (isSearchingServer ? skeleton : emptyState)}
         </QueryState>
       </ScrollContent>
     );

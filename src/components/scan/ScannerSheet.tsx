@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.cameraBackground,
   },
-  torch: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  torch: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

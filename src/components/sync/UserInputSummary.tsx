@@ -5,8 +5,16 @@ import { Column, Text } from '../ui';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { useUserInputRows, type UserInputSource } from './useUserInputRows';
 
+type UserInputSummaryProps = UserInputSource & {
+  /** Removes the inset frame, for a card that holds nothing else. */
+  isFlush?: boolean;
+};
+
 /** Shows input that cannot be saved, as text that the user can copy. */
-export function UserInputSummary(source: UserInputSource): ReactElement | null {
+export function UserInputSummary({
+  isFlush,
+  ...source
+}: UserInputSummaryProps): ReactElement | null {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const rows = useUserInputRows(source);
@@ -14,7 +22,7 @@ export function UserInputSummary(source: UserInputSource): ReactElement | null {
     return null;
   }
   return (
-    <Column gap="sm" style={styles.summary}>
+    <Column gap="sm" style={!isFlush && styles.summary}>
       <Text variant="label" color="textSecondary">
         {t('input.heading')}
       </Text>

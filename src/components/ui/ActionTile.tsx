@@ -24,9 +24,10 @@ export function ActionTile({ icon, label, isWide, onPress }: ActionTileProps): R
     >
       <Icon name={icon} size={22} color="link" />
       <Text
-        variant={isWide ? 'label' : 'badge'}
+        variant={isWide ? 'bodyStrong' : 'badge'}
         color="link"
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {label}

@@ -14,6 +14,12 @@ const PULSE = {
   animationIterationCount: 'infinite',
 } as const;
 
+interface SkeletonRowsProps {
+  rowCount?: number;
+  /** Matches rows that start with an icon tile. */
+  hasIcons?: boolean;
+}
+
 function SkeletonFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const animationDuration = useMotionDuration('pulse');
@@ -32,13 +38,13 @@ function SkeletonFrame({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function SkeletonCard({ rowCount }: { rowCount: number }): ReactElement {
+function SkeletonCard({ rowCount = 5, hasIcons = true }: SkeletonRowsProps): ReactElement {
   const styles = useStyles();
   return (
     <Card>
       {Array.from({ length: rowCount }, (_, index) => (
         <RowFrame key={index}>
-          <View style={[styles.shape, styles.tile]} />
+          {hasIcons && <View style={[styles.shape, styles.tile]} />}
           <Column gap="sm" style={rowStyles.content}>
             <View style={[styles.shape, styles.title]} />
             <View style={[styles.shape, styles.caption]} />
@@ -49,10 +55,10 @@ function SkeletonCard({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
-export function SkeletonList({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+export function SkeletonList(props: SkeletonRowsProps): ReactElement {
   return (
     <SkeletonFrame>
-      <SkeletonCard rowCount={rowCount} />
+      <SkeletonCard {...props} />
     </SkeletonFrame>
   );
 }
@@ -63,8 +69,8 @@ export function SkeletonDetail(): ReactElement {
     <SkeletonFrame>
       <View style={[styles.shape, styles.heading]} />
       <View style={[styles.shape, styles.caption]} />
-      <SkeletonCard rowCount={3} />
-      <SkeletonCard rowCount={2} />
+      <SkeletonCard rowCount={3} hasIcons={false} />
+      <SkeletonCard rowCount={2} hasIcons={false} />
     </SkeletonFrame>
   );
 }

@@ -9,7 +9,7 @@ import { RowFrame } from './RowFrame';
 import { scaleWithText, Text } from './Text';
 
 /** When less is left for the title, `time` moves below it. */
-const MIN_TITLE_WIDTH = 100;
+const MIN_TITLE_WIDTH = 140;
 
 interface TimelineRowProps {
   title: string;

@@ -28,7 +28,7 @@ export function FlashButton({ flashMode, onChange }: FlashButtonProps): ReactEle
   const styles = useStyles();
   const { icon, nextMode } = FLASH_MODES[flashMode];
   return (
-    <Touchable onPress={() => onChange(nextMode)} style={styles.pill}>
+    <Touchable onPress={() => onChange(nextMode)} style={[styles.pill, styles.flashButton]}>
       <Icon name={icon} size={18} color="onCamera" />
       <Text variant="label" color="onCamera">
         {t(`camera.flash.${flashMode}`)}
@@ -85,6 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.cameraControl,
   },
+  flashButton: { marginRight: spacing.sm },
   bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
   side: { flex: 1, alignItems: 'center' },
   shutterRing: {

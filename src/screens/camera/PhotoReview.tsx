@@ -143,6 +143,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 120,
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.border,
+    backgroundColor: colors.cameraBackground,
   },
 }));

@@ -8,8 +8,8 @@ import type { ConflictSide } from '../../types/conflicts';
 import type { FieldComparison } from './useFieldComparisons';
 
 const SIDES: ConflictSide[] = ['mine', 'theirs'];
-/** Matches text that is too long, or has a word too long, for half the width of a small phone. */
-const LONG_TEXT_PATTERN = /[\s\S]{33}|\S{13}/;
+/** Matches text that is too long, or has a word or number too long, for half the width of a small phone. */
+const LONG_TEXT_PATTERN = /[\s\S]{33}|\S{13}|[\d\s]{13}/;
 
 export interface SideChooserProps {
   field: FieldComparison;

@@ -61,7 +61,7 @@ export function ReadOnlyDraft({ content, draft }: ReadOnlyDraftProps): ReactElem
         />
         {!isEmptyPatch(input) && (
           <Card isPadded>
-            <UserInputSummary agendaId={content.agendaId} input={input} />
+            <UserInputSummary isFlush agendaId={content.agendaId} input={input} />
           </Card>
         )}
         <FormPhotos draftId={draftId} isReadOnly />

@@ -11,7 +11,11 @@ import { useRecordFields } from '../../hooks/useRecordFields';
 import { useRecordTitles } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import { isEmptyValue } from '../../utils/fieldValidation';
-import { findRecordDifferences, type RecordDifference } from '../../utils/recordDifferences';
+import {
+  findRecordDifferences,
+  isCellUnchanged,
+  type RecordDifference,
+} from '../../utils/recordDifferences';
 import { getAmountCurrency, getStatusLabel, type FieldValues } from '../../utils/recordFields';
 
 interface RecordChangesProps {
@@ -27,12 +31,13 @@ interface ChangedFieldProps extends RecordChangesProps {
 
 function ChangedField({
   field,
-  difference: { before, after },
+  difference,
   oldRecord,
   record,
   agenda,
 }: ChangedFieldProps): ReactElement {
   const { t } = useTranslation('workflow');
+  const { before, after } = difference;
   const formatField = useFieldFormatter();
   const referencedIds =
     field.type === 'reference' ? [before, after].filter(id => typeof id === 'string') : [];
@@ -41,11 +46,12 @@ function ChangedField({
   function formatTableRow(row: FieldValues, currency: string | undefined): string {
     return (field.columns ?? [])
       .filter(column => !isEmptyValue(row[column.key]))
+      .filter((column, index) => index === 0 || !isCellUnchanged(difference, column.key))
       .map((column, index) => {
         const text = formatField(column, row[column.key], { currency });
         return index === 0 ? text : `${column.label}\u00a0${text}`;
       })
-      .join(' · ');
+      .join('\n');
   }
 
   function formatValue(value: unknown, { status, values }: BusinessRecord): string {
@@ -54,7 +60,7 @@ function ChangedField({
     }
     const currency = getAmountCurrency(values);
     if (field.type === 'table' && Array.isArray(value)) {
-      return value.map(row => formatTableRow(row, currency)).join('\n');
+      return value.map(row => formatTableRow(row, currency)).join('\n\n');
     }
     return formatField(field, value, { referenceTitles, currency });
   }
