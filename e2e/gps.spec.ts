@@ -130,8 +130,8 @@ test.describe('during a capture', () => {
     await mainSystem.expectRecord(orderId, { values: { site: { accuracyM: 240 } } });
   });
 
-  test('Skip cancels the capture and enables Save', async ({ phone }) => {
-    await phone.getButton('Skip').click();
+  test('Skip GPS cancels the capture and enables Save', async ({ phone }) => {
+    await phone.getButton('Skip GPS').click();
 
     await expect(phone.getText('Not captured')).toBeVisible();
     await expect(phone.getButton('Save')).toBeEnabled();

@@ -103,7 +103,7 @@ test('a task with long texts, as its access ends', async ({ phone, mainSystem, c
   await mainSystem.upsert('users', { id: jana.id, rights: [] });
   await phone.signIn(jana.id);
   await openTask(phone, task);
-  await expect(phone.getText('no right to act on it')).toBeVisible();
+  await expect(phone.getText('do not have permission to act on it')).toBeVisible();
   await captureScene('task-no-right');
 
   await mainSystem.upsert('tasks', { id: task.id, assigneeId: petr.id });

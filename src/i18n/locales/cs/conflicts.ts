@@ -1,9 +1,9 @@
 export const conflicts = {
   title: 'Vyřešit konflikt',
   explanation: {
-    fields: 'Záznam byl změněn {{time}} ({{name}}), dřív než se vaše úprava odeslala.',
+    fields: 'Než se vaše úprava odeslala, záznam se {{time}} změnil ({{name}}).',
     deletedByThem: 'Záznam byl smazán dřív, než se vaše úprava odeslala.',
-    deletedByMe: 'Záznam byl změněn {{time}} ({{name}}), dřív než se vaše smazání odeslalo.',
+    deletedByMe: 'Než se smazání odeslalo, záznam se {{time}} změnil ({{name}}).',
   },
   changedByBoth: 'Změnily obě strany',
   changedByOne: 'Změnila jen jedna strana',

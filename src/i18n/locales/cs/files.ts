@@ -54,7 +54,7 @@ export const files = {
     permissionTitle: 'Povolte přístup k fotoaparátu',
     permissionMessage: {
       requestable: 'Tereno používá fotoaparát k pořizování fotek k záznamům a dokumentům.',
-      blocked: 'Chcete-li fotit, povolte aplikaci Tereno fotoaparát v nastavení telefonu.',
+      blocked: 'Chcete-li fotit, povolte v nastavení telefonu přístup k fotoaparátu.',
     },
     noCamera: 'Obrázky můžete přidat ze svých souborů.',
     captureFailed: 'Fotku se nepodařilo pořídit. Zkuste to znovu.',
@@ -107,7 +107,7 @@ export const files = {
     },
     stopKeeping: 'Neponechávat {{title}} offline',
     keepHint:
-      'Jedete někam bez signálu? Zapněte u dokumentu nebo u příloh záznamu volbu Ponechat offline.',
+      'Jedete někam bez signálu? Zapněte u dokumentu nebo u příloh záznamu volbu „Ponechat offline“.',
     freeUp: 'Uvolnit {{size}}',
     nothingToFree: 'Není co uvolnit',
     freeUpQuestion: 'Odstranit otevřené soubory z telefonu?',

@@ -24,6 +24,6 @@ export const gps = {
     sheetTitle: 'Poloha',
     title: 'Povolte přístup k poloze',
     message:
-      'Tereno podle ní ukládá k záznamům místo práce a zobrazuje vás na mapě. Na pozadí vás nikdy nesleduje.',
+      'Tereno díky poloze uloží k záznamu místo práce a ukáže vás na mapě. Na pozadí vás nikdy nesleduje.',
   },
 } as const;

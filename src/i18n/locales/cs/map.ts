@@ -13,7 +13,7 @@ export const map = {
   showAllPins: 'Zobrazit všechny značky',
   zoomIn: 'Přiblížit',
   zoomOut: 'Oddálit',
-  sharedPosition: '{{number, number}}/{{total, number}} na tomto místě',
+  sharedPosition: '{{number, number}}. z {{total, number}} na tomto místě',
   previousRecord: 'Předchozí záznam',
   nextRecord: 'Další záznam',
   summary: {

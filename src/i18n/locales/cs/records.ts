@@ -50,7 +50,7 @@ export const records = {
     emptyMessage: 'Vytvořte první, nebo tažením dolů načtěte záznamy z firemního systému.',
     emptyReadOnlyMessage: 'Tažením dolů načtete záznamy z firemního systému.',
     downloadingMessage: 'Záznamy se tu budou postupně objevovat.',
-    noMatchesTitle: 'Žádný záznam neodpovídá',
+    noMatchesTitle: 'Nic nenalezeno',
     noMatchesMessage: 'Zkuste filtry upravit nebo zrušit.',
     clearFilters: 'Zrušit filtry',
     noAccessTitle: 'Nemáte přístup',
@@ -78,7 +78,7 @@ export const records = {
   syncState: {
     pending: 'Čeká na odeslání',
     conflict: 'Konflikt. Vyberte hodnoty.',
-    failed: 'Neodesláno. Zjistěte proč.',
+    failed: 'Neodesláno. Klepněte pro detail.',
   },
   detail: {
     details: 'Údaje',

@@ -74,13 +74,14 @@ export const transfers = {
     title: 'Kontrola převodu',
     moved: {
       title: 'Majetek mezitím převedl někdo jiný',
-      message: 'Váš převod se neprovedl. Potvrďte ho z nového místa, nebo ho zahoďte.',
+      message:
+        'Váš převod se neprovedl. Zkontrolujte, kde majetek je, a převod potvrďte, nebo zahoďte.',
     },
     refused: {
       title: 'Server tento převod odmítl',
       message: 'Vyberte jiné umístění či držitele, nebo převod zahoďte.',
     },
-    before: 'V době vašeho převodu',
+    before: 'Kde byl původně',
     current: 'Kde je nyní',
     confirm: 'Potvrdit převod',
     discardMessage: 'Převod se z telefonu smaže a majetek zůstane tam, kde je nyní.',

@@ -36,5 +36,5 @@ export const conflicts = {
     missingRight: 'You no longer have the right to delete records in this agenda.',
   },
   noConflictTitle: 'Nothing to resolve',
-  noConflictMessage: 'This record has no conflict any more.',
+  noConflictMessage: 'This record no longer has a conflict.',
 } as const;

@@ -99,7 +99,7 @@ export const files = {
     },
     stopKeeping: 'Stop keeping {{title}} offline',
     keepHint:
-      'Going somewhere without a signal? Turn on Keep offline for a document or a record’s attachments.',
+      'Going somewhere without a signal? Turn on “Keep offline” for a document or a record’s attachments.',
     freeUp: 'Free up {{size}}',
     nothingToFree: 'Nothing to free up',
     freeUpQuestion: 'Remove opened files from this phone?',

@@ -64,7 +64,7 @@ export const payments = {
     unsentChanges:
       'Your changes to this record must reach the server before it can be paid. They are safe on this phone.',
     notStarted: 'The server did not start this payment. Check your connection and try again.',
-    outcomeUnknown: 'The server no longer has this payment.\nThe card may have been charged.',
+    outcomeUnknown: 'The server no longer has this payment. The card may have been charged.',
   },
   outcomeUnknownHint:
     'Before you take the payment again, look it up on the terminal or ask your office.',

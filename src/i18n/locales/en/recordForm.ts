@@ -8,7 +8,7 @@ export const recordForm = {
     'This record is paid or being paid, so its amount and currency cannot change. Save to send your other changes.',
   agendaChanged: 'This agenda’s fields have changed. Keep the draft and open it again.',
   waitingForGps: 'Waiting for GPS…',
-  skipGps: 'Skip',
+  skipGps: 'Skip GPS',
   unconfirmedFix: {
     title: 'Save without the new position?',
     message:

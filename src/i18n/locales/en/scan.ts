@@ -2,7 +2,7 @@ export const scan = {
   scan: 'Scan',
   scanCode: 'Scan a code',
   scanIntoField: 'Scan into {{label}}',
-  hint: 'Point the camera at a barcode or QR code',
+  hint: 'Point the camera at a barcode or QR\u00a0code',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   rescan: 'Rescan',
@@ -25,7 +25,7 @@ export const scan = {
   unknown: {
     title: 'No record has this code',
     localTitle: 'No record on this phone has this code',
-    serverUnchecked: 'The server is out of reach, so a newer record may have this code.',
+    serverUnchecked: 'The server cannot be reached, so a newer record may have this code.',
     create: 'Create record with this code',
     chooseAgenda: 'Create the record in',
   },

@@ -46,7 +46,7 @@ export const transfers = {
     ambiguous: 'Several assets match. Use Search.',
     alreadyThere: 'Already there',
     notAnAsset: 'Not an asset',
-    noRights: 'You have no right to transfer it',
+    noRights: 'No permission to transfer it',
     invalidLocation: 'It cannot go to this location',
     holderRequired: 'It must have a holder',
   },
@@ -60,22 +60,24 @@ export const transfers = {
     label: 'Discard transfer',
     done: 'Transfer discarded',
     title: 'Discard this transfer?',
-    message: 'The list is cleared and no asset is moved.',
+    message: 'The list will be cleared and no assets will be moved.',
   },
   stopped: {
     title: 'Review transfer',
     moved: {
       title: 'Someone else moved this asset',
-      message: 'Your transfer was not applied. Confirm it from the new place, or discard it.',
+      message:
+        'Your transfer was not applied. Check where the asset is now, then confirm or discard the transfer.',
     },
     refused: {
       title: 'The server refused this transfer',
       message: 'Choose another location or holder, or discard the transfer.',
     },
-    before: 'When you transferred it',
+    before: 'Where it was',
     current: 'Where it is now',
     confirm: 'Confirm transfer',
-    discardMessage: 'It is deleted from this phone, and the asset stays where it is now.',
+    discardMessage:
+      'The transfer will be deleted from this phone. The asset stays where it is now.',
     resolved: {
       title: 'Nothing left to review',
       message: 'This transfer was already confirmed or discarded.',

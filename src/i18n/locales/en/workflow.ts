@@ -73,7 +73,7 @@ export const workflow = {
   },
   notice: {
     noRight:
-      'You can read this task, but your account has no right to act on it. Ask your administrator.',
+      'You can view this task, but you do not have permission to act on it. Ask your administrator.',
     failed: 'Your decision is saved on this phone, but could not be sent.',
     dismiss: 'Dismiss',
     notRecorded: {
@@ -106,7 +106,7 @@ export const workflow = {
   },
   openTask: { message: 'Waiting for your decision.', action: 'Open task' },
   action: {
-    confirmStatus: 'The status changes to “{{status}}”.',
+    confirmStatus: 'The status will change to “{{status}}”.',
     confirmRequest: 'Your company’s system carries this out after the next sync.',
     statusChanged: 'Status changed to “{{status}}”',
     requested: 'Requested: {{label}}',
