@@ -31,6 +31,7 @@ const VERSION_BADGES = {
   synced: { tone: 'blue' },
   pending: { tone: 'gray', icon: 'cloud-upload-outline' },
   failed: { tone: 'red', icon: 'alert-circle' },
+  conflict: { tone: 'red', icon: 'alert-circle' },
 } as const;
 
 function DocumentDetail({ document }: { document: DisplayedDocument }): ReactElement {
