@@ -74,9 +74,3 @@ export function getFilledFields(agenda: Agenda, values: FieldValues): FieldDef[]
     ({ key }) => !isEmptyValue(values[key]) && !(key === 'currency' && getAmountCurrency(values)),
   );
 }
-
-/** Returns the field by whose value a scan finds a record, if the user may write it. */
-export function findWritableBarcodeField(agenda: Agenda): FieldDef | undefined {
-  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode');
-  return barcodeField?.readOnly ? undefined : barcodeField;
-}

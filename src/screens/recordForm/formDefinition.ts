@@ -3,7 +3,6 @@ import type { RecordDraft } from '../../hooks/useRecordDrafts';
 import type { PendingChange } from '../../types/changes';
 import { isFieldWritable } from '../../utils/fieldRights';
 import { isEditableField } from '../../utils/fieldValidation';
-import { findWritableBarcodeField } from '../../utils/recordFields';
 import { flattenPatch, type FlatPatch } from '../../utils/recordPatch';
 import { toInput, type FormDefinition } from './formSchema';
 
@@ -43,7 +42,7 @@ function getInitialValues({ agenda, baseRecord, barcode }: FormSubject): FlatPat
   if (baseRecord) {
     return flattenPatch(baseRecord);
   }
-  const barcodeField = findWritableBarcodeField(agenda);
+  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode' && !field.readOnly);
   return {
     status: agenda.statuses.at(0)?.value,
     ...(barcodeField && { [barcodeField.key]: barcode }),

@@ -5,10 +5,11 @@ import type { Agenda } from '../../api/generated';
 import { AgendaPickerSheet } from '../../components/records/AgendaPickerSheet';
 import { Button, useDisclosure } from '../../components/ui';
 import { useAgendas } from '../../hooks/useAgendas';
-import { findWritableBarcodeField } from '../../utils/recordFields';
 
+/** A record is found by the value of its first barcode field, so that one must be writable. */
 function canCreateWithCode(agenda: Agenda): boolean {
-  return agenda.canCreate && findWritableBarcodeField(agenda) !== undefined;
+  const barcodeField = agenda.fieldDefs.find(field => field.type === 'barcode');
+  return agenda.canCreate && barcodeField?.readOnly === false;
 }
 
 export function CreateRecordButton({ code }: { code: string }): ReactElement | null {
