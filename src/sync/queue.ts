@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import type { BusinessRecord } from '../api/generated';
+import type { BusinessRecord, ChangeResult } from '../api/generated';
 import type { Transaction } from '../database/database';
-import { getRebasedVersion, saveOwnVersion, type VersionStep } from '../repositories/ownVersions';
+import { getRebasedVersion, saveOwnVersion } from '../repositories/ownVersions';
 import {
   deleteChanges,
   getChange,
@@ -124,7 +124,18 @@ export async function removeChange(transaction: Transaction, changeId: string): 
 }
 
 /** Moves queued and later changes past a version that the user's own action produced. */
-export async function applyOwnVersion(transaction: Transaction, step: VersionStep): Promise<void> {
-  await rebaseChanges(transaction, step);
-  await saveOwnVersion(transaction, step);
+export async function applyOwnVersion(
+  transaction: Transaction,
+  recordId: string,
+  { previousVersion, version }: Pick<ChangeResult, 'previousVersion' | 'version'>,
+): Promise<void> {
+  if (
+    typeof previousVersion === 'number' &&
+    typeof version === 'number' &&
+    version > previousVersion
+  ) {
+    const step = { recordId, previousVersion, version };
+    await rebaseChanges(transaction, step);
+    await saveOwnVersion(transaction, step);
+  }
 }

@@ -23,14 +23,7 @@ async function acknowledgeChange(
   if (change.kind === 'deleteRecord') {
     await removeUploads(transaction, change.entityId);
   }
-  const { previousVersion, version } = acknowledgement;
-  if (
-    typeof previousVersion === 'number' &&
-    typeof version === 'number' &&
-    version > previousVersion
-  ) {
-    await applyOwnVersion(transaction, { recordId: change.entityId, previousVersion, version });
-  }
+  await applyOwnVersion(transaction, change.entityId, acknowledgement);
 }
 
 /** Applies the outcomes of one request to the queue and the cache. Returns the changes it stopped. */

@@ -20,7 +20,7 @@ export async function refetchRecord(account: Account, recordId: string): Promise
 }
 
 export async function storePayment(account: Account, payment: Payment): Promise<void> {
-  const { recordId, recordVersion: version } = payment;
+  const { recordId, previousRecordVersion: previousVersion, recordVersion: version } = payment;
   await account.database.transaction(async transaction => {
     const attempt = await getPaymentAttempt(transaction, recordId);
     if (attempt?.request.id !== payment.id) {
@@ -30,9 +30,7 @@ export async function storePayment(account: Account, payment: Payment): Promise<
       ...attempt,
       payment: getLatestPayment(attempt.payment, payment),
     });
-    if (version !== null) {
-      await applyOwnVersion(transaction, { recordId, previousVersion: version - 1, version });
-    }
+    await applyOwnVersion(transaction, recordId, { previousVersion, version });
   });
   if (payment.state !== 'started') {
     await refetchRecord(account, recordId);

@@ -44,6 +44,7 @@ class PaymentRow(Base):
     charged_amount_minor: Mapped[int] = mapped_column(BigInteger, default=0)
     terminal_ref: Mapped[str | None]
     card_last_digits: Mapped[str | None]
+    previous_record_version: Mapped[int | None] = mapped_column(BigInteger)
     record_version: Mapped[int | None] = mapped_column(BigInteger)
     created_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]

@@ -23,6 +23,7 @@ class Payment(ApiModel):
     terminal_id: str
     terminal_ref: str | None
     card_last_digits: str | None
+    previous_record_version: int | None = Field(description="The version before `recordVersion`.")
     record_version: int | None = Field(
         description="The version that marked the record as paid. It changed nothing else."
     )

@@ -79,7 +79,7 @@ async def apply_outcome(
     payment.terminal_ref = outcome.terminal_ref
     payment.card_last_digits = outcome.card_last_digits
     if outcome.state == "approved":
-        payment.record_version = await set_record_paid(
+        payment.previous_record_version, payment.record_version = await set_record_paid(
             session, payment, paid=True, author_id=author_id
         )
     event_name = "unresolved" if outcome.is_unresolved else outcome.state
@@ -88,13 +88,12 @@ async def apply_outcome(
 
 async def set_record_paid(
     session: AsyncSession, payment: PaymentRow, *, paid: bool, author_id: str | None
-) -> int | None:
-    """Return the record's new version, or None if it already had this value of `paid`."""
+) -> tuple[int, int]:
+    """Return the record's version before and after the change."""
     record = await session.get_one(RecordRow, payment.record_id, populate_existing=True)
-    if record.paid == paid:
-        return None
+    previous_version = record.version
     await update_record(session, record, author_id=author_id, paid=paid)
-    return record.version
+    return previous_version, record.version
 
 
 async def publish_payment(session: AsyncSession, payment: PaymentRow, event_type: str) -> None:

@@ -1144,6 +1144,12 @@ export type Payment = {
      */
     cardLastDigits: string | null;
     /**
+     * Previousrecordversion
+     *
+     * The version before `recordVersion`.
+     */
+    previousRecordVersion: number | null;
+    /**
      * Recordversion
      *
      * The version that marked the record as paid. It changed nothing else.

@@ -321,6 +321,7 @@ export const zPayment = z.object({
     terminalId: z.string(),
     terminalRef: z.string().nullable(),
     cardLastDigits: z.string().nullable(),
+    previousRecordVersion: z.int().nullable(),
     recordVersion: z.int().nullable(),
     createdBy: z.string(),
     createdAt: z.iso.datetime({ offset: true }),
