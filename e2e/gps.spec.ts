@@ -118,7 +118,8 @@ test.describe('during a capture', () => {
     await phone.getButton('Save').click();
     await phone.getSheetButton('Save without it').click();
 
-    await mainSystem.expectRecord(orderId, { title: 'Boiler check', values: { site: null } });
+    await mainSystem.expectRecord(orderId, { title: 'Boiler check' });
+    expect(await mainSystem.fetchRecord(orderId)).not.toHaveProperty('values.site');
   });
 
   test('Save sends an accepted inaccurate position', async ({ phone, mainSystem }) => {
