@@ -6,7 +6,7 @@ import { reindexNextRecords } from './reindex';
 import { syncFiles } from './syncFiles';
 
 /**
- * Pushes, uploads and pulls in turns until nothing is left, so that neither a long first sync nor
+ * Pushes, pulls and uploads in turns until nothing is left, so that neither a long first sync nor
  * a series of photos delays an edit. It uses no timer, because Android stops them in the background.
  */
 export async function runCycle(
@@ -22,6 +22,13 @@ export async function runCycle(
     return step(context);
   }
 
+  async function pushQueue(): Promise<void> {
+    let hasPushed = true;
+    while (hasPushed) {
+      hasPushed = (await runStep(pushNextChanges)) || (await runStep(pushNextUpload));
+    }
+  }
+
   let pageRequest: PageRequest | null = null;
   let hasMoreWork = true;
   while (hasMoreWork) {
@@ -30,9 +37,14 @@ export async function runCycle(
       pageRequest = null;
       continue;
     }
-    // Precedes the pull, so that a feed that keeps failing holds back no file.
+    try {
+      pageRequest = await runStep(() => pullNextPage(context, pageRequest));
+    } catch (error) {
+      // A feed that keeps failing must not block the uploads.
+      await pushQueue();
+      throw error;
+    }
     const hasUploaded = await runStep(pushNextUpload);
-    pageRequest = await runStep(() => pullNextPage(context, pageRequest));
     const hasReindexed = await runStep(reindexNextRecords);
     hasMoreWork = pageRequest !== null || hasUploaded || hasReindexed;
   }

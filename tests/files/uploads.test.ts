@@ -49,9 +49,10 @@ test('a sync sends the content of a queued file', async () => {
   expect(String(await downloadFile(attachment.id))).toBe(FILE_CONTENT);
 });
 
-test('a file is sent while the feed keeps failing', async () => {
+test('all files are sent while the feed keeps failing', async () => {
   const { client, addPdf } = await createPhone();
   client.device.transport.interceptRequests('GET /changes', createFaultInterceptor(500));
+  await addPdf();
   await addPdf();
 
   await client.sync();
@@ -59,7 +60,7 @@ test('a file is sent while the feed keeps failing', async () => {
   expect(await client.getChanges()).toEqual([]);
 });
 
-test('a delete takes the unsent files of its record out of the queue', async () => {
+test('a delete removes the unsent files of its record from the queue', async () => {
   const { client, recordId, addPdf } = await createPhone();
   await addPdf();
   await deleteRecord(client.account, await client.requireRecord(recordId));
