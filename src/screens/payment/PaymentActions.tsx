@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
+import { isFieldWritable } from '../../utils/fieldRights';
 import { canTakePayment } from '../../utils/payments';
 import { ShareReceiptButton } from './ShareReceiptButton';
 import type { PaymentFlow } from './usePaymentFlow';
@@ -80,7 +81,7 @@ function PrimaryAction({ flow }: PaymentActionProps): ReactElement | null {
     case 'unsentChanges':
       return <Button grow label={t('openSyncStatus')} onPress={openSyncStatus} />;
     case 'invalidAmount':
-      return flow.agenda.canUpdate ? (
+      return flow.agenda.canUpdate && isFieldWritable(flow.agenda, 'amount', flow.record) ? (
         <Button grow label={t('common:edit')} onPress={openForm} />
       ) : null;
     default:
