@@ -40,6 +40,6 @@ test.each([
   ['an equal cell of the edited row', [{ price: 5 }], true],
   ['an edited cell', [{ price: 6 }], false],
   ['a cell among several changed rows', [{ price: 5 }, { price: 7 }], false],
-])('isCellUnchanged judges %s', (_name, after, expected) => {
+])('isCellUnchanged returns the expected value for %s', (_name, after, expected) => {
   expect(isCellUnchanged({ key: 'lines', before: [{ price: 5 }], after }, 'price')).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onPress`. The caller enabled last takes it. */
+/** While `isEnabled`, Android's back button calls `onPress`. Only the latest handler runs. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {

@@ -24,7 +24,7 @@ export function AgendaRecords({ agenda }: { agenda: Agenda }): ReactElement {
   const search = useDeferredValue(searchText.trim());
   const filter = { agendaId: agenda.id, search, ...toRecordFilter(filters) };
   const countQuery = useRecordCount({ agendaId: agenda.id });
-  // An empty agenda replaces this screen, which would swallow a tap in progress.
+  // An empty agenda replaces this screen, which would discard a press in progress.
   const canCreate = agenda.canCreate && !countQuery.isPending;
 
   function openCreateForm(): void {
