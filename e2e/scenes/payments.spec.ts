@@ -97,7 +97,7 @@ test('an amount that a payment locked during an edit', async ({
   await phone.getButton('Fix').click();
 
   await expect(phone.getText('its amount and currency cannot change')).toBeVisible();
-  await captureScene('form-refused-amount');
+  await captureScene('record-form-refused-amount');
   await terminal.presentCard();
 });
 

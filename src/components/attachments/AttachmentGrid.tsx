@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../api/generated';
+import { useEntityChanges } from '../../hooks/useChanges';
 import { spacing } from '../../theme';
 import { retryChanges } from '../../usecases/retryChanges';
 import type { RecordViewProps } from '../records/recordViewProps';
@@ -15,17 +16,24 @@ import { UploadStatus } from './UploadStatus';
 /** Each mounted tile downloads its image, so a long list is revealed in steps. */
 const TILES_PER_STEP = 12;
 
-function RetryUploadButton({ attachment }: { attachment: Attachment }): ReactElement {
+function RetryUploadButton({ attachment }: { attachment: Attachment }): ReactElement | null {
   const { t } = useTranslation();
+  const cardStyles = useCardStyles();
+  const change = useEntityChanges(attachment.parentId).data?.find(({ id }) => id === attachment.id);
   const retry = useLocalWrite(account => retryChanges(account, [attachment.id]));
+  if (change?.error?.code === 'file_missing') {
+    return null;
+  }
   return (
-    <Button
-      variant="link"
-      icon="refresh"
-      label={t('retry')}
-      isBusy={retry.isPending}
-      onPress={retry.mutate}
-    />
+    <View style={cardStyles.divided}>
+      <Button
+        variant="link"
+        icon="refresh"
+        label={t('retry')}
+        isBusy={retry.isPending}
+        onPress={retry.mutate}
+      />
+    </View>
   );
 }
 
@@ -55,11 +63,7 @@ function AttachmentTile({
           <UploadStatus attachment={attachment} />
         </View>
       </Touchable>
-      {attachment.uploadState === 'failed' && (
-        <View style={cardStyles.divided}>
-          <RetryUploadButton attachment={attachment} />
-        </View>
-      )}
+      {attachment.uploadState === 'failed' && <RetryUploadButton attachment={attachment} />}
     </View>
   );
 }
