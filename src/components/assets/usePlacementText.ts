@@ -22,14 +22,19 @@ export function usePlacementText(): (placement: Placement) => string {
   return ({ location, holderId }) => `${formatLocation(location)} · ${formatHolder(holderId)}`;
 }
 
+/** Wraps before the arrow, and never before a short last word such as the B of "Warehouse B". */
+function formatRoute(from: string, to: string): string {
+  return `${from} →\u00a0${to.replace(/ (?=\S{1,2}$)/, '\u00a0')}`;
+}
+
 /** Returns a function that gives a line like "Warehouse A → Van 3" for each value that changes. */
 export function useTransferDescription(): (route: TransferRoute) => string[] {
   const { formatLocation, formatHolder } = usePlacementLabels();
   return ({ fromLocation, toLocation, fromHolderId, toHolderId }) =>
     [
       fromLocation !== toLocation &&
-        `${formatLocation(fromLocation)} →\u00a0${formatLocation(toLocation)}`,
+        formatRoute(formatLocation(fromLocation), formatLocation(toLocation)),
       fromHolderId !== toHolderId &&
-        `${formatHolder(fromHolderId)} →\u00a0${formatHolder(toHolderId)}`,
+        formatRoute(formatHolder(fromHolderId), formatHolder(toHolderId)),
     ].filter(line => line !== false);
 }
