@@ -6,6 +6,7 @@ import type { Attachment } from '../../api/generated';
 import { useEntityChanges } from '../../hooks/useChanges';
 import { spacing } from '../../theme';
 import { retryChanges } from '../../usecases/retryChanges';
+import { isFileMissing } from '../../utils/isFileMissing';
 import type { RecordViewProps } from '../records/recordViewProps';
 import { Button, Text, Touchable } from '../ui';
 import { useCardStyles } from '../ui/Card';
@@ -21,7 +22,7 @@ function RetryUploadButton({ attachment }: { attachment: Attachment }): ReactEle
   const cardStyles = useCardStyles();
   const change = useEntityChanges(attachment.parentId).data?.find(({ id }) => id === attachment.id);
   const retry = useLocalWrite(account => retryChanges(account, [attachment.id]));
-  if (change?.error?.code === 'file_missing') {
+  if (change && isFileMissing(change)) {
     return null;
   }
   return (

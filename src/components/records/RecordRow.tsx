@@ -62,14 +62,14 @@ export const RecordRow = memo(function RecordRowView({
   const { t } = useTranslation('records');
   const { syncState } = record;
   const recordKey = record.key || t('newRecord');
-  const hasSummary = variant === 'summary';
+  const showsAgenda = variant !== 'summary';
 
   return (
     <ListRow
       title={record.title}
-      subtitle={hasSummary ? undefined : `${agenda.name} · ${recordKey}`}
+      subtitle={showsAgenda ? `${agenda.name} · ${recordKey}` : undefined}
       trailing={
-        !hasSummary && (
+        showsAgenda && (
           <>
             {syncState === 'pending' && <PendingIcon />}
             {agenda.payable ? (
@@ -82,7 +82,9 @@ export const RecordRow = memo(function RecordRowView({
       }
       footer={
         <>
-          {hasSummary && <SummaryLines record={record} agenda={agenda} recordKey={recordKey} />}
+          {variant === 'summary' && (
+            <SummaryLines record={record} agenda={agenda} recordKey={recordKey} />
+          )}
           {variant === 'withAgenda' && <SummaryCaption record={record} agenda={agenda} />}
           {(syncState === 'conflict' || syncState === 'failed') && (
             <StatusLine color="red" message={t(`syncState.${syncState}`)} />

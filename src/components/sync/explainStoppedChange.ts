@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PendingChange } from '../../types/changes';
+import { isFileMissing } from '../../utils/isFileMissing';
 
 type Translate = TFunction<['sync', 'common']>;
 
@@ -40,7 +41,7 @@ export function explainStoppedChange(change: PendingChange, t: Translate): strin
     return t('conflictMessage');
   }
   const reason = getStopReason(change, t);
-  if (change.error?.code === 'file_missing') {
+  if (isFileMissing(change)) {
     return reason;
   }
   return `${reason} ${change.state === 'undone' ? t('outcomes.undone') : t('outcomes.kept')}`;

@@ -29,8 +29,13 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
     if (typeof value === 'string') {
       return t(`filters.${value}`);
     }
-    const period = [from, to].flatMap(date => (date ? formatShortDate(date) : [])).join(' – ');
-    return from && to ? period : `${t(from ? 'filters.from' : 'filters.to')} ${period}`;
+    if (from && to) {
+      return `${formatShortDate(from)} – ${formatShortDate(to)}`;
+    }
+    if (from) {
+      return `${t('filters.from')} ${formatShortDate(from)}`;
+    }
+    return to ? `${t('filters.to')} ${formatShortDate(to)}` : '';
   }
 
   function selectPreset(preset: DatePreset): void {

@@ -5,6 +5,7 @@ import { Button } from '../../components/ui';
 import { useLocalWrite } from '../../components/useLocalWrite';
 import type { PendingChange } from '../../types/changes';
 import { retryChanges } from '../../usecases/retryChanges';
+import { isFileMissing } from '../../utils/isFileMissing';
 import { findRefusedEdit } from '../../utils/refusedEdits';
 
 /** Returns a function that opens the screen where `change` can be corrected, if there is one. */
@@ -50,7 +51,7 @@ export function RecoveryButton({ change }: { change: PendingChange }): ReactElem
   if (change.error?.code === 'dependency_removed' && !findRefusedEdit([change])) {
     return null;
   }
-  if (change.error?.code === 'file_missing') {
+  if (isFileMissing(change)) {
     return null;
   }
   if (change.state === 'conflict') {

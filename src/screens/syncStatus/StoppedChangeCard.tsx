@@ -6,6 +6,7 @@ import { UserInputSummary } from '../../components/sync/UserInputSummary';
 import { Button } from '../../components/ui';
 import type { PendingChange } from '../../types/changes';
 import { discardChange } from '../../usecases/discardChange';
+import { isFileMissing } from '../../utils/isFileMissing';
 import { AttentionCard } from './AttentionCard';
 import { describeChange, getChangeAttachment, getChangeInput } from './describeChange';
 import { RecoveryButton } from './RecoveryButton';
@@ -29,7 +30,7 @@ function ChangeDetails({ change }: ChangeProps): ReactElement {
         input={getChangeInput(change)}
         fieldErrors={change.error?.fieldErrors}
       />
-      {attachment && change.error?.code !== 'file_missing' && (
+      {attachment && !isFileMissing(change) && (
         <Button
           variant="secondary"
           icon="eye-outline"
